@@ -1,0 +1,53 @@
+import type { Translation } from '@/i18n/types';
+
+export const common: Translation<'common'> = {
+  appName: 'Kote Nou',
+  deletedUser: 'Utilisateur supprimé',
+  actions: {
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    continue: 'Continuer',
+    copy: 'Copier',
+    delete: 'Supprimer',
+    done: 'Terminé',
+    edit: 'Modifier',
+    next: 'Suivant',
+    openSettings: 'Ouvrir les réglages',
+    remove: 'Retirer',
+    report: 'Signaler',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    seeAll: 'Tout voir',
+    send: 'Envoyer',
+    share: 'Partager',
+    skip: 'Passer',
+    undo: 'Annuler',
+  },
+  dates: {
+    today: 'Aujourd’hui',
+    yesterday: 'Hier',
+    justNow: 'à l’instant',
+    minutesAgo: 'il y a {{count}} min',
+    hoursAgo: 'il y a {{count}} h',
+    daysAgo_one: 'hier',
+    daysAgo_other: 'il y a {{count}} jours',
+  },
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    message: 'Ce que vous avez saisi ici sera perdu.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer à modifier',
+  },
+  errors: {
+    network: 'Impossible de joindre Kote Nou. Vérifiez votre connexion, puis réessayez.',
+    timeout: 'La connexion est trop lente. Veuillez réessayer.',
+    unexpected: 'Un problème est survenu. Réessayez dans un instant.',
+  },
+  validation: {
+    required: 'Remplissez ce champ.',
+    tooShort: 'Utilisez au moins {{count}} caractères.',
+    tooLong: 'Utilisez au plus {{count}} caractères.',
+    email: 'Saisissez une adresse e-mail, comme nom@exemple.com.',
+  },
+};

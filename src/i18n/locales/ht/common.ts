@@ -1,0 +1,53 @@
+import type { Translation } from '@/i18n/types';
+
+export const common: Translation<'common'> = {
+  appName: 'Kote Nou',
+  deletedUser: 'Itilizatè efase',
+  actions: {
+    back: 'Tounen',
+    cancel: 'Anile',
+    close: 'Fèmen',
+    continue: 'Kontinye',
+    copy: 'Kopye',
+    delete: 'Efase',
+    done: 'Fini',
+    edit: 'Modifye',
+    next: 'Swivan',
+    openSettings: 'Louvri paramèt yo',
+    remove: 'Retire',
+    report: 'Rapòte',
+    retry: 'Eseye ankò',
+    save: 'Anrejistre',
+    seeAll: 'Wè tout',
+    send: 'Voye',
+    share: 'Pataje',
+    skip: 'Sote',
+    undo: 'Defèt',
+  },
+  dates: {
+    today: 'Jodi a',
+    yesterday: 'Yè',
+    justNow: 'kounye a',
+    minutesAgo: 'sa gen {{count}} min',
+    hoursAgo: 'sa gen {{count}} è',
+    daysAgo_one: 'yè',
+    daysAgo_other: 'sa gen {{count}} jou',
+  },
+  discard: {
+    title: 'Ou vle abandone chanjman yo?',
+    message: 'W ap pèdi sa ou te ekri la a.',
+    confirm: 'Abandone',
+    cancel: 'Kontinye ekri',
+  },
+  errors: {
+    network: 'Nou pa ka jwenn Kote Nou. Tcheke koneksyon ou epi eseye ankò.',
+    timeout: 'Koneksyon an twò lan. Tanpri eseye ankò.',
+    unexpected: 'Gen yon pwoblèm ki pase. Tanpri eseye ankò nan yon ti moman.',
+  },
+  validation: {
+    required: 'Ranpli espas sa a.',
+    tooShort: 'Mete omwen {{count}} karaktè.',
+    tooLong: 'Pa depase {{count}} karaktè.',
+    email: 'Mete yon adrès imèl, tankou non@egzanp.com.',
+  },
+};
