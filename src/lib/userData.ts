@@ -1,0 +1,20 @@
+import type { StoreApi } from 'zustand';
+
+import { clearUserStorage } from './userStorage';
+
+const resetCallbacks = new Set<() => void>();
+
+/** Registers a reset of in-memory state that belongs to the signed-in user. */
+export function registerUserDataReset(reset: () => void): void {
+  resetCallbacks.add(reset);
+}
+
+export function registerUserStore<State>(store: StoreApi<State>): void {
+  registerUserDataReset(() => store.setState(store.getInitialState(), true));
+}
+
+/** Erases the user's data. Memory goes first, because resetting a persisted store writes it. */
+export async function clearUserData(): Promise<void> {
+  resetCallbacks.forEach((reset) => reset());
+  await clearUserStorage();
+}
