@@ -45,7 +45,6 @@ module.exports = defineConfig([
     'android/',
     'ios/',
     'server/',
-    'e2e/.build/',
     'e2e/.results/',
     'src/api/schema.ts',
   ]),
