@@ -1,0 +1,65 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+import { type HttpService, LOOPBACK_HOST, probePort } from './network';
+
+const HEALTH_POLL_INTERVAL_MS = 50;
+
+export interface ServerProcessOptions {
+  binaryPath: string;
+  environment: Record<string, string>;
+}
+
+export interface ServerProcess extends HttpService {
+  /** Resolves when the process has exited, for any reason. */
+  exited: Promise<unknown>;
+  grantModerator: (email: string) => Promise<void>;
+}
+
+async function isHealthy(url: string): Promise<boolean> {
+  try {
+    return (await fetch(`${url}/health`)).ok;
+  } catch {
+    return false;
+  }
+}
+
+/** Runs `kotenou-server serve` on a free loopback port and waits until /health answers. */
+export async function startServerProcess({
+  binaryPath,
+  environment,
+}: ServerProcessOptions): Promise<ServerProcess> {
+  const address = `${LOOPBACK_HOST}:${await probePort()}`;
+  const url = `http://${address}`;
+  const env = { PUBLIC_URL: url, ...process.env, ...environment, BIND_ADDRESS: address };
+
+  const child = spawn(binaryPath, ['serve'], { env, stdio: ['ignore', 'inherit', 'inherit'] });
+  await once(child, 'spawn');
+
+  // SIGINT skips the graceful shutdown, which would wait for idle keep-alive connections.
+  const interruptChild = (): boolean => child.kill('SIGINT');
+  process.on('exit', interruptChild);
+  const exited = once(child, 'close').finally(() => process.off('exit', interruptChild));
+
+  while (!(await isHealthy(url))) {
+    const exitStatus = child.exitCode ?? child.signalCode;
+    if (exitStatus !== null) {
+      throw new Error(`kotenou-server exited with status ${exitStatus} during start-up.`);
+    }
+    await setTimeout(HEALTH_POLL_INTERVAL_MS);
+  }
+
+  return {
+    url,
+    exited,
+    grantModerator: async (email) => {
+      await promisify(execFile)(binaryPath, ['grant-moderator', email], { env });
+    },
+    stop: async () => {
+      interruptChild();
+      await exited;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import './preview.css';
+
+import { emulateFontScale } from './fontScale';
+import { emulateSafeArea } from './safeArea';
+import { polyfillFocusedInput } from './textInput';
+
+/** Applies the browser fixes, and the emulation that `?safeArea&fontScale=2` selects. */
+export function configureBrowserPreview(): void {
+  polyfillFocusedInput();
+
+  const parameters = new URLSearchParams(window.location.search);
+  if (parameters.has('safeArea')) emulateSafeArea();
+
+  const fontScale = Number(parameters.get('fontScale')) || 1;
+  if (fontScale !== 1) emulateFontScale(fontScale);
+}
