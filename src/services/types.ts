@@ -1,0 +1,8 @@
+import type { AppleSignInService } from './appleSignIn';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that needs a credential or a custom native build. The entry point supplies it. */
+export interface Services {
+  appleSignIn: AppleSignInService;
+  tokenStorage: TokenStorage;
+}
