@@ -2,11 +2,11 @@ import './preview.css';
 
 import { emulateFontScale } from './fontScale';
 import { emulateSafeArea } from './safeArea';
-import { polyfillFocusedInput } from './textInput';
+import { installPolyfills } from './polyfills';
 
 /** Applies the browser fixes, and the emulation that `?safeArea&fontScale=2` selects. */
 export function configureBrowserPreview(): void {
-  polyfillFocusedInput();
+  installPolyfills();
 
   const parameters = new URLSearchParams(window.location.search);
   if (parameters.has('safeArea')) emulateSafeArea();
