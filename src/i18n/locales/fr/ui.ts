@@ -1,3 +1,29 @@
 import type { Translation } from '@/i18n/types';
 
-export const ui: Translation<'ui'> = {};
+export const ui: Translation<'ui'> = {
+  clearSearch: 'Effacer la recherche',
+  errorTitle: 'Le chargement a échoué',
+  goBack: 'Revenir en arrière',
+  goneMessage: 'Il a été supprimé, ou vous n’y avez pas accès.',
+  goneTitle: 'Ce contenu n’est pas disponible',
+  hidePassword: 'Masquer le mot de passe',
+  loading: 'Chargement',
+  moreOptions: 'Plus d’options',
+  nextPhoto: 'Photo suivante',
+  offlineMessage: 'Voici le contenu enregistré.',
+  offlineTitle: 'Hors ligne.',
+  online: 'En ligne',
+  openProfile: 'Profil de {{name}}',
+  optional: 'Facultatif',
+  owner: 'Propriétaire d’entreprise',
+  photoFailed: 'Cette photo ne s’est pas chargée. Vérifiez votre connexion.',
+  photoPosition: 'Photo {{position}} sur {{total}}',
+  photoViewer: 'Visionneuse de photos',
+  previousPhoto: 'Photo précédente',
+  rating: 'Note',
+  ratingOutOfFive: 'Note de {{rating}} sur 5',
+  showPassword: 'Afficher le mot de passe',
+  starCount_one: '{{count}} étoile',
+  starCount_other: '{{count}} étoiles',
+  zoom: 'Agrandir ou réduire',
+};

@@ -1,3 +1,29 @@
 import type { Translation } from '@/i18n/types';
 
-export const ui: Translation<'ui'> = {};
+export const ui: Translation<'ui'> = {
+  clearSearch: 'Efase rechèch la',
+  errorTitle: 'Sa pa rive chaje',
+  goBack: 'Tounen dèyè',
+  goneMessage: 'Yo retire l, oswa ou pa gen aksè ak li.',
+  goneTitle: 'Sa a pa disponib',
+  hidePassword: 'Kache modpas la',
+  loading: 'L ap chaje',
+  moreOptions: 'Plis opsyon',
+  nextPhoto: 'Foto apre a',
+  offlineMessage: 'Men sa ki te sere yo.',
+  offlineTitle: 'San koneksyon.',
+  online: 'Anliy',
+  openProfile: 'Pwofil {{name}}',
+  optional: 'Si ou vle',
+  owner: 'Mèt biznis',
+  photoFailed: 'Foto sa a pa rive chaje. Tcheke koneksyon ou.',
+  photoPosition: 'Foto {{position}} sou {{total}}',
+  photoViewer: 'Gade foto yo',
+  previousPhoto: 'Foto anvan an',
+  rating: 'Nòt',
+  ratingOutOfFive: 'Nòt {{rating}} sou 5',
+  showPassword: 'Montre modpas la',
+  starCount_one: '{{count}} zetwal',
+  starCount_other: '{{count}} zetwal',
+  zoom: 'Agrandi oswa diminye',
+};

@@ -1,0 +1,72 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+import { spacing } from '@/theme';
+
+import type { MenuAction } from './actions';
+import { Button } from './Button';
+import { IconDisc } from './IconDisc';
+import { PressableScale } from './PressableScale';
+import { RowContent, rowStyles } from './RowContent';
+import { Sheet } from './Sheet';
+
+interface ActionSheetRequest {
+  title?: string;
+  actions: readonly MenuAction[];
+}
+
+const useActionSheetStore = create<{ request: ActionSheetRequest | null }>(() => ({
+  request: null,
+}));
+
+export function showActionSheet(request: ActionSheetRequest): void {
+  useActionSheetStore.setState({ request });
+}
+
+function hideActionSheet(): void {
+  useActionSheetStore.setState({ request: null });
+}
+
+export function ActionSheetHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const request = useActionSheetStore((state) => state.request);
+  useEffect(() => hideActionSheet, []);
+  if (!request) return null;
+
+  return (
+    <Sheet visible title={request.title} onClose={hideActionSheet}>
+      <View style={styles.actions}>
+        {request.actions.map(({ label, description, icon, destructive, onPress }) => (
+          <PressableScale
+            key={label}
+            feedback="highlight"
+            aria-label={label}
+            accessibilityHint={description}
+            onPress={() => {
+              hideActionSheet();
+              onPress();
+            }}
+            style={[rowStyles.row, styles.action]}
+          >
+            <RowContent
+              title={label}
+              subtitle={description}
+              destructive={destructive}
+              leading={<IconDisc icon={icon} size={44} tone={destructive ? 'error' : 'accent'} />}
+            />
+          </PressableScale>
+        ))}
+      </View>
+      {!request.title && (
+        <Button variant="secondary" label={t('actions.cancel')} onPress={hideActionSheet} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginHorizontal: -spacing.lg },
+  action: { paddingVertical: spacing.sm },
+});

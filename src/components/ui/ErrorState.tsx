@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from './apiAccess';
+
+import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation(['ui', 'common']);
+  const message = getErrorMessage(error);
+  useAnnouncement(message);
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="error"
+      title={t('errorTitle')}
+      message={message}
+      action={{ label: t('common:actions.retry'), onPress: onRetry }}
+    />
+  );
+}

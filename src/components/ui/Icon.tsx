@@ -1,0 +1,19 @@
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+import type { ReactElement } from 'react';
+
+import { useTheme, type ColorName } from '@/theme';
+
+export type IconName = IoniconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  /** A color value from outside the theme. It takes precedence over `color`. */
+  tint?: string;
+}
+
+export function Icon({ name, size = 20, color = 'foreground', tint }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
+}

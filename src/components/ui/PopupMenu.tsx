@@ -1,0 +1,80 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Menu, MenuOptions, MenuTrigger, renderers } from 'react-native-popup-menu';
+
+import { createThemedStyles, radii, spacing, useReducedMotion } from '@/theme';
+
+import type { MenuAction } from './actions';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { PressableScale } from './PressableScale';
+import { RowContent, rowStyles } from './RowContent';
+
+interface PopupMenuProps extends Pick<IconButtonProps, 'variant' | 'color'> {
+  actions: readonly MenuAction[];
+  label?: string;
+}
+
+export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const menuRef = useRef<Menu>(null);
+
+  function closeMenu(): void {
+    void menuRef.current?.close();
+  }
+
+  return (
+    <Menu
+      ref={menuRef}
+      renderer={isMotionReduced ? renderers.NotAnimatedContextMenu : renderers.ContextMenu}
+    >
+      <IconButton
+        {...buttonProps}
+        icon="ellipsis-horizontal"
+        label={label ?? t('moreOptions')}
+        onPress={() => void menuRef.current?.open()}
+      />
+      {/* The empty trigger anchors the menu under the button. */}
+      <View aria-hidden style={styles.anchor}>
+        <MenuTrigger disabled />
+      </View>
+      <MenuOptions optionsContainerStyle={styles.container}>
+        <View role="menu" onAccessibilityEscape={closeMenu} style={styles.options}>
+          {actions.map((action) => (
+            <PressableScale
+              key={action.label}
+              role="menuitem"
+              feedback="highlight"
+              onPress={() => {
+                closeMenu();
+                action.onPress();
+              }}
+              style={rowStyles.row}
+            >
+              <RowContent
+                title={action.label}
+                icon={action.icon}
+                destructive={action.destructive}
+              />
+            </PressableScale>
+          ))}
+        </View>
+      </MenuOptions>
+    </Menu>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: -spacing.xs },
+  container: {
+    width: 250,
+    borderRadius: radii.bubble,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+    ...shadows.raised,
+  },
+  options: { borderRadius: radii.bubble, overflow: 'hidden' },
+}));
