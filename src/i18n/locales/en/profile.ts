@@ -1,1 +1,17 @@
-export const profile = {} as const;
+export const profile = {
+  title: 'Profile',
+  memberSince: 'Member since {{date}}',
+  followers_one: 'Follower',
+  followers_other: 'Followers',
+  following_one: 'Following',
+  following_other: 'Following',
+  favorites: 'Favorites',
+  myListings: 'My businesses',
+  myReviews: 'My reviews',
+  publicProfile: 'See my public profile',
+  moderationQueue: 'Moderator queue',
+  confirmEmail: {
+    message: 'Confirm your email address to keep your account safe.',
+    action: 'Confirm',
+  },
+} as const;

@@ -34,7 +34,7 @@ export const common: Translation<'common'> = {
     daysAgo_other: 'il y a {{count}} jours',
   },
   discard: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Ce que vous avez saisi ici sera perdu.',
     confirm: 'Abandonner',
     cancel: 'Continuer à modifier',

@@ -1,3 +1,34 @@
 import type { Translation } from '@/i18n/types';
 
-export const settings: Translation<'settings'> = {};
+export const settings: Translation<'settings'> = {
+  title: 'Paramètres',
+  language: 'Langue',
+  appearance: { title: 'Apparence', system: 'Auto', light: 'Claire', dark: 'Sombre' },
+  privacy: {
+    title: 'Vie privée',
+    chatVisible: 'Visibilité',
+    chatVisibleDescription:
+      'Apparaître parmi les membres actifs à proximité et montrer quand vous êtes en ligne.',
+    blockedUsers: 'Membres bloqués',
+  },
+  account: { title: 'Compte', email: 'E-mail', confirmed: 'Confirmé' },
+  about: {
+    title: 'À propos',
+    version: 'Version {{version}}',
+    mission:
+      '« Kote nou » veut dire « chez nous » : les entreprises haïtiennes et leur communauté, au pays comme dans la diaspora.',
+    legal: 'Règles et vie privée',
+    credits: 'Sources des données',
+    geoNames: 'Noms de lieux et codes postaux, adaptés',
+    simpleMaps: 'Villes du monde, adaptées',
+    license: 'Licence des données de lieux',
+    map: 'Cartes',
+    translations: 'Les traductions ont été rédigées par un modèle d’IA.',
+  },
+  legal: {
+    terms: 'Conditions d’utilisation',
+    privacy: 'Politique de confidentialité',
+    'community-standards': 'Règles de la communauté',
+    'account-deletion': 'Suppression d’un compte',
+  },
+};

@@ -1,3 +1,14 @@
 import type { Translation } from '@/i18n/types';
 
-export const releaseNotes: Translation<'releaseNotes'> = {};
+export const releaseNotes: Translation<'releaseNotes'> = {
+  title: 'Sa ki nouvo',
+  dismiss: 'Mwen konprann',
+  markdown: `### Chèche ak mo pa ou
+Chèche an kreyòl, an franse oswa an angle, sou kat la oswa ak **Toupre m**. Favori ou yo rete la menm san entènèt.
+
+### Kenbe kontak
+Ekri yon mèt biznis, kreye yon gwoup oswa mande nan fowòm nan. Mesaj ou yo ap tann koneksyon an tounen.
+
+### Se ou ki deside kiyès ki wè ou
+**Pèsonn** pa wè lè ou konekte toutotan ou pa dakò, epi yon kòd envitasyon anpeche enkoni ekri ou.`,
+};
