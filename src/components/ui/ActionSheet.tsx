@@ -15,6 +15,7 @@ import { Sheet } from './Sheet';
 interface ActionSheetRequest {
   title?: string;
   actions: readonly MenuAction[];
+  onCancel?: () => void;
 }
 
 const useActionSheetStore = create<{ request: ActionSheetRequest | null }>(() => ({
@@ -29,14 +30,19 @@ function hideActionSheet(): void {
   useActionSheetStore.setState({ request: null });
 }
 
+function cancelActionSheet(): void {
+  useActionSheetStore.getState().request?.onCancel?.();
+  hideActionSheet();
+}
+
 export function ActionSheetHost(): ReactElement | null {
   const { t } = useTranslation();
   const request = useActionSheetStore((state) => state.request);
-  useEffect(() => hideActionSheet, []);
+  useEffect(() => cancelActionSheet, []);
   if (!request) return null;
 
   return (
-    <Sheet visible title={request.title} onClose={hideActionSheet}>
+    <Sheet visible title={request.title} onClose={cancelActionSheet}>
       <View style={styles.actions}>
         {request.actions.map(({ label, description, icon, destructive, onPress }) => (
           <PressableScale
@@ -60,7 +66,7 @@ export function ActionSheetHost(): ReactElement | null {
         ))}
       </View>
       {!request.title && (
-        <Button variant="secondary" label={t('actions.cancel')} onPress={hideActionSheet} />
+        <Button variant="secondary" label={t('actions.cancel')} onPress={cancelActionSheet} />
       )}
     </Sheet>
   );

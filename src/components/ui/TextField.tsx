@@ -17,6 +17,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useControlStyles } from './useControlStyles';
 
+// A revealed password must not be capitalized or corrected either.
+const PASSWORD_INPUT_PROPS: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+
 export interface TextFieldProps
   extends TextInputProps, Pick<FieldProps, 'error' | 'hint' | 'optional'> {
   label: string;
@@ -75,7 +78,7 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
           secureTextEntry={secureTextEntry && !isRevealed}
-          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
+          {...(secureTextEntry && PASSWORD_INPUT_PROPS)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

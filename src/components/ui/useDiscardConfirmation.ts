@@ -8,22 +8,27 @@ import { requestConfirmation } from './ConfirmationDialog';
  * Asks before the user leaves a screen with unsaved changes. Call the returned function before
  * navigating away after a save.
  */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): () => void {
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowedRef.current ||
-      (await requestConfirmation({
+    if (!isLeavingAllowedRef.current) {
+      const isConfirmed = await requestConfirmation({
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),
         cancelLabel: t('discard.cancel'),
         destructive: true,
-      }));
-    if (shouldLeave) navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return useCallback(() => {
