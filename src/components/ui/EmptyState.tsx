@@ -16,6 +16,8 @@ export interface EmptyStateProps {
   tone?: Tone;
   action?: Action;
   secondaryAction?: Action;
+  /** Drops most of the vertical space, for use in a sheet or a card. */
+  compact?: boolean;
 }
 
 export function EmptyState({
@@ -25,9 +27,10 @@ export function EmptyState({
   tone,
   action,
   secondaryAction,
+  compact = false,
 }: EmptyStateProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, compact && styles.compact]}>
       <IconDisc icon={icon} tone={tone} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 56,
   },
+  compact: { flexGrow: 0, paddingVertical: spacing.lg },
   text: { gap: spacing.sm, width: '100%', maxWidth: 300 },
   actions: { gap: spacing.md, minWidth: 240, maxWidth: '100%', marginTop: spacing.sm },
 });

@@ -9,14 +9,16 @@ import { useAnnouncement } from './useAnnouncement';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
+  compact?: boolean;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const message = getErrorMessage(error);
   useAnnouncement(message);
   return (
     <EmptyState
+      compact={compact}
       icon="cloud-offline-outline"
       tone="error"
       title={t('errorTitle')}

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from './actions';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-interface PermissionStateProps extends Pick<EmptyStateProps, 'icon' | 'title' | 'message'> {
+interface PermissionStateProps extends Pick<
+  EmptyStateProps,
+  'icon' | 'title' | 'message' | 'compact'
+> {
   /** The way to continue without the permission. */
   alternative: Action;
 }
