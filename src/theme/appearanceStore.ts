@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -30,3 +31,9 @@ export const useAppearanceStore = create<AppearanceState>()(
     },
   ),
 );
+
+// The system's own pickers, dialogs and navigation bar follow the preference too.
+useAppearanceStore.subscribe(({ appearance }, previousState) => {
+  if (appearance === previousState.appearance) return;
+  Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+});

@@ -37,9 +37,7 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
         onPress={() => void menuRef.current?.open()}
       />
       {/* The empty trigger anchors the menu under the button. */}
-      <View aria-hidden style={styles.anchor}>
-        <MenuTrigger disabled />
-      </View>
+      <MenuTrigger customStyles={{ TriggerTouchableComponent: EmptyTouchable }} />
       <MenuOptions optionsContainerStyle={styles.container}>
         <View role="menu" onAccessibilityEscape={closeMenu} style={styles.options}>
           {actions.map((action) => (
@@ -66,10 +64,14 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
   );
 }
 
+function EmptyTouchable(): null {
+  return null;
+}
+
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  anchor: { position: 'absolute', left: 0, right: 0, bottom: -spacing.xs },
   container: {
     width: 250,
+    marginTop: spacing.xs,
     borderRadius: radii.bubble,
     borderWidth: 1,
     borderColor: colors.divider,

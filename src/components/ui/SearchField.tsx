@@ -1,50 +1,38 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputInstance,
-  type TextInputProps,
-  type ViewStyle,
-} from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, useTheme } from '@/theme';
+import { createThemedStyles } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
 import { useControlStyles } from './useControlStyles';
 
-interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+interface SearchFieldProps extends Omit<InputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
   /** The name that screen readers speak. */
   label: string;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInputInstance>;
 }
 
 export function SearchField({ label, style, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('ui');
-  const { colors, scheme } = useTheme();
   const controlStyles = useControlStyles();
   const styles = useStyles();
 
   return (
     <View style={[controlStyles.box, styles.box, style]}>
       <Icon name="search" color="foregroundSecondary" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
         maxFontSizeMultiplier={1.6}
-        placeholderTextColor={colors.foregroundSecondary}
-        cursorColor={colors.accent}
-        keyboardAppearance={scheme}
         {...inputProps}
-        style={controlStyles.input}
       />
       {inputProps.value !== '' && (
         <IconButton

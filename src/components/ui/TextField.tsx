@@ -1,32 +1,25 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type TextInputInstance,
-  type TextInputProps,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { countCharacters } from '@/lib/text';
-import { useTheme } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Input, type InputProps } from './Input';
 import { Text } from './Text';
 import { useControlStyles } from './useControlStyles';
 
 // A revealed password must not be capitalized or corrected either.
-const PASSWORD_INPUT_PROPS: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+const PASSWORD_INPUT_PROPS: InputProps = { autoCapitalize: 'none', autoCorrect: false };
 
 export interface TextFieldProps
-  extends TextInputProps, Pick<FieldProps, 'error' | 'hint' | 'optional'> {
+  extends InputProps, Pick<FieldProps, 'error' | 'hint' | 'optional'> {
   label: string;
   icon?: IconName;
   /** Shows a counter. Longer text is kept, so that pasting never loses its end. */
   maxCharacters?: number;
-  ref?: Ref<TextInputInstance>;
   frameRef?: FieldProps['ref'];
 }
 
@@ -45,7 +38,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
-  const { colors, scheme } = useTheme();
   const controlStyles = useControlStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -71,12 +63,9 @@ export function TextField({
         ]}
       >
         {icon && <Icon name={icon} color="foregroundSecondary" />}
-        <TextInput
+        <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.foregroundSecondary}
-          cursorColor={colors.accent}
-          keyboardAppearance={scheme}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && PASSWORD_INPUT_PROPS)}
           {...inputProps}
@@ -88,7 +77,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[controlStyles.input, inputProps.multiline && styles.multiline, style]}
+          style={[inputProps.multiline && styles.multiline, style]}
         />
         {secureTextEntry && (
           <IconButton

@@ -10,6 +10,7 @@ import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import type { Action } from './actions';
 import { triggerHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
+import { useHasOpenOverlay } from './overlayStack';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -46,6 +47,7 @@ export function ToastViewport(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const hasOpenOverlay = useHasOpenOverlay();
   useAnnouncement(toast?.message);
   useEffect(() => hideToast, []);
 
@@ -58,10 +60,15 @@ export function ToastViewport(): ReactElement | null {
 
   if (!toast) return null;
   const { message, tone = 'info', action } = toast;
+  // An open sheet has its controls where the toast would be.
+  const position = hasOpenOverlay
+    ? { top: insets.top }
+    : { bottom: insets.bottom + BOTTOM_CLEARANCE };
 
   return (
     <KeyboardStickyView
-      style={[styles.anchor, { bottom: insets.bottom + BOTTOM_CLEARANCE }, !action && styles.inert]}
+      enabled={!hasOpenOverlay}
+      style={[styles.anchor, position, !action && styles.inert]}
     >
       <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
         <View accessible role="status" style={styles.status}>

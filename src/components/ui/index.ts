@@ -25,6 +25,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
 export { ImageViewer } from './ImageViewer';
+export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { Overlay } from './Overlay';
 export { PagedList } from './PagedList';

@@ -1,6 +1,6 @@
-import { createThemedStyles, fontFamilies, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
-/** The box and input text that text fields, search fields and selects share. */
+/** The box that text fields, search fields and selects share. */
 export const useControlStyles = createThemedStyles(({ colors }) => ({
   box: {
     flexDirection: 'row',
@@ -16,15 +16,5 @@ export const useControlStyles = createThemedStyles(({ colors }) => ({
   focused: { borderColor: colors.accent, boxShadow: `0px 0px 0px 1px ${colors.accent}` },
   invalid: { borderColor: colors.error, boxShadow: `0px 0px 0px 1px ${colors.error}` },
   disabled: { borderColor: colors.divider, backgroundColor: colors.field },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
-    color: colors.foreground,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
-  },
   trailingButton: { marginRight: -10 },
 }));

@@ -1,0 +1,47 @@
+import { startTransition, useOptimistic, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, fontFamilies, spacing, useTheme } from '@/theme';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
+}
+
+/** A themed `TextInput` without a frame. */
+export function Input({ value, onChangeText, style, ...props }: InputProps): ReactElement {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  // In a sheet, `value` passes through a portal and arrives one render late. Showing the old
+  // value meanwhile would move the caret and drop keystrokes.
+  const [displayedValue, setDisplayedValue] = useOptimistic(value);
+
+  function handleChangeText(text: string): void {
+    startTransition(() => setDisplayedValue(text));
+    onChangeText?.(text);
+  }
+
+  return (
+    <TextInput
+      placeholderTextColor={colors.foregroundSecondary}
+      cursorColor={colors.accent}
+      keyboardAppearance={scheme}
+      {...props}
+      value={displayedValue}
+      onChangeText={handleChangeText}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    color: colors.foreground,
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+  },
+}));
