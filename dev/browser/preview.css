@@ -9,3 +9,26 @@ textarea,
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web draws a thin, teal switch. These rules give it a phone's proportions. */
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 15px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  left: 2px !important;
+  width: 26px !important;
+  height: 26px !important;
+  margin: 0 !important;
+  background: #fff !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 22px !important;
+}
