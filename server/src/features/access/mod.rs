@@ -1,0 +1,13 @@
+//! Who makes a request, and which users they may see.
+
+mod models;
+mod user_summary;
+mod viewer;
+mod visibility;
+
+pub use models::{ContentStatus, UserRole, UserStatus};
+pub use user_summary::{UserSummary, load_user_summaries};
+pub use viewer::{AnyStatusViewer, Moderator, Viewer, load_viewer, record_activity};
+pub use visibility::{
+    are_users_blocked, is_user_visible, is_visible_to_viewer, load_blocked_user_ids,
+};

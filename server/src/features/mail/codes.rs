@@ -1,0 +1,113 @@
+use std::time::Duration;
+
+use chrono::Utc;
+use diesel::prelude::*;
+use diesel_async::RunQueryDsl;
+use diesel_derive_enum::DbEnum;
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::infrastructure::{
+    error::{ApiError, ApiResult, ErrorCode},
+    job_queue::Job,
+    schema::{mailed_codes, users},
+    state::AppState,
+};
+
+const CODE_LIFETIME: Duration = Duration::from_mins(30);
+const MAX_ATTEMPT_COUNT: i32 = 5;
+
+#[derive(Clone, Copy, Debug, DbEnum)]
+#[ExistingTypePath = "crate::infrastructure::schema::sql_types::CodePurpose"]
+pub enum CodePurpose {
+    EmailConfirmation,
+    PasswordReset,
+}
+
+/// Creates an 8-digit code, which replaces the user's previous code for `purpose`.
+pub async fn issue_code(
+    state: &AppState,
+    user_id: Uuid,
+    email: &str,
+    purpose: CodePurpose,
+) -> ApiResult<String> {
+    let code = format!(
+        "{:04} {:04}",
+        rand::random_range(0..10_000),
+        rand::random_range(0..10_000)
+    );
+    let values = (
+        mailed_codes::code_hash.eq(hash_code(state, email, &code)),
+        mailed_codes::attempt_count.eq(0),
+        mailed_codes::expires_at.eq(Utc::now() + CODE_LIFETIME),
+    );
+    diesel::insert_into(mailed_codes::table)
+        .values((
+            mailed_codes::user_id.eq(user_id),
+            mailed_codes::purpose.eq(purpose),
+            values.clone(),
+        ))
+        .on_conflict((mailed_codes::user_id, mailed_codes::purpose))
+        .do_update()
+        .set(values)
+        .execute(&mut state.database.get_connection().await?)
+        .await?;
+    Ok(code)
+}
+
+/// Uses up the code that was mailed to `email`, and returns the id of that address's user.
+pub async fn consume_code(
+    state: &AppState,
+    email: &str,
+    purpose: CodePurpose,
+    typed_code: &str,
+) -> ApiResult<Uuid> {
+    let mut connection = state.database.get_connection().await?;
+    let user_ids = users::table
+        .filter(users::email.eq(email))
+        .select(users::id);
+    let usable_code = mailed_codes::table
+        .filter(
+            mailed_codes::user_id
+                .eq_any(user_ids)
+                .and(mailed_codes::purpose.eq(purpose)),
+        )
+        .filter(mailed_codes::expires_at.gt(Utc::now()))
+        .filter(mailed_codes::attempt_count.le(MAX_ATTEMPT_COUNT));
+
+    // The attempt is committed before the comparison, so that parallel guesses all count.
+    diesel::update(usable_code.clone())
+        .set(mailed_codes::attempt_count.eq(mailed_codes::attempt_count + 1))
+        .execute(&mut connection)
+        .await?;
+    diesel::delete(
+        usable_code.filter(mailed_codes::code_hash.eq(hash_code(state, email, typed_code))),
+    )
+    .returning(mailed_codes::user_id)
+    .get_result(&mut connection)
+    .await
+    .optional()?
+    .ok_or_else(|| ApiError::new(ErrorCode::InvalidCode, "code is wrong, expired or used"))
+}
+
+// The address is part of the hash, so that changing it voids the code.
+fn hash_code(state: &AppState, email: &str, code: &str) -> Vec<u8> {
+    let digits: String = code.chars().filter(char::is_ascii_digit).collect();
+    state
+        .token_keys
+        .hash_with_secret(&format!("mailed code\n{email}\n{digits}"))
+}
+
+#[derive(Serialize, Deserialize)]
+pub struct DeleteExpiredCodes;
+
+impl Job for DeleteExpiredCodes {
+    const KIND: &str = "delete_expired_codes";
+
+    async fn run(self, state: &AppState) -> anyhow::Result<()> {
+        diesel::delete(mailed_codes::table.filter(mailed_codes::expires_at.lt(Utc::now())))
+            .execute(&mut state.database.get_connection().await?)
+            .await?;
+        Ok(())
+    }
+}

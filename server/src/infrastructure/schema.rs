@@ -1,0 +1,334 @@
+// @generated automatically by Diesel CLI.
+
+pub mod sql_types {
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "code_purpose"))]
+    pub struct CodePurpose;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "content_status"))]
+    pub struct ContentStatus;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "language"))]
+    pub struct Language;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "listing_affiliation"))]
+    pub struct ListingAffiliation;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "listing_category"))]
+    pub struct ListingCategory;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "listing_status"))]
+    pub struct ListingStatus;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "upload_purpose"))]
+    pub struct UploadPurpose;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "user_role"))]
+    pub struct UserRole;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "user_status"))]
+    pub struct UserStatus;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "verification_status"))]
+    pub struct VerificationStatus;
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    apple_identities (subject) {
+        subject -> Text,
+        user_id -> Uuid,
+        refresh_token -> Nullable<Text>,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    blocks (blocker_id, blocked_id) {
+        blocker_id -> Uuid,
+        blocked_id -> Uuid,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    favorites (user_id, listing_id) {
+        user_id -> Uuid,
+        listing_id -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    jobs (id) {
+        id -> Int8,
+        kind -> Text,
+        payload -> Jsonb,
+        recurring -> Bool,
+        run_at -> Timestamptz,
+        attempt_count -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    listing_details (listing_id) {
+        listing_id -> Int4,
+        description -> Text,
+        address -> Text,
+        locality_id -> Int4,
+        exact_lat -> Float8,
+        exact_lng -> Float8,
+        booking_url -> Nullable<Text>,
+        order_url -> Nullable<Text>,
+        inquiry_url -> Nullable<Text>,
+        phone -> Nullable<Text>,
+        whatsapp -> Nullable<Text>,
+        approved -> Bool,
+        rejection_reason -> Nullable<Text>,
+        request_id -> Nullable<Uuid>,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ListingCategory;
+    use super::sql_types::ListingAffiliation;
+    use super::sql_types::ListingStatus;
+
+    listings (id) {
+        id -> Int4,
+        owner_id -> Uuid,
+        owner_active -> Bool,
+        name -> Text,
+        category -> ListingCategory,
+        affiliation -> ListingAffiliation,
+        neighborhood -> Nullable<Text>,
+        city -> Text,
+        region -> Text,
+        country -> Text,
+        metro -> Nullable<Text>,
+        time_zone -> Text,
+        address_hidden -> Bool,
+        lat -> Float8,
+        lng -> Float8,
+        hours -> Nullable<Json>,
+        photo_ids -> Array<Nullable<Uuid>>,
+        aliases -> Text,
+        status -> ListingStatus,
+        verified -> Bool,
+        rating_sum -> Int4,
+        rating_count -> Int4,
+        sort_key -> Int8,
+        version -> Int4,
+        created_at -> Timestamptz,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::CodePurpose;
+
+    mailed_codes (user_id, purpose) {
+        user_id -> Uuid,
+        purpose -> CodePurpose,
+        code_hash -> Bytea,
+        attempt_count -> Int4,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    rate_limit_counters (key_hash) {
+        key_hash -> Bytea,
+        request_count -> Int4,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    refresh_tokens (token_hash) {
+        token_hash -> Bytea,
+        session_id -> Uuid,
+        generation -> Int4,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    review_star_counts (listing_id, stars) {
+        listing_id -> Int4,
+        stars -> Int4,
+        review_count -> Int4,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ContentStatus;
+
+    reviews (id) {
+        id -> Uuid,
+        listing_id -> Int4,
+        author_id -> Uuid,
+        author_active -> Bool,
+        stars -> Int4,
+        text -> Text,
+        status -> ContentStatus,
+        reply_text -> Nullable<Text>,
+        replied_at -> Nullable<Timestamptz>,
+        created_at -> Timestamptz,
+        edited_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    sessions (id) {
+        id -> Uuid,
+        user_id -> Uuid,
+        expires_at -> Timestamptz,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::UploadPurpose;
+
+    uploads (id) {
+        id -> Uuid,
+        owner_id -> Nullable<Uuid>,
+        purpose -> UploadPurpose,
+        content_type -> Text,
+        width -> Nullable<Int4>,
+        height -> Nullable<Int4>,
+        reference_count -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::Language;
+    use super::sql_types::UserRole;
+    use super::sql_types::UserStatus;
+
+    users (id) {
+        id -> Uuid,
+        email -> Text,
+        email_confirmed -> Bool,
+        password_hash -> Nullable<Text>,
+        display_name -> Text,
+        search_name -> Text,
+        photo_id -> Nullable<Uuid>,
+        home_locality_id -> Nullable<Int4>,
+        home_area_id -> Nullable<Int4>,
+        home_city -> Nullable<Text>,
+        home_country -> Nullable<Text>,
+        language -> Language,
+        chat_visible -> Bool,
+        last_active_at -> Nullable<Timestamptz>,
+        invite_gate_enabled_at -> Nullable<Timestamptz>,
+        invite_code -> Nullable<Text>,
+        sound_on -> Bool,
+        role -> UserRole,
+        suspended_at -> Nullable<Timestamptz>,
+        deleted_at -> Nullable<Timestamptz>,
+        status -> UserStatus,
+        hidden -> Bool,
+        active_listing_count -> Int4,
+        last_seen_version -> Nullable<Text>,
+        tutorials_seen -> Array<Nullable<Text>>,
+        profile_update_done -> Bool,
+        terms_accepted_at -> Timestamptz,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::VerificationStatus;
+
+    verification_requests (id) {
+        id -> Uuid,
+        listing_id -> Int4,
+        document_id -> Nullable<Uuid>,
+        status -> VerificationStatus,
+        note -> Nullable<Text>,
+        rejection_reason -> Nullable<Text>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::joinable!(apple_identities -> users (user_id));
+diesel::joinable!(favorites -> listings (listing_id));
+diesel::joinable!(favorites -> users (user_id));
+diesel::joinable!(listing_details -> listings (listing_id));
+diesel::joinable!(listings -> users (owner_id));
+diesel::joinable!(mailed_codes -> users (user_id));
+diesel::joinable!(refresh_tokens -> sessions (session_id));
+diesel::joinable!(review_star_counts -> listings (listing_id));
+diesel::joinable!(reviews -> listings (listing_id));
+diesel::joinable!(reviews -> users (author_id));
+diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(uploads -> users (owner_id));
+diesel::joinable!(verification_requests -> listings (listing_id));
+diesel::joinable!(verification_requests -> uploads (document_id));
+
+diesel::allow_tables_to_appear_in_same_query!(
+    apple_identities,
+    blocks,
+    favorites,
+    jobs,
+    listing_details,
+    listings,
+    mailed_codes,
+    rate_limit_counters,
+    refresh_tokens,
+    review_star_counts,
+    reviews,
+    sessions,
+    uploads,
+    users,
+    verification_requests,
+);

@@ -1,0 +1,16 @@
+//! Tests of the API over real HTTP, each with a database of its own.
+#![allow(clippy::unwrap_used)]
+
+mod support;
+
+mod account;
+mod auth;
+mod chat;
+mod community;
+mod geocode;
+mod infrastructure;
+mod listings;
+mod moderation;
+mod reviews;
+mod search;
+mod uploads;
