@@ -1,0 +1,13 @@
+import type { ComponentType } from 'react';
+
+import type { TabParamList } from '@/lib/routes';
+
+export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
+  Directory: () => null,
+
+  Community: () => null,
+
+  Messages: () => null,
+
+  Profile: () => null,
+};

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+
+import {
+  restoreSession,
+  setApiUrl,
+  setTokenStorage,
+  startQueryPersistence,
+  subscribeToConnectivity,
+} from '@/api';
+import { restoreLanguage } from '@/i18n';
+import { restoreDrafts } from '@/lib/drafts';
+import type { TokenStorage } from '@/services/tokenStorage';
+
+/** Restores the device's stored state, without any request. Returns true once that has finished. */
+export function useStartup(apiUrl: string, tokenStorage: TokenStorage): boolean {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => subscribeToConnectivity(), []);
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    setTokenStorage(tokenStorage);
+    const persistence = startQueryPersistence();
+    // A part that cannot be read keeps its default, and the app still starts.
+    void Promise.allSettled([
+      persistence,
+      restoreLanguage(),
+      restoreSession(),
+      restoreDrafts(),
+    ]).then(() => setIsRestored(true));
+
+    return () => void persistence.then((stopPersistence) => stopPersistence());
+  }, [apiUrl, tokenStorage]);
+
+  return isRestored;
+}
