@@ -1,0 +1,2 @@
+export { useAccountToggle } from './hooks/useAccountToggle';
+export { useUpdateAccount } from './hooks/useUpdateAccount';
