@@ -38,10 +38,9 @@ export async function startServerProcess({
   const child = spawn(binaryPath, ['serve'], { env, stdio: ['ignore', 'inherit', 'inherit'] });
   await once(child, 'spawn');
 
-  // SIGINT skips the graceful shutdown, which would wait for idle keep-alive connections.
-  const interruptChild = (): boolean => child.kill('SIGINT');
-  process.on('exit', interruptChild);
-  const exited = once(child, 'close').finally(() => process.off('exit', interruptChild));
+  const terminateChild = (): boolean => child.kill();
+  process.on('exit', terminateChild);
+  const exited = once(child, 'close').finally(() => process.off('exit', terminateChild));
 
   while (!(await isHealthy(url))) {
     const exitStatus = child.exitCode ?? child.signalCode;
@@ -58,7 +57,7 @@ export async function startServerProcess({
       await promisify(execFile)(binaryPath, ['grant-moderator', email], { env });
     },
     stop: async () => {
-      interruptChild();
+      terminateChild();
       await exited;
     },
   };

@@ -1,0 +1,9 @@
+export { expect } from '@playwright/test';
+
+export { readBody } from '../../dev/seed/apiClient';
+export type { ApiUser } from '../../dev/seed/users';
+export { captureScreen } from './captureScreen';
+export type { Device } from './Device';
+export { type OpenDevice, test } from './fixtures';
+export type { TestBackend } from './TestBackend';
+export type { Translate } from './translator';
