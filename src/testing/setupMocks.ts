@@ -1,4 +1,4 @@
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
@@ -26,6 +26,9 @@ jest.mock('expo-localization', () => {
 });
 
 setUpTests();
+
+// @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The worklets mock schedules a frame on a real timer, which must run before the teardown.
 afterAll(async () => {
