@@ -26,6 +26,22 @@ pub mod sql_types {
     pub struct ListingStatus;
 
     #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "moderation_action_kind"))]
+    pub struct ModerationActionKind;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "report_reason"))]
+    pub struct ReportReason;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "report_status"))]
+    pub struct ReportStatus;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "report_target_type"))]
+    pub struct ReportTargetType;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
     #[diesel(postgres_type(name = "upload_purpose"))]
     pub struct UploadPurpose;
 
@@ -67,10 +83,47 @@ diesel::table! {
 diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
+    use super::sql_types::ContentStatus;
+
+    comments (id) {
+        id -> Uuid,
+        thread_id -> Uuid,
+        author_id -> Nullable<Uuid>,
+        text -> Text,
+        status -> ContentStatus,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
 
     favorites (user_id, listing_id) {
         user_id -> Uuid,
         listing_id -> Int4,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    follow_counts (user_id) {
+        user_id -> Uuid,
+        follower_count -> Int4,
+        following_count -> Int4,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    follows (follower_id, followee_id) {
+        follower_id -> Uuid,
+        followee_id -> Uuid,
         created_at -> Timestamptz,
     }
 }
@@ -166,6 +219,24 @@ diesel::table! {
 diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
+    use super::sql_types::ModerationActionKind;
+    use super::sql_types::ReportTargetType;
+
+    moderation_actions (id) {
+        id -> Uuid,
+        moderator_id -> Nullable<Uuid>,
+        kind -> ModerationActionKind,
+        target_type -> ReportTargetType,
+        target_id -> Text,
+        author_id -> Nullable<Uuid>,
+        reason -> Nullable<Text>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
 
     rate_limit_counters (key_hash) {
         key_hash -> Bytea,
@@ -182,6 +253,43 @@ diesel::table! {
         token_hash -> Bytea,
         session_id -> Uuid,
         generation -> Int4,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ReportTargetType;
+    use super::sql_types::ReportStatus;
+
+    report_groups (id) {
+        id -> Uuid,
+        target_type -> ReportTargetType,
+        target_id -> Text,
+        author_id -> Nullable<Uuid>,
+        status -> ReportStatus,
+        target_hidden -> Bool,
+        report_count -> Int4,
+        created_at -> Timestamptz,
+        decided_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ReportReason;
+
+    reports (id) {
+        id -> Uuid,
+        group_id -> Uuid,
+        ordinal -> Int4,
+        reporter_id -> Nullable<Uuid>,
+        reason -> ReportReason,
+        note -> Nullable<Text>,
+        snapshot -> Nullable<Jsonb>,
+        content_hash -> Bytea,
+        created_at -> Timestamptz,
     }
 }
 
@@ -231,6 +339,23 @@ diesel::table! {
 diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
+    use super::sql_types::ContentStatus;
+
+    threads (id) {
+        id -> Uuid,
+        author_id -> Nullable<Uuid>,
+        title -> Text,
+        body -> Text,
+        status -> ContentStatus,
+        comment_count -> Int4,
+        last_activity_at -> Timestamptz,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
     use super::sql_types::UploadPurpose;
 
     uploads (id) {
@@ -242,6 +367,18 @@ diesel::table! {
         height -> Nullable<Int4>,
         reference_count -> Int4,
         created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    user_name_words (word, user_id) {
+        word -> Text,
+        user_id -> Uuid,
+        previous_word -> Text,
+        all_words -> Text,
     }
 }
 
@@ -301,34 +438,50 @@ diesel::table! {
 }
 
 diesel::joinable!(apple_identities -> users (user_id));
+diesel::joinable!(comments -> threads (thread_id));
+diesel::joinable!(comments -> users (author_id));
 diesel::joinable!(favorites -> listings (listing_id));
 diesel::joinable!(favorites -> users (user_id));
+diesel::joinable!(follow_counts -> users (user_id));
 diesel::joinable!(listing_details -> listings (listing_id));
 diesel::joinable!(listings -> users (owner_id));
 diesel::joinable!(mailed_codes -> users (user_id));
 diesel::joinable!(refresh_tokens -> sessions (session_id));
+diesel::joinable!(report_groups -> users (author_id));
+diesel::joinable!(reports -> report_groups (group_id));
+diesel::joinable!(reports -> users (reporter_id));
 diesel::joinable!(review_star_counts -> listings (listing_id));
 diesel::joinable!(reviews -> listings (listing_id));
 diesel::joinable!(reviews -> users (author_id));
 diesel::joinable!(sessions -> users (user_id));
+diesel::joinable!(threads -> users (author_id));
 diesel::joinable!(uploads -> users (owner_id));
+diesel::joinable!(user_name_words -> users (user_id));
 diesel::joinable!(verification_requests -> listings (listing_id));
 diesel::joinable!(verification_requests -> uploads (document_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     apple_identities,
     blocks,
+    comments,
     favorites,
+    follow_counts,
+    follows,
     jobs,
     listing_details,
     listings,
     mailed_codes,
+    moderation_actions,
     rate_limit_counters,
     refresh_tokens,
+    report_groups,
+    reports,
     review_star_counts,
     reviews,
     sessions,
+    threads,
     uploads,
+    user_name_words,
     users,
     verification_requests,
 );
