@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getFileSource } from './apiAccess';
+import { getFileSource } from '@/api';
 import {
   createThemedStyles,
   fontFamilies,

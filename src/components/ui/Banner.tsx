@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useIsOnline } from './apiAccess';
+import { useIsOnline } from '@/api';
 import { radii, spacing, tones, useTheme, type Tone } from '@/theme';
 
 import type { Action } from './actions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from './apiAccess';
+import { getErrorMessage } from '@/api';
 
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';

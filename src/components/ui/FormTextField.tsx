@@ -11,11 +11,14 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Keeps what is under the field, such as suggestions, above the keyboard. */
+  scrollToTopOnChange?: boolean;
 }
 
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  scrollToTopOnChange = false,
   onChangeText,
   onBlur,
   ...props
@@ -46,6 +49,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
       onChangeText={(text) => {
         field.onChange(text);
         onChangeText?.(text);
+        if (scrollToTopOnChange) scrollIntoView?.(frameRef.current);
       }}
       onBlur={(event) => {
         field.onBlur();

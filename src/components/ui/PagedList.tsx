@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getErrorMessage } from './apiAccess';
+import { getErrorMessage } from '@/api';
 import { spacing, useTheme } from '@/theme';
 
 import { Banner } from './Banner';

@@ -53,5 +53,6 @@ export { TextField, type TextFieldProps } from './TextField';
 export { showToast } from './Toast';
 export { UiProvider } from './UiProvider';
 export { useAnnouncement } from './useAnnouncement';
+export { useControlStyles } from './useControlStyles';
 export { useDiscardConfirmation } from './useDiscardConfirmation';
 export { useRefreshControl } from './useRefreshControl';

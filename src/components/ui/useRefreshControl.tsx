@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOnline } from './apiAccess';
+import { useIsOnline } from '@/api';
 import { useTheme } from '@/theme';
 
 /** Pull to refresh whose spinner shows for the user's pull only, not for background refetches. */

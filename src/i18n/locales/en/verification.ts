@@ -1,1 +1,26 @@
-export const verification = {} as const;
+export const verification = {
+  title: 'Verification',
+  verified: 'Verified',
+  introTitle: 'Show that it’s your business',
+  introMessage: 'A moderator checks one document, and your page gets the Verified badge.',
+  privacy: 'Only moderators see this document. It is deleted after their decision.',
+  proof: {
+    label: 'Proof of ownership',
+    hint: 'A license, patente, tax notice or utility bill with the name of the business.',
+    required: 'Add a photo or a file of your document.',
+    addPhoto: 'Add a photo',
+    addPhotoHint: 'From the camera or your photos',
+    addFile: 'Choose a file',
+    addFileHint: 'A PDF or an image',
+    photo: 'Photo of the document',
+    tooLarge: 'This file is too large. Choose one under {{limit}} MB, or take a photo.',
+    unreadable: 'This file could not be opened. Choose a PDF or an image.',
+  },
+  note: 'Note for the moderator',
+  submit: 'Request verification',
+  rejected: 'Your last request was not approved.',
+  pendingTitle: 'Your request is in review',
+  pendingMessage: 'Sent on {{date}}. We will email you the moderator’s decision.',
+  approvedTitle: 'Your business is verified',
+  approvedMessage: 'Members see the Verified badge on your page.',
+} as const;

@@ -1,3 +1,120 @@
 import type { Translation } from '@/i18n/types';
 
-export const listingEditor: Translation<'listingEditor'> = {};
+export const listingEditor: Translation<'listingEditor'> = {
+  createTitle: 'Ajoute biznis ou',
+  editTitle: 'Modifye biznis la',
+  submit: 'Voye pou apwobasyon',
+  resubmit: 'Voye l ankò',
+  sendingPhotos: 'N ap voye foto yo…',
+  submitted: 'Li ale! Yon moderatè pral egzamine l.',
+  saved: 'Chanjman ou yo anrejistre.',
+  photos: {
+    add: 'Ajoute foto',
+    emptyHint: 'Jiska {{limit}} foto. Si pa gen foto, manm yo ap wè yon desen.',
+    hint: '{{photoCount}} sou {{limit}}. Peze yon foto pou mete l sou kouvèti a.',
+    label: 'Foto {{position}}',
+    cover: 'Kouvèti',
+    makeCover: 'Mete l sou kouvèti a',
+    view: 'Gade l an gwo',
+    failed: 'Gen yon foto ki pa t ale. Eseye ankò oswa retire l.',
+  },
+  about: {
+    title: 'Biznis ou',
+    description: 'Sa manm yo wè an premye.',
+    name: 'Non biznis la',
+    category: 'Kategori',
+    categoryRequired: 'Chwazi yon kategori.',
+    affiliation: 'Rapò ak kominote a',
+    affiliationRequired: 'Chwazi youn nan de yo.',
+    affiliationHints: {
+      haitian_owned: 'Mèt biznis la se Ayisyen oswa li gen rasin ayisyen.',
+      haitian_serving: 'Li ofri pwodui ayisyen oswa sèvis an kreyòl.',
+    },
+    descriptionLabel: 'Deskripsyon',
+    descriptionPlaceholder: 'Sa ou ofri, ak sa ki fè moun konnen w',
+  },
+  location: {
+    title: 'Kote li ye',
+    description: 'Pou manm ki toupre yo ka jwenn ou.',
+    address: 'Adrès',
+    addressPlaceholder: 'Dèlma 33, #12, bò legliz la',
+    locality: 'Vil oswa katye',
+    localityRequired: 'Chwazi vil ou oswa katye ou.',
+    chooseNearestTown: 'Chèche vil ki pi pre a',
+    changeLocality: 'Ou chwazi {{locality}}. Chanje l',
+    pin: 'Pwen sou kat la',
+    hideAddress: 'Kache adrès mwen',
+    hideAddressHint: 'Pou yon biznis lakay ou. Manm yo ap wè vil ou oswa katye ou sèlman.',
+  },
+  hours: {
+    title: 'Orè',
+    description: 'Si ou vle, nan lè kote biznis la ye a.',
+    addFirstSchedule: 'Ajoute orè',
+    addSchedule: 'Ajoute orè pou lòt jou',
+    removeSchedule: 'Retire orè sa a',
+    opens: 'Louvri a',
+    closes: 'Fèmen a',
+    closesNextDay: 'Li fèmen nan demen.',
+    addRange: 'Relouvri apre yon poz',
+    removeRange: 'Retire lè sa yo',
+    allDay: 'Louvri 24 sou 24',
+    closedDays: 'Fèmen: {{days}}',
+    daysRequired: 'Chwazi omwen yon jou pou chak orè.',
+    byAppointment: 'Sou randevou',
+  },
+  contact: {
+    title: 'Kontak ak lyen',
+    description: 'Chak ap vin yon bouton sou paj ou.',
+    phone: {
+      label: 'Telefòn',
+      placeholder: 'Nimewo lokal oswa entènasyonal',
+    },
+    whatsapp: {
+      label: 'WhatsApp',
+      placeholder: '+509 3412 3456',
+    },
+    bookingUrl: {
+      label: 'Lyen pou rezève',
+      placeholder: 'egzanp.com/rezeve',
+    },
+    orderUrl: {
+      label: 'Lyen pou kòmande',
+      placeholder: 'egzanp.com/meni',
+    },
+    inquiryUrl: {
+      label: 'Lyen pou poze kesyon',
+      placeholder: 'egzanp.com/kontak',
+    },
+  },
+  warnings: {
+    title: 'Ou vle anrejistre chanjman sa yo?',
+    returnsToReview:
+      'Si ou chanje non an oswa rapò ak kominote a, biznis ou ap soti nan anyè a jiskaske yon moderatè apwouve l ankò.',
+    losesVerification: 'Yon nouvo non ap retire badj Verifye a. Ou ka mande l ankò.',
+  },
+  myListings: {
+    title: 'Biznis mwen yo',
+    emptyTitle: 'Fè moun konnen biznis ou',
+    emptyMessage: 'Ajoute l nan anyè a pou kominote a ka jwenn ou.',
+    edit: 'Modifye {{name}}',
+    delete: 'Efase {{name}}',
+  },
+  statuses: {
+    pending: 'Ap tann apwobasyon',
+    active: 'Pibliye',
+    rejected: 'Pa apwouve',
+    hidden: 'Kache',
+  },
+  notices: {
+    pending: 'Se ou sèl ki ka wè l jiskaske yon moderatè apwouve l. N ap voye yon imèl ba ou.',
+    hidden:
+      'Li pa parèt nan anyè a akoz rapò oswa desizyon yon moderatè. Modifye l p ap fè l parèt ankò.',
+    rejectionReason: 'Rezon moderatè a:',
+  },
+  deletion: {
+    title: 'Ou vle efase {{name}}?',
+    message: 'Foto ak evalyasyon li yo ap efase tou. Ou p ap ka defèt sa.',
+    confirm: 'Efase biznis la',
+    done: 'Biznis la efase.',
+  },
+};

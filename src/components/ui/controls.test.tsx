@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderComponent } from '@/testing';
+import { selectOption } from '@/testing/selectOption';
+
+import { Avatar, Button, Select, Stars, TextField } from '.';
+
+test('a loading button ignores a press', async () => {
+  const onPress = jest.fn();
+  const { user } = await renderComponent(<Button loading label="Save" onPress={onPress} />);
+
+  await user.press(screen.getByRole('button', { name: 'Save', busy: true }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a password field can reveal its text', async () => {
+  const { user } = await renderComponent(<TextField secureTextEntry label="Password" />);
+
+  await user.press(screen.getByRole('button', { name: 'Show password' }));
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+test('the counter counts the code points of the normalized text', async () => {
+  await renderComponent(<TextField label="Name" value={' kwafe\u0300🌺 '} maxCharacters={80} />);
+
+  expect(screen.getByText('6/80')).toBeOnTheScreen();
+});
+
+test.each([
+  ['France', 'FR'],
+  ['All countries', null],
+])('choosing %s in a select reports %s', async (optionLabel, expectedValue) => {
+  const onChange = jest.fn();
+  const options = [
+    { value: 'HT', label: 'Haiti' },
+    { value: 'FR', label: 'France' },
+  ];
+  await renderComponent(
+    <Select
+      label="Country"
+      placeholder="All countries"
+      options={options}
+      value="HT"
+      onChange={onChange}
+    />,
+  );
+
+  await selectOption('Country', optionLabel);
+
+  expect(onChange).toHaveBeenCalledWith(expectedValue);
+});
+
+test('the owner icon of an avatar has a spoken name', async () => {
+  await renderComponent(<Avatar user={{ id: '1', displayName: 'Rose', isOwner: true }} />);
+
+  expect(screen.getByRole('img', { name: 'Business owner' })).toBeOnTheScreen();
+});
+
+test('stars speak the rating in the number format of the language', async () => {
+  await renderComponent(<Stars rating={4.5} />, { language: 'fr' });
+
+  expect(screen.getByRole('img', { name: 'Note de 4,5 sur 5' })).toBeOnTheScreen();
+});

@@ -1,0 +1,109 @@
+import { act, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { renderComponent } from '@/testing';
+
+import { ImageViewer, requestConfirmation, Sheet, showToast, Text, TextField } from '.';
+
+const CONFIRMATION = { title: 'Delete it?', message: 'It will be gone.', confirmLabel: 'Delete' };
+
+function NoteSheet({ dismissible }: { dismissible?: boolean }) {
+  const [isVisible, setIsVisible] = useState(true);
+  const [note, setNote] = useState('');
+  return (
+    <>
+      <Text>Screen content</Text>
+      <Sheet
+        title="Note"
+        visible={isVisible}
+        dismissible={dismissible}
+        onClose={() => setIsVisible(false)}
+      >
+        <TextField label="Text" value={note} onChangeText={setNote} />
+      </Sheet>
+    </>
+  );
+}
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Android calls the most recently added listener first. */
+async function pressBackButton() {
+  const listener = addBackListener.mock.lastCall?.[1] as () => boolean;
+  await act(() => listener());
+}
+
+describe('Sheet', () => {
+  test('hides the screen behind it from screen readers', async () => {
+    await renderComponent(<NoteSheet />);
+
+    expect(screen.queryByText('Screen content')).toBeNull();
+  });
+
+  test('returns the screen to screen readers when it closes', async () => {
+    const { user } = await renderComponent(<NoteSheet />);
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
+  });
+
+  test('keeps typed text whose state is outside of it', async () => {
+    const { user } = await renderComponent(<NoteSheet />);
+
+    await user.type(screen.getByLabelText('Text'), 'Mèsi');
+
+    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Mèsi');
+  });
+
+  test('has no close button when it is not dismissible', async () => {
+    await renderComponent(<NoteSheet dismissible={false} />);
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  });
+});
+
+test('the back button closes one overlay at a time, from the top', async () => {
+  await renderComponent(<NoteSheet />);
+  await act(() => void requestConfirmation(CONFIRMATION));
+
+  await pressBackButton();
+  expect(screen.getByRole('heading')).toHaveTextContent('Note');
+
+  await pressBackButton();
+  expect(screen.queryByRole('heading')).toBeNull();
+});
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('pressing %s resolves requestConfirmation to %s', async (name, expectedAnswer) => {
+  const { user } = await renderComponent(<Text>Screen content</Text>);
+  const { answer } = await act(() => ({ answer: requestConfirmation(CONFIRMATION) }));
+
+  await user.press(screen.getByRole('button', { name }));
+
+  await expect(answer).resolves.toBe(expectedAnswer);
+});
+
+test('a toast runs its action', async () => {
+  const { user } = await renderComponent(<Text>Screen content</Text>);
+  const onPress = jest.fn();
+  await act(() => showToast({ message: 'Removed', action: { label: 'Undo', onPress } }));
+
+  await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('the image viewer changes the photo without a gesture', async () => {
+  const sources = [{ uri: 'file:///1.jpg' }, { uri: 'file:///2.jpg' }];
+  const { user } = await renderComponent(
+    <ImageViewer sources={sources} index={0} onClose={jest.fn()} />,
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Next photo' }));
+
+  expect(screen.getByRole('img', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+});
