@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 
 import {
@@ -9,7 +10,14 @@ import {
 } from '@/api';
 import { restoreLanguage } from '@/i18n';
 import { restoreDrafts } from '@/lib/drafts';
+import { registerUserDataReset } from '@/lib/userData';
 import type { TokenStorage } from '@/services/tokenStorage';
+
+// The image cache holds private chat images and proof documents.
+registerUserDataReset(() => {
+  void Image.clearMemoryCache();
+  void Image.clearDiskCache();
+});
 
 /** Restores the device's stored state, without any request. Returns true once that has finished. */
 export function useStartup(apiUrl: string, tokenStorage: TokenStorage): boolean {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { i18n } from '@/i18n';
 
+import { isNewerVersion } from './appVersion';
 import { getDraft, MAX_DRAFT_COUNT, restoreDrafts, saveDraft } from './drafts';
 import { createListingLink, parseListingLink } from './listingLink';
 import { countCharacters, foldText } from './text';
@@ -86,4 +87,13 @@ describe('listing links', () => {
       expect(parseListingLink(url)).toBeNull();
     },
   );
+});
+
+test.each([
+  ['1.10.0', '1.9.0', true],
+  ['1.0.0', null, true],
+  ['1.0.0', '1.0.0', false],
+  ['1.2.9', '1.3.0', false],
+])('isNewerVersion(%s, %s) is %s', (version, baseline, expectedResult) => {
+  expect(isNewerVersion(version, baseline)).toBe(expectedResult);
 });

@@ -13,9 +13,9 @@ export type RootStackParamList = {
 
   // Auth
   Welcome: undefined;
-  SignUp: undefined;
-  SignIn: undefined;
-  ForgotPassword: { email?: string } | undefined;
+  SignUp: { email: string } | undefined;
+  SignIn: { email: string } | undefined;
+  ForgotPassword: { email: string } | undefined;
   ResetPassword: { email: string };
 
   // Account

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { AccountPrompts } from '@/screens/account/AccountPrompts';
+
 /** The background work and app-wide sheets that exist while a member is signed in. */
 export function MemberRuntime(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <AccountPrompts />
+    </>
+  );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { AccountSync } from '@/features/account';
+import { CameraHost } from '@/features/uploads';
 import { useReducedMotion } from '@/theme';
 
 import { accountScreens } from './groups/account';
@@ -9,7 +11,9 @@ import { communityScreens } from './groups/community';
 import { directoryScreens } from './groups/directory';
 import { listingEditorScreens } from './groups/listingEditor';
 import { moderationScreens } from './groups/moderation';
+import { onboardingScreens } from './groups/onboarding';
 import { reviewsScreens } from './groups/reviews';
+import { suspendedScreens } from './groups/suspended';
 import { MemberRuntime } from './MemberRuntime';
 import { RootStack } from './RootStack';
 import { overrideStackRouter } from './stackRouter';
@@ -19,8 +23,8 @@ import { useSessionStage, type SessionStage } from './useSessionStage';
 
 const SCREENS_BY_STAGE: Record<SessionStage, ReactElement> = {
   signedOut: authScreens,
-  suspended: authScreens,
-  onboarding: authScreens,
+  suspended: suspendedScreens,
+  onboarding: onboardingScreens,
   member: (
     <>
       <RootStack.Screen name="Tabs" component={TabNavigator} />
@@ -46,8 +50,11 @@ export function RootNavigator(): ReactElement {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
         UNSTABLE_router={overrideStackRouter}
       >
-        {SCREENS_BY_STAGE[stage]}
+        {/* The key also removes a route that two stages share. */}
+        <RootStack.Group navigationKey={stage}>{SCREENS_BY_STAGE[stage]}</RootStack.Group>
       </RootStack.Navigator>
+      {stage !== 'signedOut' && <AccountSync />}
+      {stage !== 'signedOut' && <CameraHost />}
       {stage === 'member' && <MemberRuntime />}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { TabParamList } from '@/lib/routes';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 
 export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
   Directory: () => null,
@@ -9,5 +10,5 @@ export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
 
   Messages: () => null,
 
-  Profile: () => null,
+  Profile: ProfileScreen,
 };

@@ -1,2 +1,12 @@
+export type { AccountChanges } from './api/updateAccount';
+export { AccountRestoredSheet } from './components/AccountRestoredSheet';
+export { AccountSync } from './components/AccountSync';
+export { ProfileCard } from './components/ProfileCard';
+export { ProfileFields } from './components/ProfileFields';
+export { ProfileSubmit } from './components/ProfileSubmit';
+export { UpdateAccountSheet } from './components/UpdateAccountSheet';
+export { useAccountDeletion } from './hooks/useAccountDeletion';
+export { useAccountFieldSync } from './hooks/useAccountFieldSync';
 export { useAccountToggle } from './hooks/useAccountToggle';
+export { useProfileForm } from './hooks/useProfileForm';
 export { useUpdateAccount } from './hooks/useUpdateAccount';

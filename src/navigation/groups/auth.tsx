@@ -1,9 +1,17 @@
-import { View } from 'react-native';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { SignUpScreen } from '@/screens/auth/SignUpScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 
 import { RootStack } from '../RootStack';
 
 export const authScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Welcome">{() => <View />}</RootStack.Screen>
+    <RootStack.Screen name="Welcome" component={WelcomeScreen} />
+    <RootStack.Screen name="SignUp" component={SignUpScreen} />
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
   </RootStack.Group>
 );

@@ -3,7 +3,7 @@ export const account = {
     displayName: 'Display name',
     displayNameHint: 'A first name or a nickname is fine.',
     homeCity: 'Home city',
-    homeCityHint: 'Shown on your profile. It is never read from your phone’s location.',
+    homeCityHint: 'Used to show businesses and members around you. It appears on your profile.',
     chooseCity: 'Choose a city',
     removeCity: 'Remove home city',
   },

@@ -46,6 +46,5 @@ export const auth = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your drafts, unsent messages and offline copies will be erased from this phone.',
-    pending: 'Signing out…',
   },
 } as const;

@@ -8,7 +8,8 @@ export const profile = {
   favorites: 'Favorites',
   myListings: 'My businesses',
   myReviews: 'My reviews',
-  publicProfile: 'See my public profile',
+  hidden:
+    'After reports, your profile is left out of search and Active nearby until a moderator restores it.',
   moderationQueue: 'Moderator queue',
   confirmEmail: {
     message: 'Confirm your email address to keep your account safe.',

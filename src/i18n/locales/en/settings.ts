@@ -8,7 +8,7 @@ export const settings = {
     chatVisibleDescription: 'Appear in Active nearby, and let members see when you are online.',
     blockedUsers: 'Blocked members',
   },
-  account: { title: 'Account', email: 'Email', confirmed: 'Confirmed' },
+  account: { title: 'Account', emailConfirmed: 'Email confirmed' },
   about: {
     title: 'About',
     version: 'Version {{version}}',

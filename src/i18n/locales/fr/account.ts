@@ -6,7 +6,7 @@ export const account: Translation<'account'> = {
     displayNameHint: 'Un prénom ou un surnom suffit.',
     homeCity: 'Ville de résidence',
     homeCityHint:
-      'Visible sur votre profil. Elle n’est jamais déduite de la position du téléphone.',
+      'Sert à afficher les entreprises et les membres autour de vous. Elle figure sur votre profil.',
     chooseCity: 'Choisir une ville',
     removeCity: 'Retirer la ville',
   },

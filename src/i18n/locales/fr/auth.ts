@@ -52,6 +52,5 @@ export const auth: Translation<'auth'> = {
     title: 'Fermer la session ?',
     message:
       'Vos brouillons, vos messages non envoyés et vos copies hors ligne seront effacés de ce téléphone.',
-    pending: 'Déconnexion…',
   },
 };

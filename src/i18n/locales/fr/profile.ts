@@ -10,7 +10,8 @@ export const profile: Translation<'profile'> = {
   favorites: 'Favoris',
   myListings: 'Mes entreprises',
   myReviews: 'Mes avis',
-  publicProfile: 'Voir mon profil public',
+  hidden:
+    'À la suite de signalements, votre profil n’apparaît ni dans la recherche ni parmi les membres actifs, jusqu’à ce que la modération le rétablisse.',
   moderationQueue: 'File de modération',
   confirmEmail: {
     message: 'Confirmez votre adresse e-mail pour protéger votre compte.',

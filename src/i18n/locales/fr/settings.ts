@@ -11,7 +11,7 @@ export const settings: Translation<'settings'> = {
       'Apparaître parmi les membres actifs à proximité et montrer quand vous êtes en ligne.',
     blockedUsers: 'Membres bloqués',
   },
-  account: { title: 'Compte', email: 'E-mail', confirmed: 'Confirmé' },
+  account: { title: 'Compte', emailConfirmed: 'E-mail confirmé' },
   about: {
     title: 'À propos',
     version: 'Version {{version}}',

@@ -5,7 +5,8 @@ export const account: Translation<'account'> = {
     displayName: 'Non ou',
     displayNameHint: 'Yon prenon oswa yon ti non jwèt sifi.',
     homeCity: 'Vil kote ou rete',
-    homeCityHint: 'L ap parèt sou pwofil ou. Nou pa janm pran l nan pozisyon telefòn ou.',
+    homeCityHint:
+      'Nou sèvi avè l pou montre biznis ak manm ki bò kote ou. L ap parèt sou pwofil ou.',
     chooseCity: 'Chwazi yon vil',
     removeCity: 'Retire vil la',
   },

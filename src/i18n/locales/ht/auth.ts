@@ -48,6 +48,5 @@ export const auth: Translation<'auth'> = {
     action: 'Dekonekte',
     title: 'Ou vle dekonekte?',
     message: 'N ap efase bouyon ou yo, mesaj ki poko ale yo ak sa ki te sere sou telefòn sa a.',
-    pending: 'N ap dekonekte ou…',
   },
 };

@@ -10,7 +10,8 @@ export const profile: Translation<'profile'> = {
   favorites: 'Favori',
   myListings: 'Biznis mwen yo',
   myReviews: 'Evalyasyon mwen yo',
-  publicProfile: 'Wè pwofil piblik mwen',
+  hidden:
+    'Yo rapòte pwofil ou. Li p ap parèt nan rechèch ni pami manm aktif yo jiskaske yon moderatè remete l.',
   moderationQueue: 'Lis moderasyon',
   confirmEmail: { message: 'Konfime adrès imèl ou pou pwoteje kont ou.', action: 'Konfime' },
 };

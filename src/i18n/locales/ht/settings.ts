@@ -10,7 +10,7 @@ export const settings: Translation<'settings'> = {
     chatVisibleDescription: 'Parèt pami manm ki aktif toupre yo, epi kite yo wè lè ou konekte.',
     blockedUsers: 'Manm ou bloke',
   },
-  account: { title: 'Kont', email: 'Imèl', confirmed: 'Konfime' },
+  account: { title: 'Kont', emailConfirmed: 'Imèl konfime' },
   about: {
     title: 'Konsènan nou',
     version: 'Vèsyon {{version}}',

@@ -1,0 +1,3 @@
+export { LegalPageRow } from './LegalPageRow';
+export { LEGAL_PAGES } from './legalPages';
+export { TermsNotice } from './TermsNotice';

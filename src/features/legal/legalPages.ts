@@ -1,0 +1,13 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { getApiUrl } from '@/api';
+import { getLanguage } from '@/i18n';
+
+export const LEGAL_PAGES = ['terms', 'privacy', 'community-standards', 'account-deletion'] as const;
+
+export type LegalPage = (typeof LEGAL_PAGES)[number];
+
+/** Opens one of the server's public pages, in the active language. */
+export function openLegalPage(page: LegalPage): void {
+  void openBrowserAsync(`${getApiUrl()}/legal/${page}?language=${getLanguage()}`);
+}

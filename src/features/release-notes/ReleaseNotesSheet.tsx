@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Markdown from 'react-native-markdown-display';
+
+import { Badge, Button, CoverArt, Sheet } from '@/components/ui';
+import { getAppVersion } from '@/lib/appVersion';
+import { createThemedStyles, fontFamilies, radii, spacing, typography } from '@/theme';
+
+export function ReleaseNotesSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation(['releaseNotes', 'settings']);
+  const markdownStyles = useMarkdownStyles();
+
+  return (
+    <Sheet
+      visible
+      title={t('title')}
+      onClose={onDismiss}
+      footer={<Button label={t('dismiss')} onPress={onDismiss} />}
+    >
+      <View style={styles.cover}>
+        <CoverArt category="other" seed={1} />
+        <Badge tone="scrim" label={t('settings:about.version', { version: getAppVersion() })} />
+      </View>
+      <Markdown style={markdownStyles}>{t('markdown')}</Markdown>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    minHeight: 96,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    padding: spacing.md,
+    borderRadius: radii.bubble,
+    overflow: 'hidden',
+  },
+});
+
+const useMarkdownStyles = createThemedStyles(({ colors }) => ({
+  body: { ...typography.body, color: colors.foregroundSecondary, gap: spacing.xs },
+  heading3: { ...typography.heading, color: colors.foreground },
+  paragraph: { marginTop: 0, marginBottom: spacing.md },
+  // Android ignores a custom font family when a weight is set.
+  strong: { fontFamily: fontFamilies.semibold, fontWeight: 'normal', color: colors.foreground },
+}));

@@ -1,0 +1,2 @@
+export { ReleaseNotesSheet } from './ReleaseNotesSheet';
+export { useReleaseNotes } from './useReleaseNotes';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSessionStore } from '@/api';
+import { Banner, Button, ScrollScreen, Text } from '@/components/ui';
+import { AppleSignInButton, BrandHero, BrandStatusBar } from '@/features/auth';
+import { TermsNotice } from '@/features/legal';
+import { LanguageSelector } from '@/features/settings';
+import type { ScreenProps } from '@/lib/routes';
+import { spacing } from '@/theme';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const hasSessionExpired = useSessionStore((state) => state.notice === 'expired');
+
+  return (
+    <ScrollScreen edgeToEdge header={<BrandStatusBar />} contentStyle={styles.content}>
+      <BrandHero />
+      <View style={styles.body}>
+        <View style={styles.headline}>
+          <Text role="heading" variant="display">
+            {t('welcome.title')}
+          </Text>
+          <Text color="foregroundSecondary">{t('welcome.subtitle')}</Text>
+        </View>
+        <LanguageSelector />
+        {hasSessionExpired && <Banner message={t('welcome.sessionExpired')} />}
+        <View style={styles.actions}>
+          <Button label={t('welcome.signUp')} onPress={() => navigation.navigate('SignUp')} />
+          <AppleSignInButton />
+          <Button
+            variant="secondary"
+            label={t('welcome.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <TermsNotice />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: 0 },
+  body: { gap: 20, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  headline: { gap: spacing.md },
+  actions: { gap: spacing.md },
+});

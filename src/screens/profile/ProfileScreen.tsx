@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { reloadCurrentUser, useCurrentUser } from '@/api';
+import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen, TabHeader } from '@/components/ui';
+import { ProfileCard } from '@/features/account';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'settings']);
+  const { navigate } = useNavigation();
+  const user = useCurrentUser();
+
+  return (
+    <ScrollScreen header={<TabHeader title={t('title')} />} onRefresh={reloadCurrentUser}>
+      <OfflineBanner />
+      {user.hidden && <Banner tone="warning" icon="eye-off-outline" message={t('hidden')} />}
+      <ProfileCard />
+      <RowGroup>
+        <ListRow
+          icon="heart-outline"
+          title={t('favorites')}
+          onPress={() => navigate('Favorites')}
+        />
+        <ListRow
+          icon="storefront-outline"
+          title={t('myListings')}
+          onPress={() => navigate('MyListings')}
+        />
+        <ListRow icon="star-outline" title={t('myReviews')} onPress={() => navigate('MyReviews')} />
+      </RowGroup>
+      <RowGroup>
+        {user.role === 'moderator' && (
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('moderationQueue')}
+            onPress={() => navigate('ModerationQueue')}
+          />
+        )}
+        <ListRow
+          icon="settings-outline"
+          title={t('settings:title')}
+          onPress={() => navigate('Settings')}
+        />
+      </RowGroup>
+      {!user.emailConfirmed && (
+        <Banner
+          icon="mail-unread-outline"
+          message={t('confirmEmail.message')}
+          action={{ label: t('confirmEmail.action'), onPress: () => navigate('ConfirmEmail') }}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
