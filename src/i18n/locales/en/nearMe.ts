@@ -1,1 +1,24 @@
-export const nearMe = {} as const;
+export const nearMe = {
+  label: 'Near me',
+  locating: 'Finding where you are. Your position never leaves this phone.',
+  resultCount_one: '{{count}} business near you',
+  resultCount_other: '{{count}} businesses near you',
+  closestToHome: 'Closest to {{city}}',
+  chooseCity: 'Choose your city',
+  noHomeCity: 'Or choose your home city to see the closest businesses.',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
+  denied: {
+    title: 'Location isn’t allowed',
+    message:
+      'Near me reads your position once per tap, and it never leaves this phone. You can allow it in settings.',
+  },
+  disabled: {
+    title: 'Location is turned off',
+    message: 'Turn on location in your phone’s settings, then try again.',
+  },
+  unavailable: {
+    title: 'We couldn’t find where you are',
+    message: 'Try again outdoors or near a window.',
+  },
+} as const;

@@ -1,3 +1,51 @@
 import type { Translation } from '@/i18n/types';
 
-export const directory: Translation<'directory'> = {};
+export const directory: Translation<'directory'> = {
+  showMap: 'Carte',
+  showList: 'Liste',
+  searchLabel: 'Rechercher une entreprise',
+  searchPlaceholder: 'Griot, coiffeur, Montréal…',
+  correctedSearch: 'Résultats pour « {{text}} ».',
+  searching: 'Recherche dans tout l’annuaire',
+  unreachable: 'Kote Nou est injoignable. Voici ce qui a été enregistré.',
+  categories: {
+    restaurant: 'Restaurants',
+    salon: 'Salons',
+    professional_service: 'Services',
+    shop: 'Boutiques',
+    other: 'Autres',
+  },
+  empty: {
+    title: 'Aucune entreprise ne correspond. Effacez les filtres ou ajoutez la vôtre.',
+    offline: 'Hors ligne, la recherche porte sur les entreprises enregistrées sur ce téléphone.',
+    nearbyTitle: 'Aucune entreprise à moins de {{distance}}',
+    nearbyMessage: 'Cherchez plus loin, ou ajoutez la première.',
+    searchEverywhere: 'Chercher partout',
+    addListing: 'Ajouter votre entreprise',
+  },
+  filters: {
+    title: 'Filtres',
+    active_one: 'Filtres, {{count}} actif',
+    active_other: 'Filtres, {{count}} actifs',
+    category: 'Catégorie',
+    country: 'Pays',
+    region: 'Région',
+    city: 'Ville',
+    all: {
+      country: 'Tous les pays',
+      region: 'Toutes les régions',
+      city: 'Toutes les villes',
+    },
+    clear: 'Effacer les filtres',
+    reset: 'Effacer',
+    apply: 'Appliquer',
+    applyWithCount_one: 'Voir {{count}} entreprise',
+    applyWithCount_other: 'Voir {{count}} entreprises',
+  },
+  map: {
+    pin: '{{category}} sur la carte',
+    empty: 'Aucune entreprise ne correspond.',
+    failureMessage: 'Toutes les entreprises restent dans la liste.',
+    backToList: 'Voir la liste',
+  },
+};

@@ -1,3 +1,26 @@
 import type { Translation } from '@/i18n/types';
 
-export const nearMe: Translation<'nearMe'> = {};
+export const nearMe: Translation<'nearMe'> = {
+  label: 'Près de moi',
+  locating: 'Localisation en cours. Votre position ne quitte jamais ce téléphone.',
+  resultCount_one: '{{count}} entreprise près de vous',
+  resultCount_other: '{{count}} entreprises près de vous',
+  closestToHome: 'Les plus proches : {{city}}',
+  chooseCity: 'Choisir votre ville',
+  noHomeCity: 'Ou choisissez votre ville pour voir les entreprises les plus proches.',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
+  denied: {
+    title: 'Localisation non autorisée',
+    message:
+      '« Près de moi » lit votre position une fois par appui, et elle ne quitte jamais ce téléphone. Vous pouvez l’autoriser dans les réglages.',
+  },
+  disabled: {
+    title: 'La localisation est désactivée',
+    message: 'Activez la localisation dans les réglages du téléphone, puis réessayez.',
+  },
+  unavailable: {
+    title: 'Votre position est introuvable',
+    message: 'Réessayez dehors ou près d’une fenêtre.',
+  },
+};

@@ -1,3 +1,51 @@
 import type { Translation } from '@/i18n/types';
 
-export const directory: Translation<'directory'> = {};
+export const directory: Translation<'directory'> = {
+  showMap: 'Kat',
+  showList: 'Lis',
+  searchLabel: 'Chèche biznis',
+  searchPlaceholder: 'Griyo, kwafè, Okap…',
+  correctedSearch: 'Men rezilta pou “{{text}}”.',
+  searching: 'N ap chèche nan tout anyè a',
+  unreachable: 'Nou pa ka jwenn Kote Nou. Men sa ki te sere yo.',
+  categories: {
+    restaurant: 'Restoran',
+    salon: 'Salon',
+    professional_service: 'Sèvis',
+    shop: 'Boutik',
+    other: 'Lòt',
+  },
+  empty: {
+    title: 'Pa gen biznis ki koresponn. Retire filtè yo oswa ajoute pa ou.',
+    offline: 'San entènèt, nou chèche sèlman nan biznis ki sere sou telefòn sa a.',
+    nearbyTitle: 'Poko gen biznis a mwens pase {{distance}}',
+    nearbyMessage: 'Chèche pi lwen, oswa vin premye nan zòn nan.',
+    searchEverywhere: 'Chèche toupatou',
+    addListing: 'Ajoute biznis ou',
+  },
+  filters: {
+    title: 'Filtè',
+    active_one: 'Filtè, {{count}} aktif',
+    active_other: 'Filtè, {{count}} aktif',
+    category: 'Kategori',
+    country: 'Peyi',
+    region: 'Rejyon',
+    city: 'Vil',
+    all: {
+      country: 'Tout peyi',
+      region: 'Tout rejyon',
+      city: 'Tout vil',
+    },
+    clear: 'Retire filtè yo',
+    reset: 'Retire',
+    apply: 'Aplike',
+    applyWithCount_one: 'Wè {{count}} biznis',
+    applyWithCount_other: 'Wè {{count}} biznis',
+  },
+  map: {
+    pin: '{{category}} sou kat la',
+    empty: 'Pa gen biznis ki koresponn.',
+    failureMessage: 'Ou ka toujou jwenn tout biznis yo nan lis la.',
+    backToList: 'Wè lis la',
+  },
+};

@@ -1,3 +1,26 @@
 import type { Translation } from '@/i18n/types';
 
-export const nearMe: Translation<'nearMe'> = {};
+export const nearMe: Translation<'nearMe'> = {
+  label: 'Toupre m',
+  locating: 'N ap chèche kote ou ye. Pozisyon ou pa janm kite telefòn sa a.',
+  resultCount_one: '{{count}} biznis toupre ou',
+  resultCount_other: '{{count}} biznis toupre ou',
+  closestToHome: 'Sa ki pi pre {{city}}',
+  chooseCity: 'Chwazi vil ou',
+  noHomeCity: 'Oswa chwazi vil ou pou wè biznis ki pi pre yo.',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
+  denied: {
+    title: 'Nou pa gen aksè a pozisyon ou',
+    message:
+      '“Toupre m” li pozisyon ou sèlman lè ou peze l, epi pozisyon an pa janm kite telefòn sa a. Ou ka bay aksè a nan paramèt yo.',
+  },
+  disabled: {
+    title: 'Lokalizasyon an etenn',
+    message: 'Limen lokalizasyon an nan paramèt telefòn ou, epi eseye ankò.',
+  },
+  unavailable: {
+    title: 'Nou pa rive jwenn kote ou ye',
+    message: 'Eseye ankò deyò oswa bò yon fenèt.',
+  },
+};

@@ -1,0 +1,20 @@
+export { findCachedSummary } from './api/findCachedSummary';
+export { listingKeys } from './api/listingKeys';
+export { CATEGORIES, CATEGORY_ICONS, getPinAppearance } from './categories';
+export {
+  DETAIL_COVER_HEIGHT,
+  ListingDetailContent,
+} from './components/detail/ListingDetailContent';
+export { ListingCard, ListingCardSkeletons } from './components/ListingCard';
+export { ListingCover } from './components/ListingCover';
+export { ListingRow } from './components/ListingRow';
+export { shareListing } from './externalLinks';
+export { formatListingLocality } from './formatListingLocality';
+export { useListing } from './hooks/useListing';
+export {
+  isWholeListing,
+  type Category,
+  type Hours,
+  type Listing,
+  type ListingSummary,
+} from './types';

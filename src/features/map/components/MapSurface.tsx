@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/services';
+import type { MapViewProps } from '@/services/map';
+import { createThemedStyles, useTheme } from '@/theme';
+import { onlineManager } from '@tanstack/react-query';
+
+const LOAD_TIMEOUT_MS = 30_000;
+
+interface MapSurfaceProps extends Omit<MapViewProps, 'onLoad' | 'onLoadError'> {
+  /** Drawn over the map once it has loaded. */
+  overlay?: ReactNode;
+  renderFailure: (retry: () => void) => ReactElement;
+}
+
+/** The map service's view with its loading and failure states. It fills its parent. */
+export function MapSurface({ overlay, renderFailure, ...mapProps }: MapSurfaceProps): ReactElement {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { MapView } = useServices().map;
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  const handleLoad = useCallback(() => setStatus('loaded'), []);
+  // A tile that fails after the style has loaded leaves the map usable.
+  const handleLoadError = useCallback(
+    () => setStatus((current) => (current === 'loading' ? 'failed' : current)),
+    [],
+  );
+
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const timer = setTimeout(handleLoadError, LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status, handleLoadError]);
+
+  useEffect(() => {
+    if (status !== 'failed') return;
+    return onlineManager.subscribe((isOnline) => isOnline && setStatus('loading'));
+  }, [status]);
+
+  if (status === 'failed') return renderFailure(() => setStatus('loading'));
+  return (
+    <View style={styles.surface}>
+      <MapView {...mapProps} onLoad={handleLoad} onLoadError={handleLoadError} />
+      {status === 'loaded' ? (
+        overlay
+      ) : (
+        <ActivityIndicator
+          aria-label={t('loading')}
+          color={colors.accent}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  surface: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+}));

@@ -1,0 +1,3 @@
+export { MapThumbnail } from './components/MapThumbnail';
+export type { PinAppearance } from './components/PinDisc';
+export { PinPicker } from './components/PinPicker';
