@@ -30,6 +30,12 @@ setUpTests();
 // @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+// The test renderer has no native view handles, which every sheet's scroll view reports.
+const { warn } = console;
+console.warn = (...messages: unknown[]) => {
+  if (messages[0] !== "Couldn't find the scrollable node handle id!") warn(...messages);
+};
+
 // The worklets mock schedules a frame on a real timer, which must run before the teardown.
 afterAll(async () => {
   jest.useRealTimers();

@@ -1,9 +1,31 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import { renderComponent } from '@/testing';
 import { selectOption } from '@/testing/selectOption';
 
 import { Avatar, Button, Select, Stars, TextField } from '.';
+
+const COUNTRY_OPTIONS = [
+  { value: 'HT', label: 'Haiti' },
+  { value: 'FR', label: 'France' },
+];
+
+function CountrySelect({ onChange }: { onChange: (country: string | null) => void }) {
+  const [country, setCountry] = useState<string | null>('HT');
+  return (
+    <Select
+      label="Country"
+      placeholder="All countries"
+      options={COUNTRY_OPTIONS}
+      value={country}
+      onChange={(value) => {
+        setCountry(value);
+        onChange(value);
+      }}
+    />
+  );
+}
 
 test('a loading button ignores a press', async () => {
   const onPress = jest.fn();
@@ -33,19 +55,7 @@ test.each([
   ['All countries', null],
 ])('choosing %s in a select reports %s', async (optionLabel, expectedValue) => {
   const onChange = jest.fn();
-  const options = [
-    { value: 'HT', label: 'Haiti' },
-    { value: 'FR', label: 'France' },
-  ];
-  await renderComponent(
-    <Select
-      label="Country"
-      placeholder="All countries"
-      options={options}
-      value="HT"
-      onChange={onChange}
-    />,
-  );
+  await renderComponent(<CountrySelect onChange={onChange} />);
 
   await selectOption('Country', optionLabel);
 

@@ -11,6 +11,7 @@ export { ListingRow } from './components/ListingRow';
 export { shareListing } from './externalLinks';
 export { formatListingLocality } from './formatListingLocality';
 export { useListing } from './hooks/useListing';
+export { parseMinuteOfDay } from './hours/weekTime';
 export {
   isWholeListing,
   type Category,

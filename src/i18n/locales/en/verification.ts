@@ -1,6 +1,5 @@
 export const verification = {
   title: 'Verification',
-  verified: 'Verified',
   introTitle: 'Show that it’s your business',
   introMessage: 'A moderator checks one document, and your page gets the Verified badge.',
   privacy: 'Only moderators see this document. It is deleted after their decision.',

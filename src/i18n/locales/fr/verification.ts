@@ -2,7 +2,6 @@ import type { Translation } from '@/i18n/types';
 
 export const verification: Translation<'verification'> = {
   title: 'Vérification',
-  verified: 'Vérifié',
   introTitle: 'Prouvez que c’est votre entreprise',
   introMessage: 'Un modérateur examine un document, puis votre fiche reçoit le badge Vérifié.',
   privacy: 'Seuls les modérateurs voient ce document. Il est supprimé après leur décision.',

@@ -2,7 +2,6 @@ import type { Translation } from '@/i18n/types';
 
 export const verification: Translation<'verification'> = {
   title: 'Verifikasyon',
-  verified: 'Verifye',
   introTitle: 'Montre se biznis pa w',
   introMessage: 'Yon moderatè ap tcheke yon dokiman, epi paj ou ap gen badj Verifye a.',
   privacy: 'Se moderatè yo sèlman ki wè dokiman sa a. N ap efase l apre desizyon yo.',

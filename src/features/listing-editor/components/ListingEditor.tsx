@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Divider, ScrollScreen, StackHeader } from '@/components/ui';
+import type { Listing } from '@/features/listings';
+
+import { useDeleteListing } from '../hooks/useDeleteListing';
+import { useListingEditor } from '../hooks/useListingEditor';
+import { AboutSection } from './AboutSection';
+import { ContactSection } from './ContactSection';
+import { HoursSection } from './HoursSection';
+import { ListingStatusNotice } from './ListingStatusNotice';
+import { LocationSection } from './LocationSection';
+import { PhotosSection } from './PhotosSection';
+
+interface ListingEditorProps {
+  /** Absent for a new listing. A later value is ignored, so a refetch never resets the form. */
+  initialListing?: Listing;
+}
+
+export function ListingEditor({ initialListing }: ListingEditorProps): ReactElement {
+  const { t } = useTranslation(['listingEditor', 'common']);
+  const [listing] = useState(initialListing);
+  const { form, photos, submit, exitToOwnListings } = useListingEditor(listing);
+  const { errors, isSubmitting } = form.formState;
+
+  function getSubmitLabel(): string {
+    if (photos.isUploading) return t('sendingPhotos');
+    if (!listing) return t('submit');
+    return listing.status === 'rejected' ? t('resubmit') : t('common:actions.save');
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title={listing ? t('editTitle') : t('createTitle')} />}
+      footer={
+        <>
+          {errors.root?.message ? <Banner tone="error" message={errors.root.message} /> : null}
+          <Button
+            label={getSubmitLabel()}
+            loading={isSubmitting || photos.isUploading}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {listing && <ListingStatusNotice listing={listing} />}
+      <PhotosSection form={form} photos={photos} listingId={listing?.id} />
+      <AboutSection form={form} listing={listing} />
+      <Divider />
+      <LocationSection form={form} />
+      <Divider />
+      <HoursSection form={form} />
+      <Divider />
+      <ContactSection form={form} />
+      {listing && <DeleteButton listing={listing} onDeleted={exitToOwnListings} />}
+    </ScrollScreen>
+  );
+}
+
+interface DeleteButtonProps {
+  listing: Listing;
+  onDeleted: () => void;
+}
+
+function DeleteButton({ listing, onDeleted }: DeleteButtonProps): ReactElement {
+  const { t } = useTranslation('listingEditor');
+  const { confirmDeletion, isDeleting } = useDeleteListing(listing, onDeleted);
+  return (
+    <Button
+      variant="destructive"
+      icon="trash-outline"
+      label={t('deletion.confirm')}
+      loading={isDeleting}
+      onPress={confirmDeletion}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormSubmit } from '@/api';
+import { requestConfirmation, showToast, useDiscardConfirmation } from '@/components/ui';
+import type { Listing } from '@/features/listings';
+import { useImageUploads, type ImageUploads } from '@/features/uploads';
+import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
+
+import { saveListing } from '../api/listingMutations';
+import { getChangeWarnings } from '../listingChanges';
+import {
+  createFormValues,
+  listingFormSchema,
+  MAX_PHOTO_COUNT,
+  type ListingForm,
+  type ListingFormValues,
+  type ListingInput,
+} from '../listingForm';
+
+interface ListingEditorState {
+  form: ListingForm;
+  photos: ImageUploads;
+  submit: () => Promise<void>;
+  exitToOwnListings: () => void;
+}
+
+export function useListingEditor(listing: Listing | undefined): ListingEditorState {
+  const { t } = useTranslation(['listingEditor', 'common']);
+  const navigation = useNavigation();
+  // The draft restores the form if the system ends the app, as Android may behind the photo picker.
+  const draftKey = listing ? `listing:${listing.id}:${listing.version}` : 'listing:new';
+  const [restoredDraft] = useState(() => getDraft<ListingFormValues>(draftKey));
+  const [defaultValues] = useState(() => restoredDraft ?? createFormValues(listing));
+  const form = useForm({ resolver: zodResolver(listingFormSchema), defaultValues });
+  useFormDraft(draftKey, form);
+
+  const photos = useImageUploads({
+    purpose: 'listing_photo',
+    limit: MAX_PHOTO_COUNT,
+    initialImages: listing?.photos,
+  });
+
+  const hasUnsavedChanges = form.formState.isDirty || photos.isDirty || restoredDraft !== undefined;
+  const allowLeaving = useDiscardConfirmation(hasUnsavedChanges, () => clearDraft(draftKey));
+
+  function finishEditing(): void {
+    clearDraft(draftKey);
+    allowLeaving();
+  }
+
+  function exitToOwnListings(): void {
+    finishEditing();
+    navigation.dispatch(StackActions.popTo('MyListings'));
+  }
+
+  async function confirmWarnings(input: ListingInput): Promise<boolean> {
+    const warnings = getChangeWarnings(listing, input);
+    if (warnings.length === 0) return true;
+    return requestConfirmation({
+      title: t('warnings.title'),
+      message: warnings.map((warning) => t(`warnings.${warning}`)).join('\n\n'),
+      confirmLabel: t('common:actions.save'),
+      cancelLabel: t('common:discard.cancel'),
+    });
+  }
+
+  async function submitInput(input: ListingInput): Promise<void> {
+    if (photos.hasFailure) {
+      form.setError('root', { message: t('photos.failed') });
+      return;
+    }
+    if (!(await confirmWarnings(input))) return;
+    await saveListing(listing, { ...input, photoIds: photos.uploadIds });
+    showToast({ tone: 'success', message: listing ? t('saved') : t('submitted') });
+    if (listing) {
+      finishEditing();
+      navigation.goBack();
+    } else {
+      exitToOwnListings();
+    }
+  }
+
+  const submit = useFormSubmit(form, submitInput);
+  return { form, photos, submit, exitToOwnListings };
+}

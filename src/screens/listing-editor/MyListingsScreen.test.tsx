@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPage, failRequest, mockApi, renderScreen } from '@/testing';
+import { buildListing } from '@/testing/builders/listings';
+
+import { MyListingsScreen } from './MyListingsScreen';
+
+test.each([
+  ['pending', 'In review'],
+  ['active', 'Live'],
+  ['rejected', 'Not approved'],
+  ['hidden', 'Hidden'],
+] as const)('a listing with the status %s is labelled "%s"', async (status, expectedLabel) => {
+  mockApi.get('/me/listings', buildPage([buildListing({ status })]));
+
+  await renderScreen(MyListingsScreen);
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a rejected listing shows the reason', async () => {
+  const listing = buildListing({ status: 'rejected', rejectionReason: 'Add the street number.' });
+  mockApi.get('/me/listings', buildPage([listing]));
+
+  await renderScreen(MyListingsScreen);
+
+  expect(await screen.findByText('Add the street number.')).toBeOnTheScreen();
+});
+
+test('the empty state leads to the editor', async () => {
+  mockApi.get('/me/listings', buildPage([]));
+  const { user, getCurrentRoute } = await renderScreen(MyListingsScreen);
+
+  await user.press(await screen.findByRole('button', { name: 'Add your business' }));
+
+  expect(getCurrentRoute()?.name).toBe('ListingEditor');
+});
+
+test('Retry loads the list after an error', async () => {
+  mockApi
+    .get('/me/listings', buildPage([buildListing({ name: 'Kay Manman' })]))
+    .mockReturnValueOnce(failRequest('server'));
+  const { user } = await renderScreen(MyListingsScreen);
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Kay Manman')).toBeOnTheScreen();
+});
+
+test('a deleted listing leaves the list even when the refresh fails', async () => {
+  mockApi
+    .get('/me/listings', failRequest('network'))
+    .mockReturnValueOnce(buildPage([buildListing({ name: 'Kay Manman' })]));
+  mockApi.delete('/listings/{id}');
+  const { user } = await renderScreen(MyListingsScreen);
+
+  await user.press(await screen.findByRole('button', { name: 'Delete Kay Manman' }));
+  await user.press(screen.getByRole('button', { name: 'Delete business' }));
+
+  expect(await screen.findByText('Put your business on the map')).toBeOnTheScreen();
+});
