@@ -1,1 +1,4 @@
-
+mod deletion;
+mod email_confirmation;
+mod legal_pages;
+mod profile;

@@ -1,1 +1,5 @@
-
+mod command_line;
+mod contract;
+mod jobs;
+mod migrations;
+mod requests;

@@ -1,1 +1,5 @@
-
+mod creation;
+mod editing;
+mod favorites;
+mod verification;
+mod visibility;

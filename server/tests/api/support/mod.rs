@@ -2,6 +2,7 @@ mod app;
 mod builders;
 mod client;
 mod database;
+mod listing_fixture;
 mod smtp_server;
 
 use std::time::{Duration, Instant};
@@ -10,6 +11,7 @@ pub use app::{ServerInstance, TestApp};
 pub use builders::{PASSWORD, TestUser, create_png, merge_json};
 pub use client::{ApiClient, ApiResponse};
 pub use database::TestDatabase;
+pub use listing_fixture::ListingFixture;
 pub use serde_json::{Value, json};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
