@@ -5,8 +5,15 @@ import { emulateSafeArea } from './safeArea';
 import { supportNativeFileParts } from './formData';
 import { installPolyfills } from './polyfills';
 
+/** Expo's own web link opens Metro's port, which does not serve the API. */
+function redirectToProxy(): void {
+  const proxyPort = process.env.EXPO_PUBLIC_PROXY_PORT;
+  if (proxyPort && window.location.port !== proxyPort) window.location.port = proxyPort;
+}
+
 /** Applies the browser fixes, and the emulation that `?safeArea&fontScale=2` selects. */
 export function configureBrowserPreview(): void {
+  redirectToProxy();
   installPolyfills();
   supportNativeFileParts();
 
