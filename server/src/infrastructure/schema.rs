@@ -169,6 +169,22 @@ diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
     use super::sql_types::ListingCategory;
+
+    listing_facets (id) {
+        id -> Int8,
+        city_id -> Int4,
+        category -> ListingCategory,
+        country -> Text,
+        region -> Text,
+        city -> Text,
+        listing_count -> Int4,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ListingCategory;
     use super::sql_types::ListingAffiliation;
     use super::sql_types::ListingStatus;
 
@@ -199,6 +215,10 @@ diesel::table! {
         version -> Int4,
         created_at -> Timestamptz,
         updated_at -> Timestamptz,
+        listed -> Bool,
+        city_id -> Int4,
+        search_version -> Int8,
+        search_terms -> Tsvector,
     }
 }
 
@@ -321,6 +341,18 @@ diesel::table! {
         replied_at -> Nullable<Timestamptz>,
         created_at -> Timestamptz,
         edited_at -> Nullable<Timestamptz>,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    search_vocabulary (id) {
+        id -> Int8,
+        term -> Text,
+        listing_count -> Int4,
+        name_count -> Int4,
     }
 }
 
@@ -469,6 +501,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     follows,
     jobs,
     listing_details,
+    listing_facets,
     listings,
     mailed_codes,
     moderation_actions,
@@ -478,6 +511,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     reports,
     review_star_counts,
     reviews,
+    search_vocabulary,
     sessions,
     threads,
     uploads,

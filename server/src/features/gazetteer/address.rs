@@ -21,8 +21,9 @@ const STREET_SUFFIXES: &[&str] = &[
 /// Street types written before the name in French, and after it in English.
 const BILINGUAL_STREET_TYPES: &[&str] = &["ave", "avenue", "blvd", "boulevard", "place"];
 /// Words that may stand between a street prefix and the street's name.
-const PARTICLES: &[&str] =
-    &["d", "de", "del", "des", "du", "l", "la", "le", "saint", "sainte", "san", "st", "ste"];
+const PARTICLES: &[&str] = &[
+    "d", "de", "del", "des", "du", "l", "la", "le", "saint", "sainte", "san", "st", "ste",
+];
 
 /// A set of word indexes, one bit per word of the address.
 pub(super) type WordSet = u32;
@@ -43,7 +44,10 @@ pub(super) struct Phrase {
 }
 
 pub(super) fn parse_phrases(address: &str) -> Vec<Phrase> {
-    let folded_segments: Vec<String> = address.split([',', ';', '\n', '(', ')']).map(fold_text).collect();
+    let folded_segments: Vec<String> = address
+        .split([',', ';', '\n', '(', ')'])
+        .map(fold_text)
+        .collect();
     let mut phrases = Vec::new();
     let mut word_count = 0;
     // The locality is near the end, so a long address loses its first words.
@@ -56,7 +60,9 @@ pub(super) fn parse_phrases(address: &str) -> Vec<Phrase> {
             phrases.push(Phrase {
                 words: range.clone().map(|index| 1 << (word_count + index)).sum(),
                 keys: build_keys(&words[range.clone()]),
-                is_street: street_flags[range.clone()].iter().all(|is_street| *is_street),
+                is_street: street_flags[range.clone()]
+                    .iter()
+                    .all(|is_street| *is_street),
                 is_whole_segment: other_words.all(|word| contains_digit(word)),
                 is_first: segment_index == 0 && range.start == 0,
                 is_last: word_count == 0 && range.end == words.len(),
@@ -129,7 +135,11 @@ mod tests {
 
     fn is_street(address: &str, key: &str) -> bool {
         let phrases = parse_phrases(address);
-        phrases.iter().find(|phrase| phrase.keys.iter().any(|k| k == key)).unwrap().is_street
+        phrases
+            .iter()
+            .find(|phrase| phrase.keys.iter().any(|k| k == key))
+            .unwrap()
+            .is_street
     }
 
     #[test]

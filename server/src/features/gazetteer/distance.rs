@@ -26,11 +26,17 @@ mod tests {
 
     #[test]
     fn distance_from_equator_to_pole_is_a_quarter_circumference() {
-        assert_eq!(calculate_distance_km(0.0, -72.0, 90.0, 0.0).round(), 10_008.0);
+        assert_eq!(
+            calculate_distance_km(0.0, -72.0, 90.0, 0.0).round(),
+            10_008.0
+        );
     }
 
     #[test]
     fn distance_crosses_the_antimeridian() {
-        assert_eq!(calculate_distance_km(0.0, 179.5, 0.0, -179.5).round(), 111.0);
+        assert_eq!(
+            calculate_distance_km(0.0, 179.5, 0.0, -179.5).round(),
+            111.0
+        );
     }
 }

@@ -38,11 +38,16 @@ impl Gazetteer {
         let matches = self.match_phrases(&phrases);
 
         let named = matches.names.iter().map(|name_match| {
-            (name_match.name.locality_id, name_match.phrase.words, score_name(name_match))
+            (
+                name_match.name.locality_id,
+                name_match.phrase.words,
+                score_name(name_match),
+            )
         });
-        let postal = matches.postal_code.iter().map(|postal| {
-            (postal.record.locality_id, 0, POSTAL_LOCALITY_SCORE)
-        });
+        let postal = matches
+            .postal_code
+            .iter()
+            .map(|postal| (postal.record.locality_id, 0, POSTAL_LOCALITY_SCORE));
         // An address with an unknown village still offers the main cities of its region.
         let regional = matches
             .areas
@@ -55,7 +60,12 @@ impl Gazetteer {
             .chain(postal)
             .chain(regional)
             .filter_map(|(id, name_words, base_score)| {
-                Some(build_candidate(self.find_record(id)?, name_words, base_score, &matches))
+                Some(build_candidate(
+                    self.find_record(id)?,
+                    name_words,
+                    base_score,
+                    &matches,
+                ))
             })
             .collect();
         candidates.sort_by_key(|candidate| Reverse(candidate.score));
@@ -103,7 +113,9 @@ fn build_candidate(
     let parent_words = matches
         .names
         .iter()
-        .filter(|parent| [locality.city_id, locality.metro_id].contains(&Some(parent.name.locality_id)))
+        .filter(|parent| {
+            [locality.city_id, locality.metro_id].contains(&Some(parent.name.locality_id))
+        })
         .filter(|parent| parent.name.locality_id != locality.id && !parent.phrase.is_street)
         .map(|parent| parent.phrase.words);
     let explained_words = area_words

@@ -40,6 +40,10 @@ pub async fn geocode_address(
     query: Query<GeocodeQuery>,
 ) -> ApiResult<Json<Page<GeocodeSuggestion>>> {
     validate_fields(&*query, language)?;
-    let items = get_gazetteer().suggest_localities(&query.q, query.mode.unwrap_or_default(), language);
-    Ok(Json(Page { items, next_cursor: None }))
+    let items =
+        get_gazetteer().suggest_localities(&query.q, query.mode.unwrap_or_default(), language);
+    Ok(Json(Page {
+        items,
+        next_cursor: None,
+    }))
 }

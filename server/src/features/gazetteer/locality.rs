@@ -35,11 +35,15 @@ impl Gazetteer {
         let city = parent_city.as_ref().unwrap_or(&record);
         Some(Locality {
             id,
-            neighborhood: parent_city.is_some().then(|| record.names.default.to_owned()),
+            neighborhood: parent_city
+                .is_some()
+                .then(|| record.names.default.to_owned()),
             city: city.names.default.to_owned(),
             region: self.get_area_names(record.region_code).default.to_owned(),
             country: record.country_code.to_owned(),
-            metro: self.find_metro(&record).map(|metro| metro.names.default.to_owned()),
+            metro: self
+                .find_metro(&record)
+                .map(|metro| metro.names.default.to_owned()),
             metro_id: record.metro_id,
             city_id: city.id,
             time_zone: record.time_zone.to_owned(),
@@ -50,7 +54,8 @@ impl Gazetteer {
 
     /// Returns `(lat, lng)` with one lookup, where `find_locality` needs four.
     pub fn find_center(&self, id: i32) -> Option<(f64, f64)> {
-        self.find_record(id).map(|record| (record.center.lat, record.center.lng))
+        self.find_record(id)
+            .map(|record| (record.center.lat, record.center.lng))
     }
 
     /// Refines the chosen locality to the neighborhood of the pin at `lat` and `lng`, if it has
@@ -68,13 +73,17 @@ impl Gazetteer {
             return Vec::new();
         };
         let areas = [record.region_code, record.country_code].map(|code| self.get_area_names(code));
-        [self.find_metro(&record), self.find_parent_city(&record), Some(record)]
-            .into_iter()
-            .flatten()
-            .map(|locality| locality.names)
-            .chain(areas)
-            .flat_map(Names::into_spellings)
-            .collect()
+        [
+            self.find_metro(&record),
+            self.find_parent_city(&record),
+            Some(record),
+        ]
+        .into_iter()
+        .flatten()
+        .map(|locality| locality.names)
+        .chain(areas)
+        .flat_map(Names::into_spellings)
+        .collect()
     }
 
     pub(super) fn find_parent_city(&self, record: &LocalityRecord) -> Option<LocalityRecord> {

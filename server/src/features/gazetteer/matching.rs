@@ -57,13 +57,24 @@ impl Gazetteer {
         for phrase in phrases {
             for key in &phrase.keys {
                 if phrase.is_whole_segment || key.len() >= MIN_EMBEDDED_KEY_LENGTH {
-                    names.extend(build_matches(phrase, MatchKind::Exact, self.find_names(key)));
+                    names.extend(build_matches(
+                        phrase,
+                        MatchKind::Exact,
+                        self.find_names(key),
+                    ));
                 }
                 if phrase.is_last {
-                    names.extend(build_matches(phrase, MatchKind::Prefix, self.complete_name(key)));
+                    names.extend(build_matches(
+                        phrase,
+                        MatchKind::Prefix,
+                        self.complete_name(key),
+                    ));
                 }
                 let area_codes = self.find_area_codes(phrase, key).into_iter();
-                areas.extend(area_codes.map(|area_code| AreaMatch { words: phrase.words, area_code }));
+                areas.extend(area_codes.map(|area_code| AreaMatch {
+                    words: phrase.words,
+                    area_code,
+                }));
             }
         }
 
@@ -72,22 +83,40 @@ impl Gazetteer {
             .map(|name_match| name_match.phrase.words)
             .chain(areas.iter().map(|area| area.words))
             .fold(0, |union, words| union | words);
-        for phrase in phrases.iter().filter(|phrase| phrase.words & !known_words != 0) {
-            names.extend(build_matches(phrase, MatchKind::Misspelling, self.find_similar_names(phrase)));
+        for phrase in phrases
+            .iter()
+            .filter(|phrase| phrase.words & !known_words != 0)
+        {
+            names.extend(build_matches(
+                phrase,
+                MatchKind::Misspelling,
+                self.find_similar_names(phrase),
+            ));
         }
 
-        let postal_code = phrases.iter().find_map(|phrase| self.match_postal_code(phrase));
-        AddressMatches { names, areas, postal_code }
+        let postal_code = phrases
+            .iter()
+            .find_map(|phrase| self.match_postal_code(phrase));
+        AddressMatches {
+            names,
+            areas,
+            postal_code,
+        }
     }
 
     fn find_names(&self, key: &str) -> Vec<NameRecord> {
-        scan_names(&[&self.prominent_names, &self.minor_names], &[key, "\t"].concat())
+        scan_names(
+            &[&self.prominent_names, &self.minor_names],
+            &[key, "\t"].concat(),
+        )
     }
 
     fn complete_name(&self, prefix: &str) -> Vec<NameRecord> {
         let mut names = match prefix.len() {
             ..MIN_PREFIX_LENGTH => Vec::new(),
-            MIN_PREFIX_LENGTH..MIN_MINOR_PREFIX_LENGTH => scan_names(&[&self.prominent_names], prefix),
+            MIN_PREFIX_LENGTH..MIN_MINOR_PREFIX_LENGTH => {
+                scan_names(&[&self.prominent_names], prefix)
+            }
             _ => scan_names(&[&self.prominent_names, &self.minor_names], prefix),
         };
         names.sort_by_key(|name| Reverse(name.rank));
@@ -107,7 +136,11 @@ impl Gazetteer {
         let Some(key) = phrase.keys.last().filter(is_eligible) else {
             return Vec::new();
         };
-        let max_edit_count = if key.len() >= MIN_LENGTH_FOR_TWO_EDITS { 2 } else { 1 };
+        let max_edit_count = if key.len() >= MIN_LENGTH_FOR_TWO_EDITS {
+            2
+        } else {
+            1
+        };
         let letters = collect_letters(key);
         let mut names = scan_names(&[&self.prominent_names], &key[..1]);
         // The two cheap bounds spare most names the quadratic distance calculation.
@@ -123,9 +156,15 @@ impl Gazetteer {
         if phrase.is_street {
             Vec::new()
         } else if phrase.is_last && !phrase.is_first && key.len() >= MIN_AREA_PREFIX_LENGTH {
-            self.area_names.find_by_prefix(key).filter_map(|row| row.read_remaining().last()).collect()
+            self.area_names
+                .find_by_prefix(key)
+                .filter_map(|row| row.read_remaining().last())
+                .collect()
         } else {
-            self.area_names.find_all(key).map(|mut row| row.read_text()).collect()
+            self.area_names
+                .find_all(key)
+                .map(|mut row| row.read_text())
+                .collect()
         }
     }
 
@@ -135,17 +174,25 @@ impl Gazetteer {
             return None;
         }
         let record = CenterRecord::parse(self.postal_codes.find_first(phrase.keys.first()?)?)?;
-        Some(PostalMatch { words: phrase.words, record })
+        Some(PostalMatch {
+            words: phrase.words,
+            record,
+        })
     }
 }
 
 fn scan_names(tables: &[&Table], prefix: &str) -> Vec<NameRecord> {
-    tables.iter().flat_map(|table| table.find_by_prefix(prefix)).filter_map(NameRecord::parse).collect()
+    tables
+        .iter()
+        .flat_map(|table| table.find_by_prefix(prefix))
+        .filter_map(NameRecord::parse)
+        .collect()
 }
 
 /// Returns a bit set of the bytes in `key`. One edit removes at most one of them.
 fn collect_letters(key: &str) -> u32 {
-    key.bytes().fold(0, |letters, byte| letters | 1 << (byte % 32))
+    key.bytes()
+        .fold(0, |letters, byte| letters | 1 << (byte % 32))
 }
 
 fn build_matches(
@@ -153,5 +200,7 @@ fn build_matches(
     kind: MatchKind,
     names: Vec<NameRecord>,
 ) -> impl Iterator<Item = NameMatch<'_>> {
-    names.into_iter().map(move |name| NameMatch { phrase, kind, name })
+    names
+        .into_iter()
+        .map(move |name| NameMatch { phrase, kind, name })
 }

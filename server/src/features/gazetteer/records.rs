@@ -30,7 +30,11 @@ impl Names {
             Language::Fr => &[self.french],
             Language::Ht => &[self.creole, self.french],
         };
-        preferences.iter().copied().find(|name| !name.is_empty()).unwrap_or(self.default)
+        preferences
+            .iter()
+            .copied()
+            .find(|name| !name.is_empty())
+            .unwrap_or(self.default)
     }
 
     pub fn into_spellings(self) -> impl Iterator<Item = &'static str> {
@@ -42,7 +46,10 @@ impl Names {
 }
 
 fn read_coordinates(row: &mut Row) -> Option<Coordinates> {
-    Some(Coordinates { lat: row.read_number()?, lng: row.read_number()? })
+    Some(Coordinates {
+        lat: row.read_number()?,
+        lng: row.read_number()?,
+    })
 }
 
 #[derive(Clone, Debug)]
@@ -86,7 +93,11 @@ pub(super) struct NameRecord {
 
 impl NameRecord {
     pub fn parse(mut row: Row) -> Option<Self> {
-        Some(Self { key: row.read_text(), rank: row.read_number()?, locality_id: row.read_number()? })
+        Some(Self {
+            key: row.read_text(),
+            rank: row.read_number()?,
+            locality_id: row.read_number()?,
+        })
     }
 }
 
@@ -99,6 +110,9 @@ pub(super) struct CenterRecord {
 
 impl CenterRecord {
     pub fn parse(mut row: Row) -> Option<Self> {
-        Some(Self { center: read_coordinates(&mut row)?, locality_id: row.read_number()? })
+        Some(Self {
+            center: read_coordinates(&mut row)?,
+            locality_id: row.read_number()?,
+        })
     }
 }

@@ -35,7 +35,9 @@ pub struct Gazetteer {
 impl Gazetteer {
     fn load() -> Option<Self> {
         let mut content = String::new();
-        GzDecoder::new(COMPRESSED_FILE).read_to_string(&mut content).ok()?;
+        GzDecoder::new(COMPRESSED_FILE)
+            .read_to_string(&mut content)
+            .ok()?;
         let mut content: &'static str = content.leak();
         let mut read_table = |name| Table::split_off(&mut content, name);
         Some(Self {
@@ -56,7 +58,10 @@ impl Gazetteer {
 
     /// Returns the names of a country (`HT`) or region (`HT.11`); they are empty for an unknown code.
     pub(super) fn get_area_names(&self, area_code: &str) -> Names {
-        self.areas.find_first(area_code).map(Names::parse).unwrap_or_default()
+        self.areas
+            .find_first(area_code)
+            .map(Names::parse)
+            .unwrap_or_default()
     }
 
     /// Returns the gzip trailer, whose CRC-32 and length change with the file's content.
@@ -69,7 +74,12 @@ impl Gazetteer {
         self.prominent_names.find_all(folded_word).any(|row| {
             let id = row.read_remaining().last().and_then(|id| id.parse().ok());
             let record = id.and_then(|id| self.find_record(id));
-            record.is_some_and(|record| record.names.into_spellings().any(|name| fold_text(name) == folded_word))
+            record.is_some_and(|record| {
+                record
+                    .names
+                    .into_spellings()
+                    .any(|name| fold_text(name) == folded_word)
+            })
         })
     }
 

@@ -56,9 +56,14 @@ impl Gazetteer {
         self.rank_candidates(query)
             .into_iter()
             .filter_map(|Candidate { locality, pin, .. }| match mode {
-                GeocodeMode::Address => self
-                    .describe_locality(locality.id, language)
-                    .map(|suggestion| GeocodeSuggestion { lat: pin.lat, lng: pin.lng, ..suggestion }),
+                GeocodeMode::Address => {
+                    self.describe_locality(locality.id, language)
+                        .map(|suggestion| GeocodeSuggestion {
+                            lat: pin.lat,
+                            lng: pin.lng,
+                            ..suggestion
+                        })
+                }
                 GeocodeMode::City => {
                     self.describe_locality(locality.city_id.unwrap_or(locality.id), language)
                 }
@@ -74,7 +79,8 @@ impl Gazetteer {
         let locality = self.find_locality(id)?;
         let title = record.names.localize(language);
         let mut parent_names = vec![
-            self.find_parent_city(&record).map_or("", |city| city.names.localize(language)),
+            self.find_parent_city(&record)
+                .map_or("", |city| city.names.localize(language)),
             self.get_area_names(record.region_code).localize(language),
             self.localize_country(record.country_code, language),
         ];

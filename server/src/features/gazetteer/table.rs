@@ -34,15 +34,22 @@ impl Table {
         let byte_count = header.strip_prefix(name)?.trim_start().parse().ok()?;
         let (body, remainder) = remainder.split_at_checked(byte_count)?;
         *content = remainder;
-        Some(Self { lines: body.split_terminator('\n').collect() })
+        Some(Self {
+            lines: body.split_terminator('\n').collect(),
+        })
     }
 
     /// Returns the rows whose key starts with `prefix`, positioned at the key.
     pub fn find_by_prefix(&self, prefix: &str) -> impl Iterator<Item = Row> + use<'_> {
         let start = self.lines.partition_point(|line| *line < prefix);
         let candidates = &self.lines[start..];
-        let row_count = candidates.iter().take_while(|line| line.starts_with(prefix)).count();
-        candidates[..row_count].iter().map(|line| Row(line.split('\t')))
+        let row_count = candidates
+            .iter()
+            .take_while(|line| line.starts_with(prefix))
+            .count();
+        candidates[..row_count]
+            .iter()
+            .map(|line| Row(line.split('\t')))
     }
 
     /// Returns the rows whose key is `key`, positioned after the key.

@@ -1,10 +1,9 @@
-use diesel::QueryResult;
+//! The search terms of each listing: deriving them, and keeping them current.
 
-use crate::infrastructure::database::DatabaseConnection;
+mod document;
+pub mod lexemes;
+mod service;
+mod synonyms;
 
-pub async fn index_listings(
-    _connection: &mut DatabaseConnection,
-    _listing_ids: &[i32],
-) -> QueryResult<()> {
-    Ok(())
-}
+pub use service::{ReindexListings, index_listings};
+pub use synonyms::{is_synonym_word, singularize_word};

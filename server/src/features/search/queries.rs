@@ -1,0 +1,169 @@
+//! The queries that load listing cards. Each has one sensible plan whatever its bound values,
+//! so all of them run on generic-plan connections.
+
+use diesel::{
+    prelude::*,
+    sql_types::{BigInt, Nullable},
+};
+use diesel_async::RunQueryDsl;
+use diesel_full_text_search::TsVectorExtensions;
+
+use super::{
+    conditions::Condition,
+    filters::is_listed_for_viewer,
+    sql::{CubeDistance, ListingPredicate, abs, bind_tsquery, to_earth_point, ts_match_vq},
+};
+use crate::{
+    features::{access::Viewer, gazetteer::Locality, listings::ListingCard},
+    infrastructure::{database::DatabaseConnection, schema::listings},
+};
+
+/// The GIN index finds every match before they are sorted, which is slow for a common condition.
+/// One that may match more listings than this is first tried on the next rows in order.
+const MAX_RARE_MATCH_COUNT: i64 = 1_000;
+const RATING_WINDOW_SIZE: i64 = 1_500;
+const DISTANCE_WINDOW_SIZE: i64 = 500;
+
+diesel::alias!(listings as window_listings: WindowListings);
+define_sql_function!(fn coalesce(value: Nullable<BigInt>, fallback: BigInt) -> BigInt);
+
+/// A card with its `sort_key`.
+pub(super) type RatedCard = (ListingCard, i64);
+/// A card with its straight-line distance in meters.
+pub(super) type NearbyCard = (ListingCard, f64);
+
+pub(super) async fn load_cards_by_id(
+    connection: &mut DatabaseConnection,
+    predicate: ListingPredicate,
+    listing_ids: &[i32],
+) -> QueryResult<Vec<ListingCard>> {
+    listings::table
+        .filter(listings::id.eq_any(listing_ids))
+        .filter(predicate)
+        .order(listings::id)
+        .select(ListingCard::as_select())
+        .load(connection)
+        .await
+}
+
+/// Reads an index that is ordered by `sort_key`, from `before_key` down.
+pub(super) async fn load_top_rated(
+    connection: &mut DatabaseConnection,
+    predicate: ListingPredicate,
+    before_key: i64,
+    limit: i64,
+) -> QueryResult<Vec<RatedCard>> {
+    listings::table
+        .filter(predicate)
+        .filter(listings::sort_key.lt(before_key))
+        .order(listings::sort_key.desc())
+        .limit(limit)
+        .select((ListingCard::as_select(), listings::sort_key))
+        .load(connection)
+        .await
+}
+
+pub(super) async fn load_top_rated_matches(
+    connection: &mut DatabaseConnection,
+    viewer: &Viewer,
+    condition: &Condition,
+    before_key: i64,
+    limit: i64,
+) -> QueryResult<Vec<RatedCard>> {
+    if condition.max_match_count > MAX_RARE_MATCH_COUNT {
+        let window_key = window_listings.field(listings::sort_key);
+        let window_end = window_listings
+            .filter(
+                window_listings
+                    .field(listings::listed)
+                    .and(window_key.lt(before_key)),
+            )
+            .order(window_key.desc())
+            .offset(RATING_WINDOW_SIZE)
+            .select(window_key)
+            .single_value();
+        let predicate = is_match_without_index(viewer, condition)
+            .and(listings::sort_key.gt(coalesce(window_end, 0)));
+        let cards = load_top_rated(connection, Box::new(predicate), before_key, limit).await?;
+        if cards.len() as i64 == limit {
+            return Ok(cards);
+        }
+    }
+    // An expression has no index, which keeps the planner from reading the whole table in order.
+    let unindexed_key = listings::sort_key + 0;
+    listings::table
+        .filter(is_listed_for_viewer(viewer).and(is_match(condition)))
+        .filter(unindexed_key.lt(before_key))
+        .order(unindexed_key.desc())
+        .limit(limit)
+        .select((ListingCard::as_select(), listings::sort_key))
+        .load(connection)
+        .await
+}
+
+/// Loads the listings nearest to `origin` that are further than `after_distance`.
+pub(super) async fn load_nearest(
+    connection: &mut DatabaseConnection,
+    viewer: &Viewer,
+    condition: Option<&Condition>,
+    origin: &Locality,
+    after_distance: f64,
+    limit: i64,
+) -> QueryResult<Vec<NearbyCard>> {
+    let origin = to_earth_point(origin.lat, origin.lng, 0);
+    let distance = CubeDistance::new(
+        to_earth_point(listings::lat, listings::lng, listings::id),
+        origin,
+    );
+    let select_cards = |predicate: ListingPredicate| {
+        listings::table
+            .filter(predicate.and(distance.gt(after_distance)))
+            .limit(limit)
+            .select((ListingCard::as_select(), distance))
+    };
+    let Some(condition) = condition else {
+        return select_cards(is_listed_for_viewer(viewer))
+            .order(distance)
+            .load(connection)
+            .await;
+    };
+
+    // As with `sort_key`, an expression keeps the planner off the distance index.
+    let unindexed_distance = abs(distance);
+    if condition.max_match_count > MAX_RARE_MATCH_COUNT {
+        let (lat, lng, id) = window_listings.fields((listings::lat, listings::lng, listings::id));
+        let window_distance = CubeDistance::new(to_earth_point(lat, lng, id), origin);
+        let window_ids = window_listings
+            .filter(
+                window_listings
+                    .field(listings::listed)
+                    .and(window_distance.gt(after_distance)),
+            )
+            .order(window_distance)
+            .limit(DISTANCE_WINDOW_SIZE)
+            .select(id);
+        let predicate =
+            is_match_without_index(viewer, condition).and(listings::id.eq_any(window_ids));
+        let cards = select_cards(Box::new(predicate))
+            .order(unindexed_distance)
+            .load(connection)
+            .await?;
+        if cards.len() as i64 == limit {
+            return Ok(cards);
+        }
+    }
+    let predicate = is_listed_for_viewer(viewer).and(is_match(condition));
+    select_cards(Box::new(predicate))
+        .order(unindexed_distance)
+        .load(connection)
+        .await
+}
+
+pub(super) fn is_match(condition: &Condition) -> ListingPredicate {
+    Box::new(listings::search_terms.matches(bind_tsquery(&condition.tsquery)))
+}
+
+pub(super) fn is_match_without_index(viewer: &Viewer, condition: &Condition) -> ListingPredicate {
+    let is_match = ts_match_vq(listings::search_terms, bind_tsquery(&condition.tsquery));
+    Box::new(is_listed_for_viewer(viewer).and(is_match))
+}
