@@ -24,13 +24,14 @@ async function checkPort(variableName: string, value: string): Promise<number> {
   }
 }
 
-async function seedIfEmpty(databaseName: string, backend: Backend): Promise<void> {
+async function seedIfEmpty(backend: Backend): Promise<void> {
+  const { databaseName } = backend;
   const users = await runSql(databaseName, 'SELECT 1 FROM users LIMIT 1');
   if (users.length > 0) return;
 
   console.log(`Seeding the database ${databaseName}…`);
   try {
-    await seedDatabase(backend.server);
+    await seedDatabase(backend);
   } catch (error) {
     throw new Error(`Seeding failed; drop the database ${databaseName} to retry. ${error}`);
   }
@@ -65,7 +66,7 @@ async function runDevelopmentStack(): Promise<void> {
     inboxPort,
     environment: { PUBLIC_URL: `${appUrl}${API_PATH}` },
   });
-  await seedIfEmpty(databaseName, backend);
+  await seedIfEmpty(backend);
   await startProxy(`http://localhost:${metroPort}`, backend, {
     port: proxyPort,
     host: ALL_INTERFACES,

@@ -27,7 +27,7 @@ export interface AppleServer extends HttpService {
   revokedTokens: string[];
 }
 
-function signIdentityToken(identity: AppleIdentity): Promise<string> {
+export function signIdentityToken(identity: AppleIdentity): Promise<string> {
   return new SignJWT({ ...identity, email_verified: true })
     .setProtectedHeader(SIGNING_KEY_HEADER)
     .setIssuer(ISSUER)

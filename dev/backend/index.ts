@@ -14,6 +14,7 @@ export interface BackendOptions extends ServerProcessOptions {
 }
 
 export interface Backend {
+  databaseName: string;
   server: ServerProcess;
   inbox: MailInbox;
   apple: AppleServer;
@@ -45,6 +46,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   });
 
   return {
+    databaseName: options.databaseName,
     server,
     inbox,
     apple,

@@ -1,4 +1,5 @@
-import type { ServerProcess } from '../backend/serverProcess';
+import type { Backend } from '../backend';
+import { seedLegacyAppleUser } from './legacyAppleUser';
 import { MEMBERS } from './members';
 import { createUser, type SeedUsers } from './users';
 
@@ -10,7 +11,9 @@ async function seedUsers(apiUrl: string): Promise<SeedUsers> {
 }
 
 /** Fills an empty database with fictional content, through the server's API. */
-export async function seedDatabase(server: ServerProcess): Promise<void> {
+export async function seedDatabase(backend: Backend): Promise<void> {
+  const { server } = backend;
+  await seedLegacyAppleUser(backend);
   const users = await seedUsers(server.url);
   await server.grantModerator(users.moderator.email);
 }

@@ -25,7 +25,6 @@ export class TestBackend {
 
   constructor(
     private readonly backend: Backend,
-    private readonly databaseName: string,
     language: Language,
   ) {
     this.apiUrl = backend.server.url;
@@ -68,6 +67,6 @@ export class TestBackend {
   }
 
   runSql<Row extends QueryResultRow>(statement: string, parameters?: unknown[]): Promise<Row[]> {
-    return runSql<Row>(this.databaseName, statement, parameters);
+    return runSql<Row>(this.backend.databaseName, statement, parameters);
   }
 }

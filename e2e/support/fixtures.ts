@@ -78,8 +78,8 @@ export const test = baseTest.extend<TestOptions & TestFixtures, { webExportUrl: 
     await proxy.stop();
   },
 
-  backend: async ({ services, databaseName, language }, use) => {
-    await use(new TestBackend(services, databaseName, language));
+  backend: async ({ services, language }, use) => {
+    await use(new TestBackend(services, language));
   },
 
   openDevice: async ({ browser, appOrigin, language, fontScale }, use) => {

@@ -11,7 +11,7 @@ async function createSeededDatabase(): Promise<string> {
   const databaseName = generateDatabaseName();
   await createDatabase(databaseName);
   const backend = await startTestServer(databaseName);
-  await seedDatabase(backend.server).finally(backend.stop);
+  await seedDatabase(backend).finally(backend.stop);
   return databaseName;
 }
 
