@@ -25,6 +25,11 @@ jest.mock('expo-localization', () => {
   return { ...localization, getLocales: jest.fn(localization.getLocales) };
 });
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Testing Library would count a hidden icon's glyph as part of its control's accessible name.
+jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: 'Ionicons' }));
+
 setUpTests();
 
 // @gorhom/bottom-sheet triggers a Reanimated warning about dependency arrays on every render.
