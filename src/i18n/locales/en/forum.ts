@@ -1,1 +1,35 @@
-export const forum = {} as const;
+export const forum = {
+  title: 'Forum',
+  newThread: 'Start a discussion',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  empty: {
+    title: 'No discussions yet',
+    message: 'Ask a question or share news with the community.',
+  },
+  form: {
+    screenTitle: 'New discussion',
+    title: 'Title',
+    titlePlaceholder: 'What would you like to talk about?',
+    body: 'Details',
+    bodyPlaceholder: 'Write in Kreyòl, French or English.',
+    privacy: 'Every member can read the forum. Leave out home addresses and travel plans.',
+    submit: 'Post',
+  },
+  thread: {
+    title: 'Discussion',
+    options: 'Discussion options',
+    gone: 'This discussion is no longer available',
+    deleteTitle: 'Delete this discussion?',
+    deleteMessage: 'It will be removed for good, with all its comments.',
+  },
+  comment: {
+    label: 'Write a comment',
+    options: 'Comment options',
+    postedAtEnd: 'Your comment is posted at the end of the discussion.',
+    emptyTitle: 'No comments yet',
+    emptyMessage: 'Be the first to answer.',
+    deleteTitle: 'Delete this comment?',
+    deleteMessage: 'It will be removed for good.',
+  },
+} as const;

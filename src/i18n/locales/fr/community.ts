@@ -1,3 +1,66 @@
 import type { Translation } from '@/i18n/types';
 
-export const community: Translation<'community'> = {};
+export const community: Translation<'community'> = {
+  title: 'Communauté',
+  hiddenContent: 'Masqué pour les autres membres',
+  search: {
+    title: 'Trouver des membres',
+    placeholder: 'Rechercher un nom',
+    promptTitle: 'Qui cherchez-vous ?',
+    promptMessage: 'Saisissez au moins deux lettres d’un nom. Les accents sont facultatifs.',
+    emptyTitle: 'Aucun membre ne porte ce nom',
+    emptyMessage: 'Vérifiez l’orthographe ou essayez le prénom seul.',
+  },
+  nearby: {
+    title: 'Actifs près de chez vous',
+    titleWithCity: 'Actifs à {{city}}',
+    lastActive: 'En ligne {{time}}',
+    noCityTitle: 'Où habitez-vous ?',
+    noCityMessage: 'Indiquez votre ville pour voir qui est actif autour de vous.',
+    setCity: 'Indiquer ma ville',
+    emptyTitle: 'Personne n’a été actif près de chez vous aujourd’hui',
+    emptyMessage: 'Seuls les membres qui choisissent d’être visibles apparaissent ici.',
+    invisible:
+      'Les autres ne voient pas votre activité. Activez la visibilité pour apparaître ici.',
+    turnOnVisibility: 'Activer la visibilité',
+  },
+  profile: {
+    gone: 'Ce profil n’est pas disponible',
+    message: 'Écrire',
+    edit: 'Modifier le profil',
+    followsYou: 'Vous suit',
+    businesses: 'Entreprises',
+    report: 'Signaler ce membre',
+  },
+  follows: {
+    follow: 'Suivre',
+    followed: 'Abonné',
+    followUser: 'Suivre {{name}}',
+    unfollowUser: 'Ne plus suivre {{name}}',
+    followers: 'Abonnés',
+    following: 'Abonnements',
+    listLabel: 'Liste',
+    empty: {
+      followers: 'Pas encore d’abonnés',
+      following: 'Pas encore d’abonnements',
+    },
+  },
+  blocks: {
+    title: 'Membres bloqués',
+    block: 'Bloquer',
+    blockMember: 'Bloquer ce membre',
+    confirmTitle: 'Bloquer {{name}} ?',
+    confirmTitleUnnamed: 'Bloquer ce membre ?',
+    confirmMessage:
+      'Vous ne pourrez plus vous voir, vous écrire ni vous suivre. Cette personne n’en sera pas avertie.',
+    blocked: 'Membre bloqué. Vous pouvez annuler dans les paramètres.',
+    unblock: 'Débloquer',
+    unblockUser: 'Débloquer {{name}}',
+    unblockTitle: 'Débloquer {{name}} ?',
+    unblockMessage: 'Cette personne pourra de nouveau voir votre profil et vous écrire.',
+    unavailableMember: 'Membre indisponible',
+    since: 'Bloqué le {{date}}',
+    emptyTitle: 'Vous n’avez bloqué personne',
+    emptyMessage: 'Si quelqu’un vous importune, bloquez-le depuis son profil.',
+  },
+};

@@ -1,3 +1,58 @@
 import type { Translation } from '@/i18n/types';
 
-export const reviews: Translation<'reviews'> = {};
+export const reviews: Translation<'reviews'> = {
+  title: 'Avis',
+  count_one: '{{count}} avis',
+  count_other: '{{count}} avis',
+  distribution: '{{stars}} sur 5 : {{reviews}}',
+  edited: 'modifié',
+  options: 'Options de l’avis',
+  write: 'Donner un avis',
+  edit: 'Modifier votre avis',
+  placeholder: 'Un blocage vous masque cet avis. Ses étoiles comptent toujours.',
+  empty: {
+    title: 'Pas encore d’avis',
+    member: 'Vous y êtes allé ? Racontez votre expérience.',
+    owner: 'Partagez votre fiche avec vos clients pour recevoir le premier.',
+  },
+  form: {
+    starsQuestion: 'Qu’en avez-vous pensé ?',
+    starsRequired: 'Choisissez de 1 à 5 étoiles.',
+    meanings: {
+      none: 'Touchez une étoile',
+      bad: 'Mauvais',
+      poor: 'Décevant',
+      fair: 'Correct',
+      good: 'Bien',
+      excellent: 'Excellent',
+    },
+    text: 'Votre avis',
+    placeholder: 'Qu’avez-vous essayé ? Comment était l’accueil ?',
+    hint: 'Les membres le verront avec votre nom.',
+    submit: 'Publier l’avis',
+    saved: 'Merci. Votre avis est publié.',
+  },
+  delete: {
+    action: 'Supprimer l’avis',
+    title: 'Supprimer votre avis ?',
+    message: 'Votre texte et vos étoiles seront supprimés définitivement.',
+  },
+  reply: {
+    title: 'Réponse du propriétaire',
+    add: 'Répondre',
+    edit: 'Modifier la réponse',
+    delete: 'Supprimer la réponse',
+    deleteTitle: 'Supprimer votre réponse ?',
+    deleteMessage: 'Les membres ne la verront plus sous cet avis.',
+    text: 'Votre réponse',
+    hint: 'Tous les membres peuvent la lire.',
+    submit: 'Publier la réponse',
+  },
+  own: {
+    title: 'Mes avis',
+    emptyTitle: 'Vous n’avez pas encore donné d’avis',
+    emptyMessage: 'Votre avis aide un voisin à choisir.',
+    browse: 'Parcourir l’annuaire',
+    listingUnavailable: 'Cette entreprise est indisponible',
+  },
+};

@@ -1,3 +1,37 @@
 import type { Translation } from '@/i18n/types';
 
-export const forum: Translation<'forum'> = {};
+export const forum: Translation<'forum'> = {
+  title: 'Fowòm',
+  newThread: 'Kòmanse yon diskisyon',
+  commentCount_one: '{{count}} kòmantè',
+  commentCount_other: '{{count}} kòmantè',
+  empty: {
+    title: 'Poko gen diskisyon',
+    message: 'Poze yon kesyon oswa bay kominote a yon nouvèl.',
+  },
+  form: {
+    screenTitle: 'Nouvo diskisyon',
+    title: 'Tit',
+    titlePlaceholder: 'Sou kisa ou vle pale?',
+    body: 'Detay',
+    bodyPlaceholder: 'Ekri an kreyòl, an franse oswa an angle.',
+    privacy: 'Tout manm ka li fowòm nan. Pa mete adrès kay ni plan vwayaj ladan l.',
+    submit: 'Pibliye',
+  },
+  thread: {
+    title: 'Diskisyon',
+    options: 'Opsyon pou diskisyon an',
+    gone: 'Diskisyon sa a pa disponib ankò',
+    deleteTitle: 'Efase diskisyon sa a?',
+    deleteMessage: 'L ap efase nèt, ansanm ak tout kòmantè li yo.',
+  },
+  comment: {
+    label: 'Ekri yon kòmantè',
+    options: 'Opsyon pou kòmantè a',
+    postedAtEnd: 'Kòmantè ou pibliye nan fen diskisyon an.',
+    emptyTitle: 'Poko gen kòmantè',
+    emptyMessage: 'Se pou ou premye moun ki reponn.',
+    deleteTitle: 'Efase kòmantè sa a?',
+    deleteMessage: 'L ap efase nèt.',
+  },
+};

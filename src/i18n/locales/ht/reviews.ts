@@ -1,3 +1,58 @@
 import type { Translation } from '@/i18n/types';
 
-export const reviews: Translation<'reviews'> = {};
+export const reviews: Translation<'reviews'> = {
+  title: 'Evalyasyon',
+  count_one: '{{count}} evalyasyon',
+  count_other: '{{count}} evalyasyon',
+  distribution: '{{stars}} sou 5: {{reviews}}',
+  edited: 'modifye',
+  options: 'Opsyon pou evalyasyon an',
+  write: 'Ekri yon evalyasyon',
+  edit: 'Modifye evalyasyon ou',
+  placeholder: 'Yon blokaj kache evalyasyon sa a pou ou. Zetwal li yo konte toujou.',
+  empty: {
+    title: 'Poko gen evalyasyon',
+    member: 'Ou te ale la deja? Di kominote a kijan sa te pase.',
+    owner: 'Pataje fich ou ak kliyan ou yo pou w jwenn premye a.',
+  },
+  form: {
+    starsQuestion: 'Kijan sa te ye?',
+    starsRequired: 'Chwazi ant 1 ak 5 zetwal.',
+    meanings: {
+      none: 'Peze yon zetwal',
+      bad: 'Pa bon ditou',
+      poor: 'Pa twò bon',
+      fair: 'Pa pi mal',
+      good: 'Bon',
+      excellent: 'Bon nèt',
+    },
+    text: 'Evalyasyon ou',
+    placeholder: 'Kisa ou te eseye? Kijan yo te resevwa ou?',
+    hint: 'Manm yo ap wè l ak non ou.',
+    submit: 'Pibliye evalyasyon an',
+    saved: 'Mèsi. Evalyasyon ou pibliye.',
+  },
+  delete: {
+    action: 'Efase evalyasyon an',
+    title: 'Efase evalyasyon ou?',
+    message: 'Tèks ou ak zetwal ou yo ap efase nèt.',
+  },
+  reply: {
+    title: 'Repons mèt biznis la',
+    add: 'Reponn',
+    edit: 'Modifye repons lan',
+    delete: 'Efase repons lan',
+    deleteTitle: 'Efase repons ou?',
+    deleteMessage: 'Manm yo p ap wè l anba evalyasyon sa a ankò.',
+    text: 'Repons ou',
+    hint: 'Tout manm ka li l.',
+    submit: 'Pibliye repons lan',
+  },
+  own: {
+    title: 'Evalyasyon mwen yo',
+    emptyTitle: 'Ou poko evalye okenn biznis',
+    emptyMessage: 'Evalyasyon ou ede yon vwazen chwazi.',
+    browse: 'Gade anyè a',
+    listingUnavailable: 'Biznis sa a pa disponib',
+  },
+};

@@ -1,0 +1,3 @@
+export { ActiveNearbyEmptyState, VisibilityBanner } from './ActiveNearbyNotices';
+export { ActiveNearbyStrip } from './ActiveNearbyStrip';
+export { useActiveNearby } from './useActiveNearby';

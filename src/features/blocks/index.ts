@@ -1,0 +1,2 @@
+export { BlockedUserRow } from './BlockedUserRow';
+export { useBlockedUsers, useBlockUser } from './blockHooks';

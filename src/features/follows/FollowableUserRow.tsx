@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { useCurrentUser, type Schemas } from '@/api';
+import { UserRow } from '@/features/users';
+
+import { FollowButton } from './FollowButton';
+
+interface FollowableUserRowProps {
+  user: Schemas['UserCard'];
+  subtitle?: string;
+}
+
+export function FollowableUserRow({ user, subtitle }: FollowableUserRowProps): ReactElement {
+  const isSelf = useCurrentUser().id === user.id;
+  return (
+    <UserRow
+      user={user}
+      subtitle={subtitle}
+      trailing={!isSelf && <FollowButton user={user} size="compact" />}
+    />
+  );
+}
