@@ -1,5 +1,6 @@
 import './preview.css';
 
+import { preventClippedViewScrolling } from './clippedViews';
 import { emulateFontScale } from './fontScale';
 import { emulateSafeArea } from './safeArea';
 import { supportNativeFileParts } from './formData';
@@ -16,6 +17,7 @@ export function configureBrowserPreview(): void {
   redirectToProxy();
   installPolyfills();
   supportNativeFileParts();
+  preventClippedViewScrolling();
 
   const parameters = new URLSearchParams(window.location.search);
   if (parameters.has('safeArea')) emulateSafeArea();

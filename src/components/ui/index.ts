@@ -27,6 +27,7 @@ export { IconDisc } from './IconDisc';
 export { ImageViewer } from './ImageViewer';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
+export { openWebPage } from './openWebPage';
 export { Overlay } from './Overlay';
 export { PagedList } from './PagedList';
 export { PermissionState } from './PermissionState';

@@ -10,10 +10,11 @@ import type { ImageUpload } from '../hooks/useImageUploads';
 import { UploadProgress } from './UploadProgress';
 
 interface UploadThumbnailProps {
-  image: Pick<ImageUpload, 'uri' | 'status' | 'progress'>;
+  /** Without a status, the image is not being uploaded yet. */
+  image: { uri: string } & Partial<Pick<ImageUpload, 'status' | 'progress'>>;
   /** The name of the image, for screen readers. */
   label: string;
-  onRetry: () => void;
+  onRetry?: () => void;
   onRemove?: () => void;
   onPress?: () => void;
   size?: DimensionValue;
@@ -44,13 +45,13 @@ export function UploadThumbnail({
       )}
       {image.status === 'uploading' && (
         <View style={[StyleSheet.absoluteFill, styles.uploading]}>
-          <UploadProgress label={label} progress={image.progress} />
+          <UploadProgress label={label} progress={image.progress ?? 0} />
         </View>
       )}
       {image.status === 'failed' && (
         <PressableScale
           aria-label={t('retryUpload', { name: label })}
-          onPress={() => onRetry()}
+          onPress={() => onRetry?.()}
           style={[StyleSheet.absoluteFill, styles.failed]}
         >
           <Icon name="refresh" size={24} color="onScrim" />

@@ -5,6 +5,7 @@ export const ui = {
   goneMessage: 'It was removed, or it is not open to you.',
   goneTitle: 'This isn’t available',
   hidePassword: 'Hide password',
+  linkFailed: 'This link could not be opened.',
   loading: 'Loading',
   moreOptions: 'More options',
   nextPhoto: 'Next photo',

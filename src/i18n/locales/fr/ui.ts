@@ -7,6 +7,7 @@ export const ui: Translation<'ui'> = {
   goneMessage: 'Il a été supprimé, ou vous n’y avez pas accès.',
   goneTitle: 'Ce contenu n’est pas disponible',
   hidePassword: 'Masquer le mot de passe',
+  linkFailed: 'Impossible d’ouvrir ce lien.',
   loading: 'Chargement',
   moreOptions: 'Plus d’options',
   nextPhoto: 'Photo suivante',

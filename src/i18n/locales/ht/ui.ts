@@ -7,6 +7,7 @@ export const ui: Translation<'ui'> = {
   goneMessage: 'Yo retire l, oswa ou pa gen aksè ak li.',
   goneTitle: 'Sa a pa disponib',
   hidePassword: 'Kache modpas la',
+  linkFailed: 'Nou pa ka louvri lyen sa a.',
   loading: 'L ap chaje',
   moreOptions: 'Plis opsyon',
   nextPhoto: 'Foto apre a',
