@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 
 import type { TabParamList } from '@/lib/routes';
+import { DirectoryScreen } from '@/screens/directory/DirectoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 
 export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
-  Directory: () => null,
+  Directory: DirectoryScreen,
 
   Community: () => null,
 

@@ -7,8 +7,8 @@ import type { Category } from './types';
 export const CATEGORIES = [
   'restaurant',
   'salon',
-  'professional_service',
   'shop',
+  'professional_service',
   'other',
 ] as const satisfies readonly Category[];
 

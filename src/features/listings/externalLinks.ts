@@ -1,5 +1,4 @@
 import * as Linking from 'expo-linking';
-import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
 import { showToast } from '@/components/ui';
@@ -12,10 +11,6 @@ import type { Listing, ListingSummary } from './types';
 
 function showLinkFailure(): void {
   showToast({ tone: 'error', message: i18n.t('listings:links.failure') });
-}
-
-export function openWebPage(url: string): void {
-  openBrowserAsync(url).catch(showLinkFailure);
 }
 
 export function callPhoneNumber(phone: string): void {

@@ -5,7 +5,6 @@ export const directory = {
   searchPlaceholder: 'Griyo, salon, Brooklyn…',
   correctedSearch: 'Showing results for “{{text}}”.',
   searching: 'Searching the whole directory',
-  unreachable: 'We can’t reach Kote Nou. Showing what was saved.',
   categories: {
     restaurant: 'Restaurants',
     salon: 'Salons',
@@ -15,8 +14,10 @@ export const directory = {
   },
   empty: {
     title: 'No businesses match. Clear filters or add yours.',
-    offline: 'Offline, only businesses saved on this phone are searched.',
+    offlineTitle: 'Nothing saved matches',
+    offlineMessage: 'Offline, only businesses saved on this phone are searched.',
     nearbyTitle: 'No businesses within {{distance}} yet',
+    nearbyMatchTitle: 'No match within {{distance}}',
     nearbyMessage: 'Look farther away, or be the first here.',
     searchEverywhere: 'Search everywhere',
     addListing: 'Add your business',

@@ -15,6 +15,7 @@ export const listings = {
   unrated: 'Not rated yet',
   spokenRating_one: 'rated {{average}} out of 5, {{count}} review',
   spokenRating_other: 'rated {{average}} out of 5, {{count}} reviews',
+  unreachable: 'We can’t reach Kote Nou. Showing what was saved.',
   owner: 'Owner',
   addressHidden: 'The street address is private',
   shareMessage: '{{name}} ({{locality}}) is on Kote Nou: {{link}}',

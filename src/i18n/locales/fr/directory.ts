@@ -7,7 +7,6 @@ export const directory: Translation<'directory'> = {
   searchPlaceholder: 'Griot, coiffeur, Montréal…',
   correctedSearch: 'Résultats pour « {{text}} ».',
   searching: 'Recherche dans tout l’annuaire',
-  unreachable: 'Kote Nou est injoignable. Voici ce qui a été enregistré.',
   categories: {
     restaurant: 'Restaurants',
     salon: 'Salons',
@@ -17,8 +16,11 @@ export const directory: Translation<'directory'> = {
   },
   empty: {
     title: 'Aucune entreprise ne correspond. Effacez les filtres ou ajoutez la vôtre.',
-    offline: 'Hors ligne, la recherche porte sur les entreprises enregistrées sur ce téléphone.',
+    offlineTitle: 'Aucun résultat hors ligne',
+    offlineMessage:
+      'Hors ligne, la recherche porte sur les entreprises enregistrées sur ce téléphone.',
     nearbyTitle: 'Aucune entreprise à moins de {{distance}}',
+    nearbyMatchTitle: 'Aucun résultat à moins de {{distance}}',
     nearbyMessage: 'Cherchez plus loin, ou ajoutez la première.',
     searchEverywhere: 'Chercher partout',
     addListing: 'Ajouter votre entreprise',

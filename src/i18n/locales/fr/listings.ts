@@ -17,6 +17,7 @@ export const listings: Translation<'listings'> = {
   unrated: 'Pas encore de note',
   spokenRating_one: 'note de {{average}} sur 5, {{count}} avis',
   spokenRating_other: 'note de {{average}} sur 5, {{count}} avis',
+  unreachable: 'Kote Nou est injoignable. Voici ce qui a été enregistré.',
   owner: 'Propriétaire',
   addressHidden: 'L’adresse exacte est privée',
   shareMessage: '{{name}} ({{locality}}) est sur Kote Nou : {{link}}',

@@ -7,7 +7,6 @@ export const directory: Translation<'directory'> = {
   searchPlaceholder: 'Griyo, kwafè, Okap…',
   correctedSearch: 'Men rezilta pou “{{text}}”.',
   searching: 'N ap chèche nan tout anyè a',
-  unreachable: 'Nou pa ka jwenn Kote Nou. Men sa ki te sere yo.',
   categories: {
     restaurant: 'Restoran',
     salon: 'Salon',
@@ -17,8 +16,10 @@ export const directory: Translation<'directory'> = {
   },
   empty: {
     title: 'Pa gen biznis ki koresponn. Retire filtè yo oswa ajoute pa ou.',
-    offline: 'San entènèt, nou chèche sèlman nan biznis ki sere sou telefòn sa a.',
+    offlineTitle: 'Anyen ki sere pa koresponn',
+    offlineMessage: 'San entènèt, nou chèche sèlman nan biznis ki sere sou telefòn sa a.',
     nearbyTitle: 'Poko gen biznis a mwens pase {{distance}}',
+    nearbyMatchTitle: 'Pa gen rezilta a mwens pase {{distance}}',
     nearbyMessage: 'Chèche pi lwen, oswa vin premye nan zòn nan.',
     searchEverywhere: 'Chèche toupatou',
     addListing: 'Ajoute biznis ou',

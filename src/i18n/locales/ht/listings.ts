@@ -17,6 +17,7 @@ export const listings: Translation<'listings'> = {
   unrated: 'Poko gen nòt',
   spokenRating_one: 'nòt {{average}} sou 5, {{count}} evalyasyon',
   spokenRating_other: 'nòt {{average}} sou 5, {{count}} evalyasyon',
+  unreachable: 'Nou pa ka jwenn Kote Nou. Men sa ki te sere yo.',
   owner: 'Pwopriyetè',
   addressHidden: 'Adrès egzak la prive',
   shareMessage: '{{name}} ({{locality}}) sou Kote Nou: {{link}}',

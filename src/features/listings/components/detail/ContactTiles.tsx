@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Icon, PressableScale, Text } from '@/components/ui';
+import { Icon, openWebPage, PressableScale, Text } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
-import { callPhoneNumber, openWebPage, openWhatsApp } from '../../externalLinks';
+import { callPhoneNumber, openWhatsApp } from '../../externalLinks';
 import type { Listing } from '../../types';
 
 /** The share of the window that the longest label needs at the default text size. */

@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  EmptyState,
+  OfflineBanner,
+  QueryFallback,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
+import { getPinAppearance } from '@/features/listings';
+import { ClusteredMap, type MapSize } from '@/features/map';
+import { NearMeNotice } from '@/features/near-me';
+import { radii, spacing } from '@/theme';
+
+import { useMapPins } from '../hooks/useMapPins';
+import { useSearchCriteria } from '../hooks/useSearchCriteria';
+import { ActiveFilters } from './ActiveFilters';
+import { MapPreview } from './MapPreview';
+
+/** Leaves Mapbox's wordmark and attribution button uncovered. */
+const ATTRIBUTION_HEIGHT = 40;
+
+export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactElement {
+  const { t } = useTranslation(['directory', 'listings', 'map', 'common']);
+  const { items, clusters, focusPoints, query, setViewport } = useMapPins(
+    useSearchCriteria().settled,
+  );
+  const [size, setSize] = useState<MapSize | null>(null);
+  const [pressedIds, setPressedIds] = useState<number[]>([]);
+  const selectedIds = pressedIds.filter((id) => items.some((pin) => pin.id === id));
+
+  function renderFailure(retry: () => void): ReactElement {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon="map-outline"
+          title={t('map:failureTitle')}
+          message={t('map.failureMessage')}
+          action={{ label: t('map.backToList'), onPress: onShowList }}
+          secondaryAction={{ label: t('common:actions.retry'), onPress: retry }}
+        />
+      </ScrollView>
+    );
+  }
+
+  const skeleton = (
+    <SkeletonGroup style={StyleSheet.absoluteFill}>
+      <Skeleton height="100%" />
+    </SkeletonGroup>
+  );
+
+  return (
+    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.frame}>
+      {query.data && size ? (
+        <ClusteredMap
+          size={size}
+          pins={items}
+          groups={clusters}
+          focusPoints={focusPoints}
+          describePin={({ category }) => ({
+            ...getPinAppearance(category),
+            label: t('map.pin', { category: t(`listings:categories.${category}`) }),
+          })}
+          selectedIds={selectedIds}
+          onSelect={setPressedIds}
+          onViewportChange={setViewport}
+          renderFailure={renderFailure}
+        >
+          <View style={styles.panel}>
+            {selectedIds.length > 0 ? (
+              <MapPreview listingIds={selectedIds} onClose={() => setPressedIds([])} />
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.notices}
+                contentContainerStyle={styles.noticeStack}
+              >
+                <OfflineBanner />
+                <NearMeNotice />
+                {focusPoints.length === 0 && !query.isPlaceholderData && (
+                  <Banner icon="search" message={t('map.empty')} />
+                )}
+                <ActiveFilters />
+              </ScrollView>
+            )}
+          </View>
+        </ClusteredMap>
+      ) : (
+        <QueryFallback query={query} skeleton={skeleton} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  panel: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.lg,
+    bottom: ATTRIBUTION_HEIGHT,
+    left: spacing.lg,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  notices: { flexGrow: 0 },
+  noticeStack: { gap: spacing.sm },
+});

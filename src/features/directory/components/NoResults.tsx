@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/api';
+import { EmptyState } from '@/components/ui';
+import { NEARBY_RADIUS_KM, stopNearMe, useDistanceFormatter } from '@/features/near-me';
+
+import type { SearchCriteria } from '../api/listingRequests';
+import { countFilters } from '../filters';
+import { clearSearchAndFilters } from '../store/directoryStore';
+
+export function NoResults({ criteria }: { criteria: SearchCriteria }): ReactElement {
+  const { t } = useTranslation('directory');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const formatDistance = useDistanceFormatter();
+
+  const isNarrowed = criteria.text !== '' || countFilters(criteria.filters) > 0;
+  const clearAction = isNarrowed
+    ? { label: t('filters.clear'), onPress: clearSearchAndFilters }
+    : undefined;
+  const widenAction = criteria.position
+    ? { label: t('empty.searchEverywhere'), onPress: stopNearMe }
+    : undefined;
+  const addAction = {
+    label: t('empty.addListing'),
+    onPress: () => navigation.navigate('ListingEditor'),
+  };
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="highlight"
+        title={t('empty.offlineTitle')}
+        message={t('empty.offlineMessage')}
+        action={widenAction}
+        secondaryAction={clearAction}
+      />
+    );
+  }
+  if (criteria.position) {
+    const distance = formatDistance(NEARBY_RADIUS_KM);
+    return (
+      <EmptyState
+        icon="navigate-outline"
+        title={t(isNarrowed ? 'empty.nearbyMatchTitle' : 'empty.nearbyTitle', { distance })}
+        message={isNarrowed ? undefined : t('empty.nearbyMessage')}
+        action={widenAction}
+        secondaryAction={clearAction ?? addAction}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="storefront-outline"
+      title={t('empty.title')}
+      action={addAction}
+      secondaryAction={clearAction}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export { FavoriteButton } from './components/FavoriteButton';
+export { useFavorites } from './hooks/useFavorites';

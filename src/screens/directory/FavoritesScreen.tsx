@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Card,
+  EmptyState,
+  QueryFallback,
+  RowSkeletons,
+  Screen,
+  StackHeader,
+  Text,
+  useRefreshControl,
+} from '@/components/ui';
+import { FavoriteButton, useFavorites } from '@/features/favorites';
+import { ListingRow, StaleDataBanner, type ListingSummary } from '@/features/listings';
+import { spacing } from '@/theme';
+
+export function FavoritesScreen(): ReactElement {
+  const { t } = useTranslation('favorites');
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { favorites, query } = useFavorites();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  const header = (
+    <View style={styles.header}>
+      <StaleDataBanner query={query} />
+      <Text variant="caption" color="foregroundSecondary">
+        {t('count', { count: favorites.length })}
+      </Text>
+    </View>
+  );
+  const empty = (
+    <EmptyState
+      icon="heart-outline"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      action={{
+        label: t('browse'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Directory' }, { pop: true }),
+      }}
+    />
+  );
+
+  return (
+    <Screen header={<StackHeader title={t('title')} />}>
+      <FlashList
+        data={favorites}
+        renderItem={renderFavorite}
+        keyExtractor={({ id }) => String(id)}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={favorites.length > 0 ? header : null}
+        ListEmptyComponent={
+          query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />
+        }
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.lg }]}
+      />
+    </Screen>
+  );
+}
+
+function renderFavorite({ item }: ListRenderItemInfo<ListingSummary>): ReactElement {
+  return (
+    <Card padded={false} style={styles.card}>
+      <ListingRow
+        listing={item}
+        trailing={<FavoriteButton offersUndo variant="plain" listing={item} />}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  card: { marginBottom: spacing.md },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLoadError, isNotFoundError, useCurrentUser } from '@/api';
+import { ErrorState, GoneState, ScrollScreen, StackHeader } from '@/components/ui';
+import { FavoriteButton, useFavorites } from '@/features/favorites';
+import { ListingStatusNotice } from '@/features/listing-editor';
+import {
+  findCachedSummary,
+  isWholeListing,
+  ListingDetailContent,
+  ListingDetailFrame,
+  ListingDetailSkeleton,
+  MissingDetails,
+  StaleDataBanner,
+  useListing,
+} from '@/features/listings';
+import type { ScreenProps } from '@/lib/routes';
+
+import { OwnerFooter, OwnerMenu } from './listing-detail/OwnerActions';
+import { VisitorFooter, VisitorMenu } from './listing-detail/VisitorActions';
+
+export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
+  const { listingId } = route.params;
+  const { t } = useTranslation('listings');
+  const { id: userId } = useCurrentUser();
+  const query = useListing(listingId);
+  const { favorites } = useFavorites();
+  // What a list already holds shows at once, and offline.
+  const listing =
+    query.data ?? favorites.find(({ id }) => id === listingId) ?? findCachedSummary(listingId);
+  const loadError = getLoadError(query);
+  const isGone = isNotFoundError(query.error);
+
+  if (isGone || (loadError && !listing)) {
+    return (
+      <ScrollScreen header={<StackHeader title={t('detail.title')} />}>
+        {isGone ? (
+          <GoneState title={t('detail.goneTitle')} message={t('detail.goneMessage')} />
+        ) : (
+          <ErrorState error={loadError} onRetry={query.refetch} />
+        )}
+      </ScrollScreen>
+    );
+  }
+  if (!listing) {
+    return (
+      <ListingDetailFrame title={t('detail.title')}>
+        <ListingDetailSkeleton />
+      </ListingDetailFrame>
+    );
+  }
+
+  const wholeListing = isWholeListing(listing) ? listing : null;
+  const [Menu, Footer] =
+    wholeListing?.ownerId === userId ? [OwnerMenu, OwnerFooter] : [VisitorMenu, VisitorFooter];
+  const isActive = !wholeListing || wholeListing.status === 'active';
+
+  return (
+    <ListingDetailFrame
+      title={listing.name}
+      actions={
+        <>
+          {isActive && <FavoriteButton listing={listing} />}
+          {wholeListing && <Menu listing={wholeListing} />}
+        </>
+      }
+      footer={wholeListing && <Footer listing={wholeListing} />}
+      onRefresh={query.refetch}
+    >
+      <ListingDetailContent
+        listing={listing}
+        notice={
+          <>
+            <StaleDataBanner query={query} />
+            {wholeListing ? (
+              <ListingStatusNotice listing={wholeListing} />
+            ) : (
+              <MissingDetails isLoading={!loadError} />
+            )}
+          </>
+        }
+      />
+    </ListingDetailFrame>
+  );
+}

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import type { MenuAction } from '@/components/ui';
+import { shareListing, type Listing } from '@/features/listings';
+
+export function useShareAction(listing: Listing): MenuAction {
+  const { t } = useTranslation();
+  return { label: t('actions.share'), icon: 'share-outline', onPress: () => shareListing(listing) };
+}
