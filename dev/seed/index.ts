@@ -1,4 +1,5 @@
 import type { Backend } from '../backend';
+import { seedDirectory } from './directory';
 import { seedLegacyAppleUser } from './legacyAppleUser';
 import { MEMBERS } from './members';
 import { createUser, type SeedUsers } from './users';
@@ -16,4 +17,5 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   await seedLegacyAppleUser(backend);
   const users = await seedUsers(server.url);
   await server.grantModerator(users.moderator.email);
+  await seedDirectory(users);
 }
