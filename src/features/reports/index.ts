@@ -1,0 +1,1 @@
+export { openReportSheet, type ReportTarget } from './store/reportSheetStore';
