@@ -1,13 +1,14 @@
 import type { ComponentType } from 'react';
 
 import type { TabParamList } from '@/lib/routes';
+import { CommunityScreen } from '@/screens/community/CommunityScreen';
 import { DirectoryScreen } from '@/screens/directory/DirectoryScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 
 export const TAB_SCREENS: Record<keyof TabParamList, ComponentType> = {
   Directory: DirectoryScreen,
 
-  Community: () => null,
+  Community: CommunityScreen,
 
   Messages: () => null,
 

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { OfflineBanner, SectionHeader, Text } from '@/components/ui';
+import { AuthorLine, HiddenBadge } from '@/features/users';
+import { spacing } from '@/theme';
+
+/** The opening post above a thread's comments. */
+export function ThreadPost({ thread }: { thread: Schemas['Thread'] }): ReactElement {
+  const { t } = useTranslation('forum');
+
+  return (
+    <View style={styles.post}>
+      <OfflineBanner />
+      <AuthorLine author={thread.author} time={thread.createdAt} />
+      <HiddenBadge status={thread.status} />
+      <Text role="heading" variant="title">
+        {thread.title}
+      </Text>
+      {thread.body ? <Text selectable>{thread.body}</Text> : null}
+      {thread.commentCount > 0 && (
+        <SectionHeader
+          title={t('commentCount', { count: thread.commentCount })}
+          style={styles.commentsHeader}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  post: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  commentsHeader: { marginTop: spacing.md },
+});

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormSubmit, type Schemas } from '@/api';
+import { FormTextField, Text } from '@/components/ui';
+import { FormSubmit } from '@/components/ui/FormSubmit';
+import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
+import { createTextSchema } from '@/lib/validation';
+
+import { saveReply } from '../api/reviewRequests';
+
+const MAX_REPLY_LENGTH = 1000;
+const replySchema = z.object({ text: createTextSchema({ min: 1, max: MAX_REPLY_LENGTH }) });
+
+interface ReplyFormProps {
+  review: Schemas['Review'];
+  onSaved: () => void;
+}
+
+export function ReplyForm({ review, onSaved }: ReplyFormProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const draftKey = `reply:${review.id}`;
+  const form = useForm({
+    resolver: zodResolver(replySchema),
+    defaultValues: getDraft<Schemas['ReplyInput']>(draftKey) ?? { text: review.reply?.text ?? '' },
+  });
+  useFormDraft(draftKey, form);
+  const submitForm = useFormSubmit(form, async (values) => {
+    await saveReply(review.id, values);
+    clearDraft(draftKey);
+    onSaved();
+  });
+
+  return (
+    <>
+      <Text color="foregroundSecondary" numberOfLines={3}>
+        {review.text}
+      </Text>
+      <FormTextField
+        multiline
+        control={form.control}
+        name="text"
+        label={t('reply.text')}
+        hint={t('reply.hint')}
+        maxCharacters={MAX_REPLY_LENGTH}
+      />
+      <FormSubmit control={form.control} label={t('reply.submit')} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage, getLoadError, useCurrentUser } from '@/api';
+import { Banner, Card, CardSkeletons, EmptyState, SectionHeader } from '@/components/ui';
+import type { Listing } from '@/features/listings';
+import { spacing } from '@/theme';
+
+import { useReviews } from '../hooks/reviewQueries';
+import { RatingSummary } from './RatingSummary';
+import { ReviewCard } from './ReviewCard';
+
+const PREVIEW_REVIEW_COUNT = 3;
+
+/** The summary and the newest reviews, for a listing's detail screen. */
+export function ReviewsSection({
+  listing,
+}: {
+  listing: Pick<Listing, 'id' | 'ownerId'>;
+}): ReactElement {
+  const { t } = useTranslation(['reviews', 'common']);
+  const navigation = useNavigation();
+  const isListingOwner = useCurrentUser().id === listing.ownerId;
+  const { items: reviews, query } = useReviews(listing.id);
+  const loadError = getLoadError(query);
+  const seeAllAction = {
+    label: t('common:actions.seeAll'),
+    onPress: (): void => navigation.navigate('ListingReviews', { listingId: listing.id }),
+  };
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('title')}
+        action={reviews.length > PREVIEW_REVIEW_COUNT ? seeAllAction : undefined}
+      />
+      <RatingSummary listingId={listing.id} />
+      {reviews.slice(0, PREVIEW_REVIEW_COUNT).map((review) => (
+        <ReviewCard key={review.id} review={review} isListingOwner={isListingOwner} />
+      ))}
+      {query.data && reviews.length === 0 && (
+        <Card>
+          <ReviewsEmptyState isListingOwner={isListingOwner} />
+        </Card>
+      )}
+      {query.isPending && !loadError && <CardSkeletons count={1} />}
+      {loadError && (
+        <Banner
+          tone="warning"
+          message={getErrorMessage(loadError)}
+          action={{ label: t('common:actions.retry'), onPress: () => void query.refetch() }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ReviewsEmptyState({ isListingOwner }: { isListingOwner: boolean }): ReactElement {
+  const { t } = useTranslation('reviews');
+  return (
+    <EmptyState
+      compact
+      icon="star-outline"
+      title={t('empty.title')}
+      message={t(isListingOwner ? 'empty.owner' : 'empty.member')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.md } });

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentUser } from '@/api';
+import {
+  Button,
+  CardSkeletons,
+  OfflineBanner,
+  PagedList,
+  Screen,
+  StackHeader,
+} from '@/components/ui';
+import { useListing } from '@/features/listings';
+import {
+  RatingSummary,
+  ReviewCard,
+  ReviewsEmptyState,
+  useOwnReview,
+  useReviews,
+} from '@/features/reviews';
+import type { ScreenProps } from '@/lib/routes';
+import { spacing } from '@/theme';
+
+export function ListingReviewsScreen({
+  navigation,
+  route,
+}: ScreenProps<'ListingReviews'>): ReactElement {
+  const { t } = useTranslation('reviews');
+  const { listingId } = route.params;
+  const listing = useListing(listingId).data;
+  const isListingOwner = useCurrentUser().id === listing?.ownerId;
+  const ownReview = useOwnReview(listingId);
+  const { query } = useReviews(listingId);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('title')} subtitle={listing?.name} />}
+      footer={
+        !isListingOwner && (
+          <Button
+            icon="star-outline"
+            label={t(ownReview ? 'edit' : 'write')}
+            onPress={() => navigation.navigate('ReviewForm', { listingId })}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        gap={spacing.md}
+        keyExtractor={(review) => review.id}
+        renderItem={({ item }) => <ReviewCard review={item} isListingOwner={isListingOwner} />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <OfflineBanner />
+            <RatingSummary listingId={listingId} />
+          </View>
+        }
+        skeleton={<CardSkeletons />}
+        empty={<ReviewsEmptyState isListingOwner={isListingOwner} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardSkeletons, ScrollScreen, StackHeader } from '@/components/ui';
+import { useListing } from '@/features/listings';
+import { ReviewForm, useReviewSummary } from '@/features/reviews';
+import type { ScreenProps } from '@/lib/routes';
+
+export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>): ReactElement {
+  const { t } = useTranslation('reviews');
+  const { listingId } = route.params;
+  const listing = useListing(listingId).data;
+  const summaryQuery = useReviewSummary(listingId);
+  const ownReview = summaryQuery.data?.ownReview ?? null;
+  const header = (
+    <StackHeader
+      backIcon="close"
+      title={t(ownReview ? 'edit' : 'write')}
+      subtitle={listing?.name}
+    />
+  );
+
+  // Offline or after a failure the form opens anyway, so that a draft can be written.
+  if (summaryQuery.isLoading && summaryQuery.failureCount === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <CardSkeletons count={2} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ReviewForm key={ownReview?.id} listingId={listingId} ownReview={ownReview} header={header} />
+  );
+}

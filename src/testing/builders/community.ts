@@ -1,0 +1,64 @@
+import type { Schemas } from '@/api';
+
+import { buildUserSummary } from './common';
+
+const CREATED_AT = '2026-06-03T15:04:00Z';
+
+export function buildUserProfile(
+  overrides: Partial<Schemas['UserProfile']> = {},
+): Schemas['UserProfile'] {
+  return {
+    ...buildUserSummary(),
+    homeCity: 'Brooklyn',
+    homeCountry: 'US',
+    isFollowed: false,
+    isFollower: false,
+    followerCount: 7,
+    followingCount: 3,
+    lastActiveAt: null,
+    listings: [],
+    ...overrides,
+  };
+}
+
+export function buildThread(overrides: Partial<Schemas['Thread']> = {}): Schemas['Thread'] {
+  return {
+    id: 'thread-1',
+    author: buildUserSummary(),
+    title: 'Where can I find djon djon?',
+    excerpt: 'My mother arrives on Saturday.',
+    body: 'My mother arrives on Saturday.',
+    status: 'visible',
+    commentCount: 0,
+    lastActivityAt: CREATED_AT,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildComment(overrides: Partial<Schemas['Comment']> = {}): Schemas['Comment'] {
+  return {
+    id: 'comment-1',
+    threadId: 'thread-1',
+    author: buildUserSummary(),
+    text: 'Try Church Avenue.',
+    status: 'visible',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildReview(overrides: Partial<Schemas['Review']> = {}): Schemas['Review'] {
+  return {
+    id: 'review-1',
+    listingId: 1,
+    author: buildUserSummary(),
+    stars: 4,
+    text: 'Good food, long line.',
+    status: 'visible',
+    reply: null,
+    createdAt: CREATED_AT,
+    editedAt: null,
+    ...overrides,
+  };
+}
