@@ -25,7 +25,8 @@ CREATE INDEX listings_browse_city_idx ON listings (city, sort_key, category, cou
 CREATE INDEX listings_search_terms_idx ON listings USING gin (search_terms)
     WITH (fastupdate = off) WHERE listed;
 
-CREATE INDEX listings_pins_idx ON listings (lat, lng) INCLUDE (id, category, owner_id) WHERE listed;
+CREATE INDEX listings_pins_idx ON listings (lat, lng)
+    INCLUDE (id, owner_id, category, country, region, city) WHERE listed;
 
 -- A point on the Earth in meters, where straight-line order equals great-circle order. The fourth
 -- coordinate gives listings at one position distinct distances, which keyset paging requires.

@@ -22,7 +22,8 @@ const STREET_SUFFIXES: &[&str] = &[
 const BILINGUAL_STREET_TYPES: &[&str] = &["ave", "avenue", "blvd", "boulevard", "place"];
 /// Words that may stand between a street prefix and the street's name.
 const PARTICLES: &[&str] = &[
-    "d", "de", "del", "des", "du", "l", "la", "le", "saint", "sainte", "san", "st", "ste",
+    "d", "da", "de", "del", "des", "do", "du", "l", "la", "le", "saint", "sainte", "san", "st",
+    "ste",
 ];
 
 /// A set of word indexes, one bit per word of the address.

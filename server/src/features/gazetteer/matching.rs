@@ -62,13 +62,13 @@ impl Gazetteer {
                         MatchKind::Exact,
                         self.find_names(key),
                     ));
-                }
-                if phrase.is_last {
-                    names.extend(build_matches(
-                        phrase,
-                        MatchKind::Prefix,
-                        self.complete_name(key),
-                    ));
+                    if phrase.is_last {
+                        names.extend(build_matches(
+                            phrase,
+                            MatchKind::Prefix,
+                            self.complete_name(key),
+                        ));
+                    }
                 }
                 let area_codes = self.find_area_codes(phrase, key).into_iter();
                 areas.extend(area_codes.map(|area_code| AreaMatch {

@@ -34,7 +34,9 @@ pub struct Gazetteer {
 
 impl Gazetteer {
     fn load() -> Option<Self> {
-        let mut content = String::new();
+        // A gzip file ends with its uncompressed length. Growing the buffer would double the memory.
+        let byte_count = u32::from_le_bytes(*COMPRESSED_FILE.last_chunk()?);
+        let mut content = String::with_capacity(byte_count as usize);
         GzDecoder::new(COMPRESSED_FILE)
             .read_to_string(&mut content)
             .ok()?;

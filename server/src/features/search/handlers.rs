@@ -141,22 +141,21 @@ pub async fn list_listing_pins(
 ) -> ApiResult<Json<ListingPins>> {
     validate_fields(&*query, language)?;
     validate_fields(&*filters, language)?;
-    // The best plan depends on the size of the area, so these queries are planned each time.
     let connection = &mut state.database.get_connection().await?;
     let condition = if query.q.is_empty() {
         None
     } else {
-        plan_search(connection, &query.q, &filters).await?.condition
+        plan_search(connection, &query.q, &filters)
+            .await?
+            .build_condition()
     };
     let search = PinSearch {
         viewer: &viewer,
         filters: &filters,
         condition,
     };
-    let pins = if query.cells.is_empty() {
-        search.load_in_bounds(connection, query.bounds).await?
-    } else {
-        search.load_in_cells(connection, &query.cells).await?
-    };
+    let pins = search
+        .load_in_area(connection, &query.cells, query.bounds)
+        .await?;
     Ok(Json(pins))
 }

@@ -16,10 +16,36 @@ const MAX_CORRECTION_COUNT: usize = 3;
 
 #[derive(Debug)]
 pub(super) struct SearchPlan {
-    /// Requires every term and filter. `None` when there are neither.
-    pub condition: Option<Condition>,
-    pub terms: Vec<TermConditions>,
+    terms: Vec<TermConditions>,
+    filters: Vec<Condition>,
     pub corrected_query: Option<String>,
+}
+
+impl SearchPlan {
+    /// Requires every term and filter. Returns `None` when there are neither.
+    pub fn build_condition(&self) -> Option<Condition> {
+        let terms = self.terms.iter().map(|term| &term.anywhere);
+        Condition::match_all(terms.chain(&self.filters).cloned())
+    }
+
+    /// Partitions the matches, best first: every term is in the name, some are, none is.
+    pub fn build_relevance_tiers(&self) -> Vec<Condition> {
+        let Some(condition) = self.build_condition() else {
+            return Vec::new();
+        };
+        let name_conditions = self.terms.iter().map(|term| term.in_name.clone());
+        let Some(all_in_name) = Condition::match_all(name_conditions.clone()) else {
+            return vec![condition];
+        };
+        let any_in_name = Condition::match_any(name_conditions);
+        vec![
+            self.filters
+                .iter()
+                .fold(all_in_name.clone(), |tier, filter| tier.and(filter)),
+            condition.and(&any_in_name.and_not(&all_in_name)),
+            condition.and_not(&any_in_name),
+        ]
+    }
 }
 
 pub(super) async fn plan_search(
@@ -46,13 +72,13 @@ pub(super) async fn plan_search(
         terms.push(resolve_lexemes(connection, &[symbol]).await?);
     }
 
-    let mut requirements: Vec<Condition> = terms.iter().map(|term| term.anywhere.clone()).collect();
+    let mut filter_conditions = Vec::new();
     for lexemes in filters.build_lexeme_groups() {
-        requirements.push(resolve_lexemes(connection, &lexemes).await?.anywhere);
+        filter_conditions.push(resolve_lexemes(connection, &lexemes).await?.anywhere);
     }
     Ok(SearchPlan {
-        condition: Condition::match_all(requirements),
         terms,
+        filters: filter_conditions,
         corrected_query: (words != parsed.words).then(|| words.join(" ")),
     })
 }

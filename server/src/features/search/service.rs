@@ -76,13 +76,9 @@ pub(super) async fn search_by_relevance(
     page: &PageQuery,
 ) -> ApiResult<Page<ListingCard>> {
     let (first_tier_index, cursor_key) = page.decode_cursor()?.unwrap_or((0_usize, i64::MAX));
-    let tiers = plan
-        .condition
-        .as_ref()
-        .map(|condition| condition.split_by_relevance(&plan.terms));
     let mut rows = Vec::new();
-    for (tier_index, tier) in tiers
-        .unwrap_or_default()
+    for (tier_index, tier) in plan
+        .build_relevance_tiers()
         .iter()
         .enumerate()
         .skip(first_tier_index)
@@ -117,11 +113,11 @@ pub(super) async fn search_by_distance(
     // The cursor holds the distance's bits, since a JSON number may not round-trip exactly.
     let after_distance = page.decode_cursor()?.map_or(0.0, f64::from_bits);
     let home = load_home_locality(connection, viewer).await?;
-    let condition = plan.condition.as_ref();
+    let condition = plan.build_condition();
     let rows = load_nearest(
         connection,
         viewer,
-        condition,
+        condition.as_ref(),
         &home,
         after_distance,
         page.get_row_limit(),
@@ -139,7 +135,7 @@ pub(super) async fn search_within_ids(
     plan: &SearchPlan,
     listing_ids: &[i32],
 ) -> ApiResult<Page<ListingCard>> {
-    let predicate = match &plan.condition {
+    let predicate = match &plan.build_condition() {
         Some(condition) => is_match_without_index(viewer, condition),
         None => is_listed_for_viewer(viewer),
     };

@@ -13,8 +13,44 @@ use crate::{
 };
 
 /// GIN skips through the listings of exact lexemes, but reads every listing of a prefix. A prefix
-/// with up to this many completions is therefore replaced by them.
-const MAX_COMPLETION_COUNT: usize = 12;
+/// with more listings than this is therefore replaced by its most frequent completions.
+const MAX_PREFIX_MATCH_COUNT: i64 = 2_000;
+const MAX_COMPLETION_COUNT: usize = 8;
+
+#[derive(Clone, Copy, Debug)]
+enum Scope {
+    Anywhere,
+    Name,
+}
+
+impl Scope {
+    fn build_lexeme(self, term: &str) -> String {
+        match self {
+            Self::Anywhere => term.to_owned(),
+            Self::Name => build_name_lexeme(term),
+        }
+    }
+
+    fn match_entries(self, entries: &[VocabularyEntry]) -> Condition {
+        Condition::match_any(entries.iter().map(|entry| {
+            let match_count = match self {
+                Self::Anywhere => entry.listing_count,
+                Self::Name => entry.name_count,
+            };
+            Condition::match_lexeme(&self.build_lexeme(&entry.term), match_count)
+        }))
+    }
+
+    fn match_completions(self, prefix: &str, completions: &[VocabularyEntry]) -> Condition {
+        let condition = self.match_entries(completions);
+        let may_have_more = completions.len() == MAX_COMPLETION_COUNT;
+        if may_have_more && condition.max_match_count <= MAX_PREFIX_MATCH_COUNT {
+            Condition::match_prefix(&self.build_lexeme(prefix))
+        } else {
+            condition
+        }
+    }
+}
 
 #[derive(Debug, Queryable)]
 pub(super) struct VocabularyEntry {
@@ -39,33 +75,22 @@ pub(super) async fn resolve_word(
     connection: &mut DatabaseConnection,
     word: &str,
 ) -> QueryResult<TermConditions> {
-    let in_name = Condition::match_prefix(&build_name_lexeme(word));
-    // Nearly every listing has a word with any given initial, so one letter completes names only.
-    if word.len() == 1 {
-        let letter = resolve_lexemes(connection, &[word.to_owned()]).await?;
-        return Ok(combine_alternatives([
-            letter,
-            TermConditions {
-                anywhere: in_name.clone(),
-                in_name,
-            },
-        ]));
+    let mut completions = load_completions(connection, word, Scope::Anywhere).await?;
+    let anywhere = Scope::Anywhere.match_completions(word, &completions);
+    if completions.len() == MAX_COMPLETION_COUNT {
+        completions = load_completions(connection, word, Scope::Name).await?;
     }
+    let in_name = Scope::Name.match_completions(word, &completions);
 
-    let completions = load_completions(connection, word).await?;
-    let mut alternatives = if completions.len() > MAX_COMPLETION_COUNT {
-        vec![TermConditions {
-            anywhere: Condition::match_prefix(word),
-            in_name,
-        }]
-    } else {
-        completions.iter().map(build_conditions).collect()
-    };
     let singular = singularize_word(word);
-    if singular != word {
-        alternatives.push(resolve_lexemes(connection, &[singular.to_owned()]).await?);
+    if singular == word {
+        return Ok(TermConditions { anywhere, in_name });
     }
-    Ok(combine_alternatives(alternatives))
+    let singular = resolve_lexemes(connection, &[singular.to_owned()]).await?;
+    Ok(TermConditions {
+        anywhere: Condition::match_any([anywhere, singular.anywhere]),
+        in_name: Condition::match_any([in_name, singular.in_name]),
+    })
 }
 
 /// Builds the conditions that match any of `lexemes` exactly.
@@ -73,11 +98,14 @@ pub(super) async fn resolve_lexemes(
     connection: &mut DatabaseConnection,
     lexemes: &[String],
 ) -> QueryResult<TermConditions> {
-    let entries: Vec<VocabularyEntry> = select_entries!()
+    let entries = select_entries!()
         .filter(vocabulary::term.eq_any(lexemes))
         .load(connection)
         .await?;
-    Ok(combine_alternatives(entries.iter().map(build_conditions)))
+    Ok(TermConditions {
+        anywhere: Scope::Anywhere.match_entries(&entries),
+        in_name: Scope::Name.match_entries(&entries),
+    })
 }
 
 /// Loads the words with the first letter of `word`, within `max_distance` Levenshtein edits.
@@ -94,37 +122,33 @@ pub(super) async fn load_similar_words(
         .await
 }
 
+/// Loads `prefix` itself, if it is a word, and then its most frequent completions in `scope`.
 async fn load_completions(
     connection: &mut DatabaseConnection,
     prefix: &str,
+    scope: Scope,
 ) -> QueryResult<Vec<VocabularyEntry>> {
-    select_entries!()
+    let query = select_entries!()
         .filter(starts_with_prefix(prefix))
-        .order(vocabulary::term)
-        .limit(MAX_COMPLETION_COUNT as i64 + 1)
-        .load(connection)
-        .await
+        .order(vocabulary::term.ne(prefix))
+        .limit(MAX_COMPLETION_COUNT as i64);
+    match scope {
+        Scope::Anywhere => {
+            query
+                .then_order_by(sum(vocabulary::listing_count).desc())
+                .load(connection)
+                .await
+        }
+        Scope::Name => {
+            query
+                .then_order_by(sum(vocabulary::name_count).desc())
+                .load(connection)
+                .await
+        }
+    }
 }
 
 /// A range, because a generic plan cannot use an index for `LIKE` with a bound pattern.
 fn starts_with_prefix(prefix: &str) -> diesel::dsl::Between<vocabulary::term, String, String> {
     vocabulary::term.between(prefix.to_owned(), format!("{prefix}{}", char::MAX))
-}
-
-fn build_conditions(entry: &VocabularyEntry) -> TermConditions {
-    TermConditions {
-        anywhere: Condition::match_lexeme(&entry.term, entry.listing_count),
-        in_name: Condition::match_lexeme(&build_name_lexeme(&entry.term), entry.name_count),
-    }
-}
-
-fn combine_alternatives(alternatives: impl IntoIterator<Item = TermConditions>) -> TermConditions {
-    let (anywhere, in_name): (Vec<_>, Vec<_>) = alternatives
-        .into_iter()
-        .map(|term| (term.anywhere, term.in_name))
-        .unzip();
-    TermConditions {
-        anywhere: Condition::match_any(anywhere),
-        in_name: Condition::match_any(in_name),
-    }
 }

@@ -49,8 +49,11 @@ impl TestDirectory {
             (HOTEL, "other", "Cap-Haïtien", ""),
         ] {
             let fields = json!({ "name": name, "category": category, "address": address, "description": description });
-            directory.add_listing(fields).await;
+            directory.owner.create_listing(fields).await;
         }
+        let approval =
+            "UPDATE listings SET status = 'active'; UPDATE listing_details SET approved = true";
+        directory.app.execute_sql(approval).await;
         directory
     }
 
