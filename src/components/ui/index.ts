@@ -18,6 +18,7 @@ export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FormField } from './FormField';
+export { FormSubmit } from './FormSubmit';
 export { FormTextField } from './FormTextField';
 export { GoneState } from './GoneState';
 export { triggerHaptic } from './haptics';

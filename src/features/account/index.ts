@@ -1,9 +1,7 @@
 export type { AccountChanges } from './api/updateAccount';
 export { AccountRestoredSheet } from './components/AccountRestoredSheet';
 export { AccountSync } from './components/AccountSync';
-export { ProfileCard } from './components/ProfileCard';
 export { ProfileFields } from './components/ProfileFields';
-export { ProfileSubmit } from './components/ProfileSubmit';
 export { UpdateAccountSheet } from './components/UpdateAccountSheet';
 export { useAccountDeletion } from './hooks/useAccountDeletion';
 export { useAccountFieldSync } from './hooks/useAccountFieldSync';

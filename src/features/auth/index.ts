@@ -3,7 +3,6 @@ export { AppleSignInButton } from './components/AppleSignInButton';
 export { BrandHero, BrandStatusBar } from './components/BrandHero';
 export * from './components/credentialFields';
 export { CredentialForm } from './components/CredentialForm';
-export { FormError } from './components/FormError';
 export { ResendCodeButton } from './components/ResendCodeButton';
 export { ScreenIntro } from './components/ScreenIntro';
 export { SignOutButton } from './components/SignOutButton';

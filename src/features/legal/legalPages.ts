@@ -1,6 +1,5 @@
-import { openBrowserAsync } from 'expo-web-browser';
-
 import { getApiUrl } from '@/api';
+import { openWebPage } from '@/components/ui';
 import { getLanguage } from '@/i18n';
 
 export const LEGAL_PAGES = ['terms', 'privacy', 'community-standards', 'account-deletion'] as const;
@@ -9,5 +8,5 @@ export type LegalPage = (typeof LEGAL_PAGES)[number];
 
 /** Opens one of the server's public pages, in the active language. */
 export function openLegalPage(page: LegalPage): void {
-  void openBrowserAsync(`${getApiUrl()}/legal/${page}?language=${getLanguage()}`);
+  void openWebPage(`${getApiUrl()}/legal/${page}?language=${getLanguage()}`);
 }

@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScrollScreen, showToast, StackHeader, useDiscardConfirmation } from '@/components/ui';
+import {
+  FormSubmit,
+  ScrollScreen,
+  showToast,
+  StackHeader,
+  useDiscardConfirmation,
+} from '@/components/ui';
 import {
   ProfileFields,
-  ProfileSubmit,
   useProfileForm,
   useUpdateAccount,
   type AccountChanges,
@@ -27,7 +32,13 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   return (
     <ScrollScreen
       header={<StackHeader title={t('editProfile.title')} />}
-      footer={<ProfileSubmit form={form} label={t('common:actions.save')} />}
+      footer={
+        <FormSubmit
+          control={form.control}
+          label={t('common:actions.save')}
+          onPress={form.submitForm}
+        />
+      }
     >
       <ProfileFields form={form} />
     </ScrollScreen>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, ScrollScreen, Text } from '@/components/ui';
-import { ProfileFields, ProfileSubmit, useProfileForm, useUpdateAccount } from '@/features/account';
+import { Field, FormSubmit, ScrollScreen, Text } from '@/components/ui';
+import { ProfileFields, useProfileForm, useUpdateAccount } from '@/features/account';
 import { SignOutButton } from '@/features/auth';
 import { LanguageSelector } from '@/features/settings';
 import { getAppVersion } from '@/lib/appVersion';
@@ -18,7 +18,9 @@ export function OnboardingScreen(): ReactElement {
   );
 
   return (
-    <ScrollScreen footer={<ProfileSubmit form={form} label={t('finish')} />}>
+    <ScrollScreen
+      footer={<FormSubmit control={form.control} label={t('finish')} onPress={form.submitForm} />}
+    >
       <View style={styles.intro}>
         <Text role="heading" variant="title" align="center">
           {t('title')}

@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { reloadCurrentUser, useCurrentUser } from '@/api';
 import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen, TabHeader } from '@/components/ui';
-import { ProfileCard } from '@/features/account';
+import { ProfileCard } from '@/features/profile';
+import { useUserProfile } from '@/features/users';
+import { spacing } from '@/theme';
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'settings']);
   const { navigate } = useNavigation();
   const user = useCurrentUser();
+  const { refetch: refetchProfile } = useUserProfile(user.id);
 
   return (
-    <ScrollScreen header={<TabHeader title={t('title')} />} onRefresh={reloadCurrentUser}>
+    <ScrollScreen
+      header={<TabHeader title={t('title')} />}
+      onRefresh={() => Promise.all([reloadCurrentUser(), refetchProfile()])}
+      contentStyle={styles.content}
+    >
       <OfflineBanner />
       {user.hidden && <Banner tone="warning" icon="eye-off-outline" message={t('hidden')} />}
       <ProfileCard />
@@ -53,3 +61,8 @@ export function ProfileScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The last row must scroll clear of the raised Add button.
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+});

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser, useFormSubmit } from '@/api';
-import { Button, Sheet, Text } from '@/components/ui';
-import { EmailField, FormError } from '@/features/auth';
+import { FormSubmit, Sheet, Text } from '@/components/ui';
+import { EmailField } from '@/features/auth';
 
 import { completeProfileUpdate } from '../api/completeProfileUpdate';
 import { accountUpdateSchema } from '../schemas';
@@ -31,12 +31,7 @@ export function UpdateAccountSheet({ onClose }: { onClose: () => void }): ReactE
         onSubmitEditing={() => form.setFocus('displayName')}
       />
       <DisplayNameField control={form.control} name="displayName" />
-      <FormError control={form.control} />
-      <Button
-        label={t('update.submit')}
-        loading={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <FormSubmit control={form.control} label={t('update.submit')} onPress={submitForm} />
     </Sheet>
   );
 }

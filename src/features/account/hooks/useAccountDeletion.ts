@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
-import { api, clearSession, useCurrentUser } from '@/api';
+import { api, clearSession } from '@/api';
 import { requestConfirmation, showToast } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 
@@ -18,7 +18,6 @@ interface AccountDeletion {
 
 export function useAccountDeletion(): AccountDeletion {
   const { t } = useTranslation('account');
-  const { email } = useCurrentUser();
   const purgeDate = useFormatters().formatDate(moment().add(GRACE_PERIOD_DAYS, 'days').toDate());
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => api.delete('/me'),
@@ -31,7 +30,7 @@ export function useAccountDeletion(): AccountDeletion {
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('deletion.confirmTitle'),
-      message: t('deletion.confirmMessage', { email, date: purgeDate }),
+      message: t('deletion.confirmMessage', { date: purgeDate }),
       confirmLabel: t('deletion.confirm'),
       cancelLabel: t('deletion.cancel'),
       destructive: true,

@@ -13,7 +13,6 @@ export interface ProfileForm {
   control: Control<ProfileValues>;
   photo: ProfilePhoto;
   isDirty: boolean;
-  isSubmitting: boolean;
   submitForm: () => Promise<void>;
 }
 
@@ -29,18 +28,12 @@ export function useProfileForm(
     values: { displayName: user.displayName || suggestedName, homeCity: getHomeCity(user) },
     resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const isDirty = form.formState.isDirty || photo.isChanged;
 
   const submitForm = useFormSubmit(form, async ({ displayName, homeCity }) => {
     const photoId = await photo.uploadPhoto();
     await saveChanges({ displayName, photoId, homeLocalityId: homeCity?.localityId ?? null });
   });
 
-  return {
-    control: form.control,
-    photo,
-    isDirty: isDirty || photo.isChanged,
-    isSubmitting,
-    submitForm,
-  };
+  return { control: form.control, photo, isDirty, submitForm };
 }

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import type { Control, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Button, ScrollScreen, StackHeader } from '@/components/ui';
+import { FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
 import { spacing } from '@/theme';
 
-import { FormError } from './FormError';
 import { ScreenIntro, type ScreenIntroProps } from './ScreenIntro';
 
 interface CredentialFormProps<Values extends FieldValues> extends ScreenIntroProps {
@@ -26,14 +25,11 @@ export function CredentialForm<Values extends FieldValues>({
   children,
   ...introProps
 }: CredentialFormProps<Values>): ReactElement {
-  const { isSubmitting } = useFormState({ control });
-
   return (
     <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
       <ScreenIntro {...introProps} />
       {children}
-      <FormError control={control} />
-      <Button label={submitLabel} loading={isSubmitting} onPress={onSubmit} style={styles.submit} />
+      <FormSubmit control={control} label={submitLabel} onPress={onSubmit} />
       {footer}
     </ScrollScreen>
   );
@@ -41,5 +37,4 @@ export function CredentialForm<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  submit: { marginTop: spacing.sm },
 });

@@ -1,8 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@/components/ui';
+import { ListRow, openWebPage, RowGroup } from '@/components/ui';
 
 const CREDITS = [
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org' },
@@ -20,7 +19,7 @@ export function DataCredits(): ReactElement {
           key={key}
           title={name}
           subtitle={t(`about.${key}`)}
-          onPress={() => openBrowserAsync(url)}
+          onPress={() => openWebPage(url)}
         />
       ))}
     </RowGroup>

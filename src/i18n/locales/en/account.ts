@@ -28,8 +28,7 @@ export const account = {
   },
   update: {
     title: 'Update your account',
-    message:
-      'You signed in with Apple. Check that your email and name are right. We only ask once.',
+    message: 'You signed in with Apple. Check that your email and name are right.',
     submit: 'Confirm',
   },
   restored: {
@@ -54,8 +53,7 @@ export const account = {
       'Changed your mind? Sign in before {{date}} and everything comes back. After that, it is final.',
     submit: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage:
-      'You will be signed out everywhere, and {{email}} will be erased for good on {{date}}.',
+    confirmMessage: 'You will be signed out everywhere. It becomes final on {{date}}.',
     confirm: 'Yes, delete it',
     cancel: 'Keep my account',
     done: 'Your account is deleted. You have until {{date}} to change your mind.',

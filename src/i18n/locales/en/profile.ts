@@ -1,10 +1,6 @@
 export const profile = {
   title: 'Profile',
   memberSince: 'Member since {{date}}',
-  followers_one: 'Follower',
-  followers_other: 'Followers',
-  following_one: 'Following',
-  following_other: 'Following',
   favorites: 'Favorites',
   myListings: 'My businesses',
   myReviews: 'My reviews',

@@ -31,8 +31,7 @@ export const account: Translation<'account'> = {
   },
   update: {
     title: 'Mettez votre compte à jour',
-    message:
-      'Vous utilisez la connexion Apple. Vérifiez votre e-mail et votre nom. Nous ne le demandons qu’une fois.',
+    message: 'Vous utilisez la connexion Apple. Vérifiez votre e-mail et votre nom.',
     submit: 'Confirmer',
   },
   restored: {
@@ -57,8 +56,7 @@ export const account: Translation<'account'> = {
       'Vous changez d’avis ? Connectez-vous avant le {{date}} et tout sera rétabli. Ensuite, c’est définitif.',
     submit: 'Supprimer mon compte',
     confirmTitle: 'Supprimer votre compte ?',
-    confirmMessage:
-      'Toutes vos sessions seront fermées, et le compte {{email}} sera effacé définitivement le {{date}}.',
+    confirmMessage: 'La suppression sera définitive le {{date}}.',
     confirm: 'Oui, le supprimer',
     cancel: 'Garder mon compte',
     done: 'Votre compte est supprimé. Vous avez jusqu’au {{date}} pour changer d’avis.',

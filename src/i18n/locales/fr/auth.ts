@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/types';
 
 export const auth: Translation<'auth'> = {
   welcome: {
-    title: 'Les entreprises haïtiennes, où que vous soyez',
+    title: 'Les entreprises haïtiennes, partout',
     subtitle:
       'Trouvez-les, donnez votre avis et échangez avec votre communauté, du Cap à Montréal.',
     signUp: 'Créer un compte',
@@ -11,7 +11,7 @@ export const auth: Translation<'auth'> = {
       'Votre session a pris fin. Reconnectez-vous : vos brouillons et vos messages non envoyés sont conservés.',
   },
   termsNotice:
-    'En continuant, vous acceptez les <terms>Conditions</terms> et la <privacy>Politique de confidentialité</privacy>.',
+    'En continuant, vous acceptez les <terms>Conditions</terms> et la <privacy>Politique de confidentialité</privacy>.',
   fields: {
     email: 'E-mail',
     emailPlaceholder: 'nom@exemple.com',

@@ -2,6 +2,6 @@ import type { Translation } from '@/i18n/types';
 
 export const onboarding: Translation<'onboarding'> = {
   title: 'Bienvenue sur Kote Nou',
-  subtitle: 'Choisissez comment les membres vous voient à côté de vos avis et de vos messages.',
+  subtitle: 'Choisissez le nom et la photo que verront les membres.',
   finish: 'Commencer',
 };

@@ -31,7 +31,7 @@ export const account: Translation<'account'> = {
   },
   update: {
     title: 'Mete kont ou ajou',
-    message: 'Ou konekte ak Apple. Verifye si imèl ou ak non ou kòrèk. N ap mande sa yon sèl fwa.',
+    message: 'Ou konekte ak Apple. Verifye si imèl ou ak non ou kòrèk.',
     submit: 'Konfime',
   },
   restored: {
@@ -55,8 +55,7 @@ export const account: Translation<'account'> = {
       'Ou chanje lide? Konekte anvan {{date}} epi tout bagay ap tounen. Apre sa, li fini nèt.',
     submit: 'Efase kont mwen',
     confirmTitle: 'Ou vle efase kont ou?',
-    confirmMessage:
-      'W ap dekonekte toupatou, epi kont {{email}} lan ap efase nèt nan dat {{date}}.',
+    confirmMessage: 'W ap dekonekte toupatou. L ap efase nèt nan dat {{date}}.',
     confirm: 'Wi, efase l',
     cancel: 'Kenbe kont mwen',
     done: 'Kont ou efase. Ou gen jiska {{date}} pou chanje lide.',

@@ -3,10 +3,6 @@ import type { Translation } from '@/i18n/types';
 export const profile: Translation<'profile'> = {
   title: 'Pwofil',
   memberSince: 'Manm depi {{date}}',
-  followers_one: 'Moun k ap swiv ou',
-  followers_other: 'Moun k ap swiv ou',
-  following_one: 'Moun w ap swiv',
-  following_other: 'Moun w ap swiv',
   favorites: 'Favori',
   myListings: 'Biznis mwen yo',
   myReviews: 'Evalyasyon mwen yo',
