@@ -93,7 +93,6 @@ function AvatarDisc({ user, size }: { user: AvatarProps['user']; size: number })
         <Image
           source={getFileSource(user.photoUrl)}
           recyclingKey={user.id}
-          transition={150}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -9,7 +9,6 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { Button } from './Button';
 import { Overlay, OVERLAY_TRANSITION_MS } from './Overlay';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 interface ConfirmationOptions {
   title: string;
@@ -49,7 +48,6 @@ export function ConfirmationDialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const request = useConfirmationStore((state) => state.request);
-  useAnnouncement(request?.title);
   useEffect(() => cancelRequest, []);
   if (!request) return null;
 

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 56,
+    paddingVertical: '20%',
   },
   compact: { flexGrow: 0, paddingVertical: spacing.lg },
   text: { gap: spacing.sm, width: '100%', maxWidth: 300 },

@@ -5,7 +5,8 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/theme';
 
-import { useIsOverlayCovered } from './overlayStack';
+import { useOverlayRegistration } from './overlayStack';
+import { useAnnouncement } from './useAnnouncement';
 
 export const OVERLAY_TRANSITION_MS = 200;
 
@@ -28,7 +29,8 @@ export function Overlay({
   onRequestClose,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
-  const isCovered = useIsOverlayCovered();
+  const { isCovered } = useOverlayRegistration(true);
+  useAnnouncement(label);
 
   useEffect(() => Keyboard.dismiss(), []);
 

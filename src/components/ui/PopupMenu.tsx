@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Menu, MenuOptions, MenuTrigger, renderers } from 'react-native-popup-menu';
@@ -7,10 +7,11 @@ import { createThemedStyles, radii, spacing, useReducedMotion } from '@/theme';
 
 import type { MenuAction } from './actions';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { useOverlayRegistration } from './overlayStack';
 import { PressableScale } from './PressableScale';
 import { RowContent, rowStyles } from './RowContent';
 
-interface PopupMenuProps extends Pick<IconButtonProps, 'variant' | 'color'> {
+interface PopupMenuProps extends Pick<IconButtonProps, 'variant' | 'color' | 'loading'> {
   actions: readonly MenuAction[];
   label?: string;
 }
@@ -20,21 +21,30 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const menuRef = useRef<Menu>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  useOverlayRegistration(isOpen);
+
+  function openMenu(): void {
+    setIsOpen(true);
+    void menuRef.current?.open();
+  }
 
   function closeMenu(): void {
+    setIsOpen(false);
     void menuRef.current?.close();
   }
 
   return (
     <Menu
       ref={menuRef}
+      onClose={() => setIsOpen(false)}
       renderer={isMotionReduced ? renderers.NotAnimatedContextMenu : renderers.ContextMenu}
     >
       <IconButton
         {...buttonProps}
         icon="ellipsis-horizontal"
         label={label ?? t('moreOptions')}
-        onPress={() => void menuRef.current?.open()}
+        onPress={openMenu}
       />
       {/* The empty trigger anchors the menu under the button. */}
       <MenuTrigger customStyles={{ TriggerTouchableComponent: EmptyTouchable }} />

@@ -3,19 +3,23 @@ import { create } from 'zustand';
 
 const useOverlayStore = create<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
 
-/** Registers the calling overlay while it is mounted, and returns whether another covers it. */
-export function useIsOverlayCovered(): boolean {
+/** Registers the calling overlay while it is open, and returns whether another covers it. */
+export function useOverlayRegistration(isOpen: boolean): { isCovered: boolean } {
   const overlayId = useId();
 
   useEffect(() => {
+    if (!isOpen) return undefined;
     useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
     return (): void =>
       useOverlayStore.setState(({ overlayIds }) => ({
         overlayIds: overlayIds.filter((id) => id !== overlayId),
       }));
-  }, [overlayId]);
+  }, [isOpen, overlayId]);
 
-  return useOverlayStore(({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId));
+  const isCovered = useOverlayStore(({ overlayIds }) =>
+    overlayIds.slice(0, -1).includes(overlayId),
+  );
+  return { isCovered };
 }
 
 export function useHasOpenOverlay(): boolean {

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { renderComponent } from '@/testing';
+import { selectMenuItem } from '@/testing/selectMenuItem';
 
-import { ImageViewer, requestConfirmation, Sheet, showToast, Text, TextField } from '.';
+import { ImageViewer, PopupMenu, requestConfirmation, Sheet, showToast, Text, TextField } from '.';
 
 const CONFIRMATION = { title: 'Delete it?', message: 'It will be gone.', confirmLabel: 'Delete' };
 
@@ -85,6 +86,17 @@ test.each([
   await user.press(screen.getByRole('button', { name }));
 
   await expect(answer).resolves.toBe(expectedAnswer);
+});
+
+test('a popup menu runs the chosen action', async () => {
+  const onPress = jest.fn();
+  await renderComponent(
+    <PopupMenu actions={[{ label: 'Share', icon: 'share-outline', onPress }]} />,
+  );
+
+  await selectMenuItem('More options', 'Share');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('a toast runs its action', async () => {

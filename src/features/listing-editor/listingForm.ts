@@ -26,7 +26,7 @@ const urlSchema = createTextSchema({ max: 500 });
 
 export const listingFormSchema = z
   .object({
-    requestId: z.string(),
+    requestId: z.string().optional(),
     name: createTextSchema({ min: 2, max: 80 }),
     category: createChoiceSchema<Listing['category']>(() =>
       i18n.t('listingEditor:about.categoryRequired'),
@@ -77,9 +77,13 @@ function formatLocalityLabel({
 }
 
 /** The values of an existing listing, or those of an empty form. */
-export function createFormValues(listing?: Listing): ListingFormValues {
+export function createFormValues(
+  listing?: Listing,
+  requestId: string = randomUUID(),
+): ListingFormValues {
   return {
-    requestId: listing ? '' : randomUUID(),
+    // The server creates one listing for each requestId, so a retry makes no duplicate.
+    requestId: listing ? undefined : requestId,
     name: listing?.name ?? '',
     category: listing?.category ?? null,
     affiliation: listing?.affiliation ?? null,

@@ -132,6 +132,17 @@ describe('a new listing', () => {
     expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Kay Manman');
   });
 
+  test('a saved listing leaves no draft', async () => {
+    const { unmount, getCurrentRoute } = await renderFilledForm();
+    await pressControl('Send for review');
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('MyListings'));
+
+    await unmount();
+    await renderScreen(ListingEditorScreen);
+
+    expect(screen.getByLabelText('Business name')).toHaveDisplayValue('');
+  });
+
   test('leaving an edited form asks first', async () => {
     await renderScreen(ListingEditorScreen);
     await fillField('Business name', 'Kay Manman');
@@ -256,7 +267,7 @@ describe('photos', () => {
   test('a ninth photo cannot be added', async () => {
     await renderExistingListing({ photos: buildPhotos(8) });
 
-    expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Add photos/ })).toBeNull();
   });
 
   test('saving is unavailable while a photo is being sent', async () => {

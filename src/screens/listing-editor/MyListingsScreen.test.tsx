@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPage, failRequest, mockApi, renderScreen } from '@/testing';
 import { buildListing } from '@/testing/builders/listings';
+import { selectMenuItem } from '@/testing/selectMenuItem';
 
 import { MyListingsScreen } from './MyListingsScreen';
 
@@ -54,7 +55,7 @@ test('a deleted listing leaves the list even when the refresh fails', async () =
   mockApi.delete('/listings/{id}');
   const { user } = await renderScreen(MyListingsScreen);
 
-  await user.press(await screen.findByRole('button', { name: 'Delete Kay Manman' }));
+  await selectMenuItem('More options for Kay Manman', 'Delete');
   await user.press(screen.getByRole('button', { name: 'Delete business' }));
 
   expect(await screen.findByText('Put your business on the map')).toBeOnTheScreen();

@@ -7,12 +7,18 @@ import {
   Badge,
   Button,
   Card,
-  IconButton,
+  PopupMenu,
   PressableScale,
   Text,
   type IconName,
+  type MenuAction,
 } from '@/components/ui';
-import { formatListingLocality, ListingCover, type Listing } from '@/features/listings';
+import {
+  formatListingLocality,
+  ListingCover,
+  shareListing,
+  type Listing,
+} from '@/features/listings';
 import { canRequestVerification } from '@/features/verification';
 import { spacing, type Tone } from '@/theme';
 
@@ -31,6 +37,17 @@ export function OwnListingCard({ listing }: { listing: Listing }): ReactElement 
   const navigation = useNavigation();
   const { confirmDeletion, isDeleting } = useDeleteListing(listing);
   const { id: listingId, name, status, verified } = listing;
+  const shareAction: MenuAction = {
+    label: t('common:actions.share'),
+    icon: 'share-outline',
+    onPress: () => shareListing(listing),
+  };
+  const deleteAction: MenuAction = {
+    label: t('common:actions.delete'),
+    icon: 'trash-outline',
+    destructive: true,
+    onPress: confirmDeletion,
+  };
 
   return (
     <Card padded={false}>
@@ -74,13 +91,13 @@ export function OwnListingCard({ listing }: { listing: Listing }): ReactElement 
           )}
         </View>
       </View>
-      <IconButton
-        icon="trash-outline"
-        label={t('myListings.delete', { name })}
-        loading={isDeleting}
-        onPress={confirmDeletion}
-        style={styles.deleteButton}
-      />
+      <View style={styles.menu}>
+        <PopupMenu
+          label={t('myListings.options', { name })}
+          actions={status === 'active' ? [shareAction, deleteAction] : [deleteAction]}
+          loading={isDeleting}
+        />
+      </View>
     </Card>
   );
 }
@@ -92,5 +109,5 @@ const styles = StyleSheet.create({
   footer: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
-  deleteButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  menu: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

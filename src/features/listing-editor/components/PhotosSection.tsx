@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, CoverArt, Field, PillButton } from '@/components/ui';
 import { pickImages, type ImageUploads } from '@/features/uploads';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { MAX_PHOTO_COUNT, type ListingSectionProps } from '../listingForm';
 import { PhotoGrid } from './PhotoGrid';
@@ -17,6 +17,7 @@ interface PhotosSectionProps extends ListingSectionProps {
 
 export function PhotosSection({ form, photos, listingId = 0 }: PhotosSectionProps): ReactElement {
   const { t } = useTranslation('listingEditor');
+  const { scheme } = useTheme();
   const category = useWatch({ control: form.control, name: 'category' });
   const [isPicking, setIsPicking] = useState(false);
   const photoCount = photos.images.length;
@@ -33,6 +34,7 @@ export function PhotosSection({ form, photos, listingId = 0 }: PhotosSectionProp
         <Card padded={false} style={styles.cover}>
           <CoverArt category={category ?? 'other'} seed={listingId} />
           <PillButton
+            variant={scheme === 'dark' ? 'primary' : 'secondary'}
             icon="camera-outline"
             label={t('photos.add')}
             loading={isPicking}

@@ -33,9 +33,14 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
   const navigation = useNavigation();
   // The draft restores the form if the system ends the app, as Android may behind the photo picker.
   const draftKey = listing ? `listing:${listing.id}:${listing.version}` : 'listing:new';
-  const [restoredDraft] = useState(() => getDraft<ListingFormValues>(draftKey));
-  const [defaultValues] = useState(() => restoredDraft ?? createFormValues(listing));
-  const form = useForm({ resolver: zodResolver(listingFormSchema), defaultValues });
+  const [draft] = useState(() => getDraft<ListingFormValues>(draftKey));
+  const [defaultValues] = useState(() => createFormValues(listing, draft?.requestId));
+  const form = useForm({
+    resolver: zodResolver(listingFormSchema),
+    defaultValues,
+    values: draft,
+    resetOptions: { keepDefaultValues: true },
+  });
   useFormDraft(draftKey, form);
 
   const photos = useImageUploads({
@@ -44,7 +49,7 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
     initialImages: listing?.photos,
   });
 
-  const hasUnsavedChanges = form.formState.isDirty || photos.isDirty || restoredDraft !== undefined;
+  const hasUnsavedChanges = form.formState.isDirty || photos.isDirty;
   const allowLeaving = useDiscardConfirmation(hasUnsavedChanges, () => clearDraft(draftKey));
 
   function finishEditing(): void {

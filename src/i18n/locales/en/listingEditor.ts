@@ -29,7 +29,7 @@ export const listingEditor = {
       haitian_serving: 'It offers Haitian products, or service in Kreyòl.',
     },
     descriptionLabel: 'Description',
-    descriptionPlaceholder: 'What you offer, and what you are known for',
+    descriptionPlaceholder: 'What you offer and are known for',
   },
   location: {
     title: 'Location',
@@ -95,7 +95,7 @@ export const listingEditor = {
     emptyTitle: 'Put your business on the map',
     emptyMessage: 'Add it to the directory, so that the community can find you.',
     edit: 'Edit {{name}}',
-    delete: 'Delete {{name}}',
+    options: 'More options for {{name}}',
   },
   statuses: {
     pending: 'In review',

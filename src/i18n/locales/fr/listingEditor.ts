@@ -98,7 +98,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     emptyTitle: 'Faites connaître votre entreprise',
     emptyMessage: 'Ajoutez-la à l’annuaire pour que la communauté vous trouve.',
     edit: 'Modifier {{name}}',
-    delete: 'Supprimer {{name}}',
+    options: 'Plus d’options pour {{name}}',
   },
   statuses: {
     pending: 'En attente',

@@ -97,7 +97,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     emptyTitle: 'Fè moun konnen biznis ou',
     emptyMessage: 'Ajoute l nan anyè a pou kominote a ka jwenn ou.',
     edit: 'Modifye {{name}}',
-    delete: 'Efase {{name}}',
+    options: 'Plis opsyon pou {{name}}',
   },
   statuses: {
     pending: 'Ap tann apwobasyon',
