@@ -7,11 +7,6 @@ export const NEIGHBORHOOD_ZOOM = 12;
 const FIT_PADDING = 56;
 const HAITI_CAMERA: MapCamera = { center: { lat: 19, lng: -72.8 }, zoom: 6 };
 
-export interface MapSize {
-  width: number;
-  height: number;
-}
-
 /** The Web Mercator ordinate as a fraction of the world's width, 0 at the equator. */
 function projectLatitude(lat: number): number {
   return Math.asinh(Math.tan(convertToRadians(lat))) / (2 * Math.PI);
@@ -28,7 +23,10 @@ function getRange(values: number[]): { middle: number; span: number } {
 }
 
 /** The closest camera that shows all `points` on a map of `size`. Without points it shows Haiti. */
-export function fitCamera(points: readonly Coordinates[], size: MapSize): MapCamera {
+export function fitCamera(
+  points: readonly Coordinates[],
+  size: { width: number; height: number },
+): MapCamera {
   if (points.length === 0) return HAITI_CAMERA;
   const x = getRange(points.map(({ lng }) => lng / 360));
   const y = getRange(points.map(({ lat }) => projectLatitude(lat)));

@@ -1,4 +1,3 @@
-export type { MapSize } from './camera';
 export { ClusteredMap } from './components/ClusteredMap';
 export { MapThumbnail } from './components/MapThumbnail';
 export type { PinAppearance } from './components/PinDisc';

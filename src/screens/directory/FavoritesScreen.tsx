@@ -11,6 +11,7 @@ import {
   QueryFallback,
   RowSkeletons,
   Screen,
+  ScrollScreen,
   StackHeader,
   Text,
   useRefreshControl,
@@ -26,7 +27,8 @@ export function FavoritesScreen(): ReactElement {
   const { favorites, query } = useFavorites();
   const refreshControl = useRefreshControl(query.refetch);
 
-  const header = (
+  const header = <StackHeader title={t('title')} />;
+  const listHeader = (
     <View style={styles.header}>
       <StaleDataBanner query={query} />
       <Text variant="caption" color="foregroundSecondary">
@@ -46,18 +48,22 @@ export function FavoritesScreen(): ReactElement {
     />
   );
 
+  if (favorites.length === 0) {
+    return (
+      <ScrollScreen header={header} onRefresh={query.refetch}>
+        {query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />}
+      </ScrollScreen>
+    );
+  }
   return (
-    <Screen header={<StackHeader title={t('title')} />}>
+    <Screen header={header}>
       <FlashList
         data={favorites}
         renderItem={renderFavorite}
         keyExtractor={({ id }) => String(id)}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={favorites.length > 0 ? header : null}
-        ListEmptyComponent={
-          query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />
-        }
+        ListHeaderComponent={listHeader}
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + spacing.lg }]}
       />
     </Screen>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLoadError, isNotFoundError, useCurrentUser } from '@/api';
+import { getLoadError, isNotFoundError, queryClient, useCurrentUser } from '@/api';
 import { ErrorState, GoneState, ScrollScreen, StackHeader } from '@/components/ui';
-import { FavoriteButton, useFavorites } from '@/features/favorites';
+import { FavoriteButton } from '@/features/favorites';
 import { ListingStatusNotice } from '@/features/listing-editor';
 import {
-  findCachedSummary,
   isWholeListing,
   ListingDetailContent,
   ListingDetailFrame,
@@ -15,9 +14,11 @@ import {
   StaleDataBanner,
   useListing,
 } from '@/features/listings';
+import { ReviewsSection } from '@/features/reviews';
 import type { ScreenProps } from '@/lib/routes';
 
 import { OwnerFooter, OwnerMenu } from './listing-detail/OwnerActions';
+import { useAvailableListing } from './listing-detail/useAvailableListing';
 import { VisitorFooter, VisitorMenu } from './listing-detail/VisitorActions';
 
 export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): ReactElement {
@@ -25,10 +26,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   const { t } = useTranslation('listings');
   const { id: userId } = useCurrentUser();
   const query = useListing(listingId);
-  const { favorites } = useFavorites();
-  // What a list already holds shows at once, and offline.
-  const listing =
-    query.data ?? favorites.find(({ id }) => id === listingId) ?? findCachedSummary(listingId);
+  const listing = useAvailableListing(listingId, query.data);
   const loadError = getLoadError(query);
   const isGone = isNotFoundError(query.error);
 
@@ -45,7 +43,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   }
   if (!listing) {
     return (
-      <ListingDetailFrame title={t('detail.title')}>
+      <ListingDetailFrame title={t('detail.title')} shaded={false}>
         <ListingDetailSkeleton />
       </ListingDetailFrame>
     );
@@ -66,7 +64,12 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
         </>
       }
       footer={wholeListing && <Footer listing={wholeListing} />}
-      onRefresh={query.refetch}
+      onRefresh={() =>
+        queryClient.refetchQueries({
+          type: 'active',
+          predicate: ({ queryKey }) => queryKey.includes(listingId),
+        })
+      }
     >
       <ListingDetailContent
         listing={listing}
@@ -80,7 +83,9 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
             )}
           </>
         }
-      />
+      >
+        {wholeListing && isActive && <ReviewsSection listing={wholeListing} />}
+      </ListingDetailContent>
     </ListingDetailFrame>
   );
 }

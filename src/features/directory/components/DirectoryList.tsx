@@ -40,11 +40,15 @@ export function DirectoryList(): ReactElement {
 
   const skeleton = <ListingCardSkeletons />;
   const empty = <NoResults criteria={criteria} />;
+  const fallback = isAwaitingServer ? (
+    skeleton
+  ) : (
+    <QueryFallback query={query} skeleton={skeleton} />
+  );
   // The cache's results have no further pages, and only offline does their absence mean no match.
   const cachedResultProps = {
     onEndReached: null,
-    ListEmptyComponent:
-      !isOnline && hasCachedListings ? empty : <QueryFallback query={query} skeleton={skeleton} />,
+    ListEmptyComponent: !isOnline && hasCachedListings ? empty : fallback,
     ListFooterComponent: isAwaitingServer && listings.length > 0 ? <SearchProgress /> : null,
   };
 

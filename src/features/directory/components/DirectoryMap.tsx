@@ -11,7 +11,7 @@ import {
   SkeletonGroup,
 } from '@/components/ui';
 import { getPinAppearance } from '@/features/listings';
-import { ClusteredMap, type MapSize } from '@/features/map';
+import { ClusteredMap } from '@/features/map';
 import { NearMeNotice } from '@/features/near-me';
 import { radii, spacing } from '@/theme';
 
@@ -28,7 +28,6 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
   const { items, clusters, focusPoints, query, setViewport } = useMapPins(
     useSearchCriteria().settled,
   );
-  const [size, setSize] = useState<MapSize | null>(null);
   const [pressedIds, setPressedIds] = useState<number[]>([]);
   const selectedIds = pressedIds.filter((id) => items.some((pin) => pin.id === id));
 
@@ -53,10 +52,9 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
   );
 
   return (
-    <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.frame}>
-      {query.data && size ? (
+    <View style={styles.frame}>
+      {query.data ? (
         <ClusteredMap
-          size={size}
           pins={items}
           groups={clusters}
           focusPoints={focusPoints}

@@ -33,14 +33,14 @@ function useResultsTitle({
 
 export function ResultsHeader({ results }: { results: DirectoryResults }): ReactElement {
   const { t } = useTranslation('directory');
-  const { query, listings, correctedQuery } = results;
+  const { query, listings, correctedQuery, isAwaitingServer } = results;
   const title = useResultsTitle(results);
   const correction = correctedQuery ? t('correctedSearch', { text: correctedQuery }) : undefined;
   useAnnouncement(correction ?? title);
 
   return (
     <View style={styles.header}>
-      {listings.length > 0 && <StaleDataBanner query={query} />}
+      {listings.length > 0 && !isAwaitingServer && <StaleDataBanner query={query} />}
       <NearMeNotice />
       <ActiveFilters />
       {correction ? <Banner icon="sparkles-outline" message={correction} /> : null}

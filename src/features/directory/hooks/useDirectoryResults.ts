@@ -27,8 +27,9 @@ export function useDirectoryResults(): DirectoryResults {
   const cachedListings = useCachedListings(criteria.filters);
   const isOnline = useIsOnline();
 
-  const isFromServer = settled.text === criteria.text && query.data !== undefined;
-  const isAwaitingServer = !isFromServer && isOnline && !query.isError;
+  const isSettled = settled.text === criteria.text;
+  const isFromServer = isSettled && query.data !== undefined;
+  const isAwaitingServer = !isFromServer && isOnline && !(isSettled && query.isError);
   const correctedQuery = query.data?.pages[0]?.correctedQuery ?? null;
   const hasText = criteria.text !== '';
   const searchIndex = useMemo(

@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Bounds, Coordinates } from '@/lib/coordinates';
 import { useServices } from '@/services';
 import { MAX_MAP_ZOOM, type MapViewport } from '@/services/map';
 
-import { fitCamera, type MapSize } from '../camera';
+import { fitCamera } from '../camera';
 import { createClusterIndex, type MapItem, type MapPin, type PinGroup } from '../clustering';
 import { MapSurface } from './MapSurface';
 import { ClusterButton, PinButton } from './MarkerButtons';
@@ -12,9 +13,10 @@ import type { PinAppearance } from './PinDisc';
 import { ZoomButtons } from './ZoomButtons';
 
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
+/** The part of the window that the header, the tab bar and the panels leave to the map. */
+const UNCOVERED_HEIGHT_RATIO = 0.5;
 
 interface ClusteredMapProps<Pin> {
-  size: MapSize;
   pins: readonly Pin[];
   groups: readonly PinGroup[];
   /** The camera moves to show these points whenever the array is a new one. */
@@ -29,7 +31,6 @@ interface ClusteredMapProps<Pin> {
 }
 
 export function ClusteredMap<Pin extends MapPin>({
-  size,
   pins,
   groups,
   focusPoints,
@@ -41,6 +42,8 @@ export function ClusteredMap<Pin extends MapPin>({
   children,
 }: ClusteredMapProps<Pin>): ReactElement {
   const { Marker } = useServices().map;
+  const { width, height } = useWindowDimensions();
+  const size = { width, height: height * UNCOVERED_HEIGHT_RATIO };
   const [camera, setCamera] = useState(() => fitCamera(focusPoints, size));
   const [fittedPoints, setFittedPoints] = useState(focusPoints);
   const [viewport, setViewport] = useState<MapViewport>({ ...camera, bounds: WORLD_BOUNDS });

@@ -46,7 +46,7 @@ export function MapThumbnail({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: { height: 150, backgroundColor: colors.field },
+  frame: { height: 140, backgroundColor: colors.field },
   failure: {
     flex: 1,
     alignItems: 'center',

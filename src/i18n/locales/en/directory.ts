@@ -13,7 +13,7 @@ export const directory = {
     other: 'Other',
   },
   empty: {
-    title: 'No businesses match. Clear filters or add yours.',
+    title: 'No businesses match.\nClear filters or add yours.',
     offlineTitle: 'Nothing saved matches',
     offlineMessage: 'Offline, only businesses saved on this phone are searched.',
     nearbyTitle: 'No businesses within {{distance}} yet',

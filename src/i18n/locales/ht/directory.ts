@@ -15,7 +15,7 @@ export const directory: Translation<'directory'> = {
     other: 'Lòt',
   },
   empty: {
-    title: 'Pa gen biznis ki koresponn. Retire filtè yo oswa ajoute pa ou.',
+    title: 'Pa gen biznis ki koresponn.\nRetire filtè yo oswa ajoute pa ou.',
     offlineTitle: 'Anyen ki sere pa koresponn',
     offlineMessage: 'San entènèt, nou chèche sèlman nan biznis ki sere sou telefòn sa a.',
     nearbyTitle: 'Poko gen biznis a mwens pase {{distance}}',

@@ -2,22 +2,31 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PopupMenu, type ButtonProps } from '@/components/ui';
+import { PopupMenu, type ButtonProps, type MenuAction } from '@/components/ui';
 import type { Listing } from '@/features/listings';
+import { openReportSheet } from '@/features/reports';
+import { useOwnReview } from '@/features/reviews';
 
 import { ButtonRow } from './ButtonRow';
 import { useShareAction } from './useShareAction';
 
 export function VisitorMenu({ listing }: { listing: Listing }): ReactElement {
+  const { t } = useTranslation();
   const shareAction = useShareAction(listing);
-  return <PopupMenu actions={[shareAction]} />;
+  const reportAction: MenuAction = {
+    label: t('actions.report'),
+    icon: 'flag-outline',
+    onPress: () => openReportSheet({ targetType: 'listing', targetId: listing.id }),
+  };
+  return <PopupMenu actions={[shareAction, reportAction]} />;
 }
 
 export function VisitorFooter({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
+  const ownReview = useOwnReview(listing.id);
   const reviewButton: ButtonProps = {
-    label: t('detail.writeReview'),
+    label: t(ownReview ? 'detail.editReview' : 'detail.writeReview'),
     icon: 'star-outline',
     onPress: () => navigation.navigate('ReviewForm', { listingId: listing.id }),
   };

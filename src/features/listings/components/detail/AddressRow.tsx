@@ -17,7 +17,7 @@ export function AddressRow({ listing }: { listing: ListingSummary }): ReactEleme
   const hasAddress = isWholeListing(listing) && listing.address !== null;
   const caption = [hasAddress && locality, listing.addressHidden && t('addressHidden')]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 
   const directionsLink = hasAddress && (
     <PressableScale role="link" hitSlop={spacing.md} onPress={() => openDirections(listing)}>

@@ -41,7 +41,7 @@ export function ContactTiles({ listing }: { listing: Listing }): ReactElement | 
             role="link"
             aria-label={t(`links.${field}`)}
             onPress={() => open(target)}
-            style={styles.tile}
+            style={[styles.tile, columnCount * 2 <= maxColumnCount && styles.wideTile]}
           >
             <Icon name={icon} size={22} color="accent" />
             <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.6}>
@@ -67,5 +67,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
     ...shadows.card,
+  },
+  wideTile: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: 14,
   },
 }));

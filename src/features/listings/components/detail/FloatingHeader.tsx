@@ -17,9 +17,15 @@ interface FloatingHeaderProps {
   title: string;
   actions: ReactNode;
   isOverCover: boolean;
+  shaded: boolean;
 }
 
-export function FloatingHeader({ title, actions, isOverCover }: FloatingHeaderProps): ReactElement {
+export function FloatingHeader({
+  title,
+  actions,
+  isOverCover,
+  shaded,
+}: FloatingHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,9 +33,8 @@ export function FloatingHeader({ title, actions, isOverCover }: FloatingHeaderPr
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      {isOverCover ? (
-        <StatusBarShade />
-      ) : (
+      {isOverCover && shaded && <StatusBarShade />}
+      {!isOverCover && (
         <Animated.View
           entering={FadeIn.duration(BAR_FADE_MS)}
           style={[StyleSheet.absoluteFill, styles.bar]}

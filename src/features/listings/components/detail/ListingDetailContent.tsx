@@ -53,13 +53,6 @@ export function ListingDetailContent({
         {isWhole && <ContactTiles listing={listing} />}
         {isWhole && listing.description ? <Text selectable>{listing.description}</Text> : null}
         <RowGroup>
-          <HoursRow listing={listing} />
-          <AddressRow listing={listing} />
-          <MapThumbnail
-            coordinates={listing}
-            approximate={listing.addressHidden}
-            {...getPinAppearance(listing.category)}
-          />
           {isWhole && (
             <ListRow
               leading={<Avatar user={listing.owner} size={40} />}
@@ -68,6 +61,13 @@ export function ListingDetailContent({
               onPress={() => navigation.navigate('MemberProfile', { userId: listing.ownerId })}
             />
           )}
+          <HoursRow listing={listing} />
+          <AddressRow listing={listing} />
+          <MapThumbnail
+            coordinates={listing}
+            approximate={listing.addressHidden}
+            {...getPinAppearance(listing.category)}
+          />
         </RowGroup>
         {children}
       </View>

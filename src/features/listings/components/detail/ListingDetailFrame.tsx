@@ -13,6 +13,8 @@ interface ListingDetailFrameProps {
   /** Round buttons at the header's end. */
   actions?: ReactNode;
   footer?: ReactNode;
+  /** Whether the cover is a picture, which needs a shade under a light status bar. */
+  shaded?: boolean;
   onRefresh?: () => Promise<unknown>;
   /** A `ListingDetailContent`. */
   children: ReactNode;
@@ -23,6 +25,7 @@ export function ListingDetailFrame({
   title,
   actions,
   footer,
+  shaded = true,
   onRefresh,
   children,
 }: ListingDetailFrameProps): ReactElement {
@@ -33,7 +36,7 @@ export function ListingDetailFrame({
 
   return (
     <Screen edgeToEdge avoidKeyboard={false} footer={footer}>
-      <FloatingHeader title={title} actions={actions} isOverCover={isOverCover} />
+      <FloatingHeader title={title} actions={actions} isOverCover={isOverCover} shaded={shaded} />
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={32}
