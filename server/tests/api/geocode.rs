@@ -131,6 +131,16 @@ fn unknown_village_suggests_a_town_of_its_region() {
 }
 
 #[test]
+fn country_name_suggests_its_largest_city() {
+    assert_eq!(suggest_first("Ayiti").city, "Port-au-Prince");
+}
+
+#[test]
+fn street_type_is_not_completed_as_a_locality() {
+    assert_eq!(suggest_localities("1820 Nostrand Ave"), []);
+}
+
+#[test]
 fn pin_refines_a_city_to_its_neighborhood() {
     assert_eq!(
         resolve_neighborhood("Brooklyn", 40.647, -73.957).unwrap(),

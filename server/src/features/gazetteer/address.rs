@@ -81,11 +81,16 @@ fn list_phrase_ranges(word_count: usize) -> impl Iterator<Item = Range<usize>> {
 }
 
 fn build_keys(words: &[&str]) -> Vec<String> {
-    let mut keys = vec![words.concat()];
-    if words.len() > 1 {
-        keys.push(words.iter().map(|word| expand_abbreviation(word)).collect());
-        keys.dedup();
-    }
+    let typed_key = words.concat();
+    let expanded_key = match typed_key.as_str() {
+        // Haitian addresses shorten these two cities to "P-au-P" and "P-V".
+        "paup" => "portauprince".to_owned(),
+        "pv" => "petionville".to_owned(),
+        _ if words.len() == 1 => typed_key.clone(),
+        _ => words.iter().map(|word| expand_abbreviation(word)).collect(),
+    };
+    let mut keys = vec![typed_key, expanded_key];
+    keys.dedup();
     keys
 }
 

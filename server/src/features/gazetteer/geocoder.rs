@@ -19,6 +19,8 @@ const PREFIX_PENALTY: i32 = 20;
 const MISSPELLING_PENALTY: i32 = 40;
 /// The base score of a postal code's own locality, when the address does not name it.
 const POSTAL_LOCALITY_SCORE: i32 = 70;
+/// The base score of an area's largest cities, when the address is only that area's name.
+const AREA_CITY_SCORE: i32 = 85;
 const POSTAL_CODE_RADIUS_KM: f64 = 30.0;
 /// Candidates further than this below the best score are noise.
 const MAX_SCORE_GAP: i32 = 50;
@@ -49,12 +51,15 @@ impl Gazetteer {
             .iter()
             .map(|postal| (postal.record.locality_id, 0, POSTAL_LOCALITY_SCORE));
         // An address with an unknown village still offers the main cities of its region.
-        let regional = matches
-            .areas
-            .iter()
-            .filter_map(|area| self.area_cities.find_first(area.area_code))
-            .flat_map(|row| row.read_remaining())
-            .filter_map(|id| Some((id.parse().ok()?, 0, 0)));
+        let regional = matches.areas.iter().flat_map(|area| {
+            let score = if area.is_whole_address {
+                AREA_CITY_SCORE
+            } else {
+                0
+            };
+            self.list_largest_city_ids(area.area_code)
+                .map(move |id| (id, 0, score))
+        });
 
         let mut candidates: Vec<Candidate> = named
             .chain(postal)
@@ -72,6 +77,14 @@ impl Gazetteer {
         let best_score = candidates.first().map_or(0, |candidate| candidate.score);
         candidates.retain(|candidate| best_score - candidate.score <= MAX_SCORE_GAP);
         candidates
+    }
+
+    fn list_largest_city_ids(&self, area_code: &str) -> impl Iterator<Item = i32> {
+        let fields = self
+            .area_cities
+            .find_all(area_code)
+            .flat_map(|row| row.read_remaining());
+        fields.filter_map(|id| id.parse().ok())
     }
 }
 

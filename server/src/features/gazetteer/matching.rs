@@ -35,6 +35,8 @@ pub(super) struct NameMatch<'a> {
 pub(super) struct AreaMatch {
     pub words: WordSet,
     pub area_code: &'static str,
+    /// The address is only this area's name. A two-letter code could be the start of any name.
+    pub is_whole_address: bool,
 }
 
 #[derive(Debug)]
@@ -62,7 +64,7 @@ impl Gazetteer {
                         MatchKind::Exact,
                         self.find_names(key),
                     ));
-                    if phrase.is_last {
+                    if phrase.is_last && !phrase.is_street {
                         names.extend(build_matches(
                             phrase,
                             MatchKind::Prefix,
@@ -74,6 +76,9 @@ impl Gazetteer {
                 areas.extend(area_codes.map(|area_code| AreaMatch {
                     words: phrase.words,
                     area_code,
+                    is_whole_address: phrase.is_first
+                        && phrase.is_last
+                        && key.len() >= MIN_AREA_PREFIX_LENGTH,
                 }));
             }
         }

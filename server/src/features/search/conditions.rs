@@ -5,6 +5,8 @@ const UNKNOWN_MATCH_COUNT: i64 = i64::MAX;
 #[derive(Clone, Debug)]
 pub(super) struct Condition {
     pub tsquery: String,
+    /// `tsquery` without its negations, which cost less to check on the rows than in the index.
+    pub index_tsquery: String,
     pub max_match_count: i64,
 }
 
@@ -16,18 +18,20 @@ pub(super) struct TermConditions {
 }
 
 impl Condition {
-    pub fn match_lexeme(lexeme: &str, match_count: i64) -> Self {
+    fn new(tsquery: String, max_match_count: i64) -> Self {
         Self {
-            tsquery: quote_lexeme(lexeme),
-            max_match_count: match_count,
+            index_tsquery: tsquery.clone(),
+            tsquery,
+            max_match_count,
         }
     }
 
+    pub fn match_lexeme(lexeme: &str, match_count: i64) -> Self {
+        Self::new(quote_lexeme(lexeme), match_count)
+    }
+
     pub fn match_prefix(prefix: &str) -> Self {
-        Self {
-            tsquery: format!("{}:*", quote_lexeme(prefix)),
-            max_match_count: UNKNOWN_MATCH_COUNT,
-        }
+        Self::new(format!("{}:*", quote_lexeme(prefix)), UNKNOWN_MATCH_COUNT)
     }
 
     /// No document has the lexeme `#`.
@@ -56,6 +60,7 @@ impl Condition {
     fn or(&self, other: &Self) -> Self {
         Self {
             tsquery: format!("({} | {})", self.tsquery, other.tsquery),
+            index_tsquery: format!("({} | {})", self.index_tsquery, other.index_tsquery),
             max_match_count: self.max_match_count.saturating_add(other.max_match_count),
         }
     }
@@ -63,6 +68,7 @@ impl Condition {
     pub fn and(&self, other: &Self) -> Self {
         Self {
             tsquery: format!("({} & {})", self.tsquery, other.tsquery),
+            index_tsquery: format!("({} & {})", self.index_tsquery, other.index_tsquery),
             max_match_count: self.max_match_count.min(other.max_match_count),
         }
     }
@@ -70,6 +76,7 @@ impl Condition {
     pub fn and_not(&self, other: &Self) -> Self {
         Self {
             tsquery: format!("({} & !{})", self.tsquery, other.tsquery),
+            index_tsquery: self.index_tsquery.clone(),
             max_match_count: if self.tsquery == other.tsquery {
                 0
             } else {

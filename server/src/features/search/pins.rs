@@ -13,7 +13,7 @@ use utoipa::ToSchema;
 use super::{
     conditions::Condition,
     facets::load_facet_rows,
-    filters::{ListingFilters, is_listed_for_viewer},
+    filters::ListingFilters,
     queries::is_match,
     sql::{ListingPredicate, floor},
     viewport::{Bounds, Cell},
@@ -151,7 +151,7 @@ impl PinSearch<'_> {
 
     fn build_predicate(&self) -> ListingPredicate {
         match &self.condition {
-            Some(condition) => Box::new(is_listed_for_viewer(self.viewer).and(is_match(condition))),
+            Some(condition) => is_match(self.viewer, condition),
             None => self.filters.build_predicate(self.viewer),
         }
     }

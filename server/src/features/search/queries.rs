@@ -21,7 +21,8 @@ use crate::{
 /// The GIN index finds every match before they are sorted, which is slow for a common condition.
 /// One that may match more listings than this is first tried on the next rows in order.
 const MAX_RARE_MATCH_COUNT: i64 = 1_000;
-const RATING_WINDOW_SIZE: i64 = 1_500;
+/// The small window is a sample: without a match there, the large one would not fill a page.
+const RATING_WINDOW_SIZES: [i64; 2] = [200, 1_500];
 const DISTANCE_WINDOW_SIZE: i64 = 500;
 
 diesel::alias!(listings as window_listings: WindowListings);
@@ -71,28 +72,22 @@ pub(super) async fn load_top_rated_matches(
     limit: i64,
 ) -> QueryResult<Vec<RatedCard>> {
     if condition.max_match_count > MAX_RARE_MATCH_COUNT {
-        let window_key = window_listings.field(listings::sort_key);
-        let window_end = window_listings
-            .filter(
-                window_listings
-                    .field(listings::listed)
-                    .and(window_key.lt(before_key)),
-            )
-            .order(window_key.desc())
-            .offset(RATING_WINDOW_SIZE)
-            .select(window_key)
-            .single_value();
-        let predicate = is_match_without_index(viewer, condition)
-            .and(listings::sort_key.gt(coalesce(window_end, 0)));
-        let cards = load_top_rated(connection, Box::new(predicate), before_key, limit).await?;
-        if cards.len() as i64 == limit {
-            return Ok(cards);
+        for window_size in RATING_WINDOW_SIZES {
+            let predicate = is_match_without_index(viewer, condition)
+                .and(is_in_rating_window(before_key, window_size));
+            let cards = load_top_rated(connection, Box::new(predicate), before_key, limit).await?;
+            if cards.len() as i64 == limit {
+                return Ok(cards);
+            }
+            if cards.is_empty() {
+                break;
+            }
         }
     }
     // An expression has no index, which keeps the planner from reading the whole table in order.
     let unindexed_key = listings::sort_key + 0;
     listings::table
-        .filter(is_listed_for_viewer(viewer).and(is_match(condition)))
+        .filter(is_match(viewer, condition))
         .filter(unindexed_key.lt(before_key))
         .order(unindexed_key.desc())
         .limit(limit)
@@ -152,15 +147,27 @@ pub(super) async fn load_nearest(
             return Ok(cards);
         }
     }
-    let predicate = is_listed_for_viewer(viewer).and(is_match(condition));
-    select_cards(Box::new(predicate))
+    select_cards(is_match(viewer, condition))
         .order(unindexed_distance)
         .load(connection)
         .await
 }
 
-pub(super) fn is_match(condition: &Condition) -> ListingPredicate {
-    Box::new(listings::search_terms.matches(bind_tsquery(&condition.tsquery)))
+/// The listing is among the next `window_size` below `before_key`.
+fn is_in_rating_window(before_key: i64, window_size: i64) -> ListingPredicate {
+    let (listed, sort_key) = window_listings.fields((listings::listed, listings::sort_key));
+    let window_end = window_listings
+        .filter(listed.and(sort_key.lt(before_key)))
+        .order(sort_key.desc())
+        .offset(window_size)
+        .select(sort_key)
+        .single_value();
+    Box::new(listings::sort_key.gt(coalesce(window_end, 0)))
+}
+
+pub(super) fn is_match(viewer: &Viewer, condition: &Condition) -> ListingPredicate {
+    let is_candidate = listings::search_terms.matches(bind_tsquery(&condition.index_tsquery));
+    Box::new(is_candidate.and(is_match_without_index(viewer, condition)))
 }
 
 pub(super) fn is_match_without_index(viewer: &Viewer, condition: &Condition) -> ListingPredicate {
