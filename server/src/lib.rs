@@ -50,6 +50,7 @@ fn create_job_worker() -> JobWorker {
     worker.register_recurring_job::<account_deletion::PurgeDeletedUsers>(Duration::from_mins(10));
     worker.register_recurring_job::<auth::DeleteExpiredSessions>(Duration::from_hours(1));
     worker.register_recurring_job::<mail::DeleteExpiredCodes>(Duration::from_hours(1));
+    worker.register_recurring_job::<chat::DeleteEmptyConversations>(Duration::from_hours(24));
     worker.register_recurring_job::<DeleteExpiredCounters>(Duration::from_hours(1));
     worker.register_recurring_job::<search_index::ReindexListings>(Duration::from_mins(10));
     worker

@@ -8,12 +8,16 @@ use utoipa::{
 };
 use utoipa_actix_web::AppExt;
 
-use crate::{configure_routes, infrastructure::error::ErrorBody};
+use crate::{
+    configure_routes,
+    features::chat::{ClientFrame, ServerFrame},
+    infrastructure::error::ErrorBody,
+};
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Kote Nou", description = "The API of the Kote Nou app."),
-    components(schemas(ErrorBody)),
+    components(schemas(ClientFrame, ServerFrame, ErrorBody)),
     security(("bearer" = []))
 )]
 struct BaseDocument;

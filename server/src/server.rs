@@ -17,12 +17,14 @@ use crate::{
     configure_routes, create_job_worker,
     features::{
         apple::{AppleKeyCache, sign_client_secret},
+        chat::ChatServer,
         gazetteer::get_gazetteer,
     },
     infrastructure::{
         config::Config,
         database::run_migrations,
         error::{ApiError, ApiResult},
+        event_bus::start_event_relay,
         middleware::finalize_response,
         state::{AppState, State},
         validation::MAX_JSON_BYTES,
@@ -52,6 +54,8 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
     let gazetteer_task = tokio::task::spawn_blocking(get_gazetteer);
     run_migrations(&state.config.database_url).await?;
     gazetteer_task.await?;
+    let chat_server = web::Data::from(ChatServer::start(&state));
+    start_event_relay(&state).await?;
     create_job_worker().start(&state).await?;
 
     let shared_state = state.clone();
@@ -60,6 +64,7 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
         App::new()
             .app_data(State::new(shared_state.clone_for_worker()))
             .app_data(apple_key_cache.clone())
+            .app_data(chat_server.clone())
             .app_data(web::JsonConfig::default().limit(MAX_JSON_BYTES))
             .configure(|config| configure_routes(&mut ServiceConfig::new(config)))
             .default_service(web::to(refuse_unknown_route))

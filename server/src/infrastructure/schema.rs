@@ -10,6 +10,18 @@ pub mod sql_types {
     pub struct ContentStatus;
 
     #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "conversation_type"))]
+    pub struct ConversationType;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "device_platform"))]
+    pub struct DevicePlatform;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "group_topic"))]
+    pub struct GroupTopic;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
     #[diesel(postgres_type(name = "language"))]
     pub struct Language;
 
@@ -26,8 +38,16 @@ pub mod sql_types {
     pub struct ListingStatus;
 
     #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "message_state"))]
+    pub struct MessageState;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
     #[diesel(postgres_type(name = "moderation_action_kind"))]
     pub struct ModerationActionKind;
+
+    #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
+    #[diesel(postgres_type(name = "participant_role"))]
+    pub struct ParticipantRole;
 
     #[derive(diesel::query_builder::QueryId, diesel::sql_types::SqlType)]
     #[diesel(postgres_type(name = "report_reason"))]
@@ -98,6 +118,39 @@ diesel::table! {
 diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
+    use super::sql_types::ConversationType;
+    use super::sql_types::GroupTopic;
+
+    conversations (id) {
+        id -> Uuid,
+        conversation_type -> ConversationType,
+        name -> Nullable<Text>,
+        search_name -> Nullable<Text>,
+        topic -> Nullable<GroupTopic>,
+        created_by -> Nullable<Uuid>,
+        last_sequence -> Int8,
+        revision -> Int8,
+        last_message_at -> Timestamptz,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::DevicePlatform;
+
+    devices (push_token) {
+        push_token -> Text,
+        session_id -> Uuid,
+        platform -> DevicePlatform,
+        updated_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
 
     favorites (user_id, listing_id) {
         user_id -> Uuid,
@@ -125,6 +178,17 @@ diesel::table! {
         follower_id -> Uuid,
         followee_id -> Uuid,
         created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    former_participants (conversation_id, user_id) {
+        conversation_id -> Uuid,
+        user_id -> Uuid,
+        was_removed -> Bool,
     }
 }
 
@@ -239,6 +303,27 @@ diesel::table! {
 diesel::table! {
     use diesel::sql_types::*;
     use diesel_full_text_search::Tsvector;
+    use super::sql_types::MessageState;
+
+    messages (id) {
+        id -> Uuid,
+        conversation_id -> Uuid,
+        sequence -> Int8,
+        revision -> Int8,
+        sender_id -> Nullable<Uuid>,
+        state -> MessageState,
+        text -> Text,
+        details -> Jsonb,
+        reply_to_id -> Nullable<Uuid>,
+        forwarded_from_id -> Nullable<Uuid>,
+        edited_at -> Nullable<Timestamptz>,
+        created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
     use super::sql_types::ModerationActionKind;
     use super::sql_types::ReportTargetType;
 
@@ -251,6 +336,36 @@ diesel::table! {
         author_id -> Nullable<Uuid>,
         reason -> Nullable<Text>,
         created_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+
+    online_sockets (user_id, socket_id) {
+        user_id -> Uuid,
+        socket_id -> Uuid,
+        expires_at -> Timestamptz,
+    }
+}
+
+diesel::table! {
+    use diesel::sql_types::*;
+    use diesel_full_text_search::Tsvector;
+    use super::sql_types::ParticipantRole;
+
+    participants (conversation_id, user_id) {
+        conversation_id -> Uuid,
+        user_id -> Uuid,
+        peer_id -> Nullable<Uuid>,
+        role -> ParticipantRole,
+        hidden -> Bool,
+        join_sequence -> Int8,
+        read_sequence -> Int8,
+        history_version -> Int8,
+        added_by -> Nullable<Uuid>,
+        joined_at -> Timestamptz,
     }
 }
 
@@ -472,12 +587,20 @@ diesel::table! {
 diesel::joinable!(apple_identities -> users (user_id));
 diesel::joinable!(comments -> threads (thread_id));
 diesel::joinable!(comments -> users (author_id));
+diesel::joinable!(conversations -> users (created_by));
+diesel::joinable!(devices -> sessions (session_id));
 diesel::joinable!(favorites -> listings (listing_id));
 diesel::joinable!(favorites -> users (user_id));
 diesel::joinable!(follow_counts -> users (user_id));
+diesel::joinable!(former_participants -> conversations (conversation_id));
+diesel::joinable!(former_participants -> users (user_id));
 diesel::joinable!(listing_details -> listings (listing_id));
 diesel::joinable!(listings -> users (owner_id));
 diesel::joinable!(mailed_codes -> users (user_id));
+diesel::joinable!(messages -> conversations (conversation_id));
+diesel::joinable!(messages -> users (sender_id));
+diesel::joinable!(online_sockets -> users (user_id));
+diesel::joinable!(participants -> conversations (conversation_id));
 diesel::joinable!(refresh_tokens -> sessions (session_id));
 diesel::joinable!(report_groups -> users (author_id));
 diesel::joinable!(reports -> report_groups (group_id));
@@ -496,15 +619,21 @@ diesel::allow_tables_to_appear_in_same_query!(
     apple_identities,
     blocks,
     comments,
+    conversations,
+    devices,
     favorites,
     follow_counts,
     follows,
+    former_participants,
     jobs,
     listing_details,
     listing_facets,
     listings,
     mailed_codes,
+    messages,
     moderation_actions,
+    online_sockets,
+    participants,
     rate_limit_counters,
     refresh_tokens,
     report_groups,

@@ -48,7 +48,7 @@ macro_rules! select_blocked_user_ids {
         ))
     };
 }
-pub(super) use select_blocked_user_ids;
+pub(crate) use select_blocked_user_ids;
 
 /// The users that `user_id` blocks or is blocked by.
 pub async fn load_blocked_user_ids(
