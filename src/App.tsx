@@ -17,7 +17,7 @@ interface AppProps {
 }
 
 export function App({ apiUrl, services }: AppProps): ReactElement | null {
-  const isRestored = useStartup(apiUrl, services.tokenStorage);
+  const isRestored = useStartup(apiUrl, services);
   const isThemeReady = useThemeReady();
   if (!isRestored || !isThemeReady) return null;
 

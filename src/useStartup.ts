@@ -11,7 +11,7 @@ import {
 import { restoreLanguage } from '@/i18n';
 import { restoreDrafts } from '@/lib/drafts';
 import { registerUserDataReset } from '@/lib/userData';
-import type { TokenStorage } from '@/services/tokenStorage';
+import type { Services } from '@/services';
 
 // The image cache holds private chat images and proof documents.
 registerUserDataReset(() => {
@@ -20,10 +20,12 @@ registerUserDataReset(() => {
 });
 
 /** Restores the device's stored state, without any request. Returns true once that has finished. */
-export function useStartup(apiUrl: string, tokenStorage: TokenStorage): boolean {
+export function useStartup(apiUrl: string, { tokenStorage, fileStore, push }: Services): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => subscribeToConnectivity(), []);
+  useEffect(() => registerUserDataReset(fileStore.deleteAllFiles), [fileStore]);
+  useEffect(() => registerUserDataReset(push.dismissAllNotifications), [push]);
 
   useEffect(() => {
     setApiUrl(apiUrl);

@@ -4,9 +4,10 @@ import { clearUserStorage } from './userStorage';
 
 const resetCallbacks = new Set<() => void>();
 
-/** Registers a reset of in-memory state that belongs to the signed-in user. */
-export function registerUserDataReset(reset: () => void): void {
+/** Registers a reset of state that belongs to the signed-in user. Returns the unregister function. */
+export function registerUserDataReset(reset: () => void): () => void {
   resetCallbacks.add(reset);
+  return () => void resetCallbacks.delete(reset);
 }
 
 export function registerUserStore<State>(store: StoreApi<State>): void {

@@ -1,6 +1,8 @@
 import type { Services } from '@/services';
 
+import { createFakePushService } from '../../dev/fakes/push';
 import { createFakeAppleSignIn } from './fakeAppleSignIn';
+import { createFakeFileStore } from './fakeFileStore';
 import { createFakeLocation } from './fakeLocation';
 import { createFakeMap } from './fakeMap';
 import { memoryTokenStorage } from './session';
@@ -10,6 +12,8 @@ export function createTestServices(): Services {
     appleSignIn: createFakeAppleSignIn(),
     location: createFakeLocation({ status: 'denied' }),
     map: createFakeMap(),
+    fileStore: createFakeFileStore(),
+    push: createFakePushService(),
     tokenStorage: memoryTokenStorage,
   };
 }

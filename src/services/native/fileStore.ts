@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '../fileStore';
+
+function getDirectory(): Directory {
+  return new Directory(Paths.document, 'files');
+}
+
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+export const documentFileStore: FileStore = {
+  async saveFile(sourceUri) {
+    getDirectory().create({ idempotent: true });
+    const source = new File(sourceUri);
+    const copy = new File(getDirectory(), randomUUID() + source.extension);
+    await source.copy(copy);
+    return copy.name;
+  },
+  getFileUri: (fileName) => new File(getDirectory(), fileName).uri,
+  deleteFile: (fileName) => deleteIfPresent(new File(getDirectory(), fileName)),
+  deleteAllFiles: () => deleteIfPresent(getDirectory()),
+};
