@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ChatRuntime } from '@/features/chat';
 import { AccountPrompts } from '@/screens/account/AccountPrompts';
 
 /** The background work and app-wide sheets that exist while a member is signed in. */
@@ -7,6 +8,7 @@ export function MemberRuntime(): ReactElement {
   return (
     <>
       <AccountPrompts />
+      <ChatRuntime />
     </>
   );
 }

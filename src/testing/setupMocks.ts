@@ -1,5 +1,7 @@
 import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
+import { FakeWebSocket } from './chat/FakeWebSocket';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -25,10 +27,18 @@ jest.mock('expo-localization', () => {
   return { ...localization, getLocales: jest.fn(localization.getLocales) };
 });
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 // Testing Library would count a hidden icon's glyph as part of its control's accessible name.
 jest.mock('@react-native-vector-icons/ionicons', () => ({ Ionicons: 'Ionicons' }));
+
+jest.mock('expo-audio', () => {
+  const { useState } = jest.requireActual('react');
+  const createPlayer = () => ({ play: jest.fn(), seekTo: jest.fn() });
+  return { setAudioModeAsync: jest.fn(), useAudioPlayer: jest.fn(() => useState(createPlayer)[0]) };
+});
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 setUpTests();
 

@@ -10,6 +10,7 @@ export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { CheckIndicator } from './CheckIndicator';
 export { Chip, ChipRow } from './Chip';
+export { confirmAndRun } from './confirmAndRun';
 export { requestConfirmation } from './ConfirmationDialog';
 export { CountBadge } from './CountBadge';
 export { CoverArt, WelcomePattern } from './CoverArt';

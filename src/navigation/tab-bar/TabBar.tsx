@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUnreadTotal } from '@/features/chat';
 import type { TabParamList } from '@/lib/routes';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -12,7 +13,7 @@ const ADD_BUTTON_INDEX = 2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const unreadCount = 0;
+  const unreadCount = useUnreadTotal();
 
   const tabButtons = state.routes.map((route, index) => {
     const isSelected = index === state.index;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, ScrollScreen, StackHeader } from '@/components/ui';
 import { SignOutButton } from '@/features/auth';
+import { ChatSettingsSection } from '@/features/chat';
 import { AccountSettings, DisplaySettings, PrivacySettings } from '@/features/settings';
 import { getAppVersion } from '@/lib/appVersion';
 import type { ScreenProps } from '@/lib/routes';
@@ -14,6 +15,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <ScrollScreen header={<StackHeader title={t('title')} />}>
       <DisplaySettings />
       <PrivacySettings />
+      <ChatSettingsSection />
       <AccountSettings />
       <RowGroup>
         <ListRow

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Avatar, IconAvatar } from '@/components/ui';
+
+import { TOPIC_ICONS } from '../lib/groupForm';
+import type { Conversation } from '../types';
+
+interface ConversationAvatarProps {
+  conversation: Conversation;
+  size?: number;
+}
+
+export function ConversationAvatar({ conversation, size }: ConversationAvatarProps): ReactElement {
+  const { id, topic, peer, presence } = conversation;
+  if (topic) return <IconAvatar id={id} icon={TOPIC_ICONS[topic]} size={size} />;
+  return <Avatar user={peer} size={size} online={presence?.isOnline} />;
+}

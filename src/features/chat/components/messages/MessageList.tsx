@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type NativeScrollEvent } from 'react-native';
+
+import { IconButton } from '@/components/ui';
+import { createThemedStyles, spacing, useReducedMotion } from '@/theme';
+
+import { useReadReceipts } from '../../hooks/useOpenConversation';
+import { useQuoteNavigation } from '../../hooks/useQuoteNavigation';
+import type { TimelineItem } from '../../lib/timeline';
+import { getChatClient, useUnreadCount } from '../../store/chatClientStore';
+import type { OpenConversation } from '../../types';
+import { HistoryHeader } from './HistoryHeader';
+import { MessageRow } from './MessageRow';
+import type { RowContext } from './rowContext';
+
+/** The distance from the end, as a fraction of the viewport, that counts as being at the end. */
+const END_THRESHOLD = 0.25;
+
+export interface MessageListProps extends Pick<RowContext, 'onForward' | 'onImagePress'> {
+  conversation: OpenConversation;
+  items: TimelineItem[];
+}
+
+function isScrolledToEnd(event: NativeScrollEvent): boolean {
+  const viewportHeight = event.layoutMeasurement.height;
+  const remainingHeight = event.contentSize.height - event.contentOffset.y - viewportHeight;
+  return remainingHeight <= viewportHeight * END_THRESHOLD;
+}
+
+export function MessageList({
+  conversation,
+  items,
+  onForward,
+  onImagePress,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const animated = !useReducedMotion();
+  const { id: conversationId, type, isAvailable } = conversation;
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const [firstUnreadIndex] = useState(() => items.findIndex((item) => item.startsUnread));
+  const [isAtLatest, setIsAtLatest] = useState(true);
+  const unreadCount = useUnreadCount(conversationId);
+  const { showOriginal, highlightedId } = useQuoteNavigation(conversationId, items, listRef);
+  const olderPage = useMutation({
+    mutationFn: async () => getChatClient()?.history.loadOlderPage(conversationId),
+  });
+  useReadReceipts(conversationId, isAtLatest);
+
+  const lastEntry = items.at(-1)?.entry;
+  const lastUnsentId = lastEntry?.frame.type === 'message.send' ? lastEntry.id : undefined;
+  useEffect(() => {
+    if (lastUnsentId) listRef.current?.scrollToEnd({ animated });
+  }, [lastUnsentId, animated]);
+
+  const context = useMemo(
+    (): RowContext => ({
+      isGroup: type === 'group',
+      isAvailable,
+      onForward,
+      onImagePress,
+      onQuotePress: showOriginal,
+      onUserPress: (userId) => navigation.navigate('MemberProfile', { userId }),
+    }),
+    [type, isAvailable, onForward, onImagePress, showOriginal, navigation],
+  );
+
+  function loadOlderPage(): void {
+    if (!olderPage.isPending) olderPage.mutate();
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={items}
+        keyExtractor={({ message }) => message.id}
+        getItemType={({ isOwn }) => (isOwn ? 'own' : 'other')}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            context={context}
+            isHighlighted={item.message.id === highlightedId}
+          />
+        )}
+        initialScrollIndex={firstUnreadIndex === -1 ? undefined : firstUnreadIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: END_THRESHOLD,
+          animateAutoScrollToBottom: animated,
+        }}
+        onStartReached={loadOlderPage}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsAtLatest(isScrolledToEnd(nativeEvent))}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <HistoryHeader
+            conversation={conversation}
+            hasFailed={olderPage.isError}
+            onRetry={loadOlderPage}
+          />
+        }
+      />
+      {!isAtLatest && (
+        <IconButton
+          icon="chevron-down"
+          label={t('history.jumpToLatest')}
+          badgeCount={unreadCount}
+          onPress={() => listRef.current?.scrollToEnd({ animated })}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadows }) => ({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.md },
+  jumpButton: { position: 'absolute', right: spacing.lg, bottom: spacing.md, ...shadows.raised },
+}));

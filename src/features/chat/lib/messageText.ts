@@ -1,0 +1,56 @@
+import { i18n } from '@/i18n';
+
+import type { Mention, Message, MessageSummary, UserSummary } from '../types';
+import { findLinks } from './links';
+
+export interface TextSegment {
+  text: string;
+  url?: string;
+  mention?: Mention;
+}
+
+export function formatUserName(user: UserSummary): string {
+  return user.isDeleted ? i18n.t('deletedUser') : user.displayName;
+}
+
+export function formatFirstName(user: UserSummary): string {
+  return user.isDeleted ? formatUserName(user) : user.displayName.replace(/\s.*/, '');
+}
+
+function splitLinks(text: string): TextSegment[] {
+  const links = findLinks(text);
+  const segments = links.flatMap((link, index) => [
+    { text: text.slice(links[index - 1]?.end, link.start) },
+    { text: link.text, url: link.url },
+  ]);
+  return [...segments, { text: text.slice(links.at(-1)?.end) }];
+}
+
+/** A mention of a blocked user has no `user`. */
+function formatMention({ user }: Mention): string {
+  return `@${user ? formatUserName(user) : i18n.t('chat:unavailableUser')}`;
+}
+
+export function splitMessageText(message: Pick<Message, 'text' | 'mentions'>): TextSegment[] {
+  const { text, mentions } = message;
+  const segments = mentions.flatMap((mention, index) => [
+    ...splitLinks(text.slice(mentions[index - 1]?.end, mention.start)),
+    { text: formatMention(mention), mention },
+  ]);
+  return [...segments, ...splitLinks(text.slice(mentions.at(-1)?.end))].filter(
+    (segment) => segment.text !== '',
+  );
+}
+
+export function formatMessageText(message: Pick<Message, 'text' | 'mentions'>): string {
+  return splitMessageText(message)
+    .map((segment) => segment.text)
+    .join('');
+}
+
+/** One line that stands for a message in the list, a quote or a notification. */
+export function formatMessagePreview(summary: MessageSummary): string {
+  if (summary.state !== 'sent') return i18n.t(`chat:message.${summary.state}`);
+  if (summary.text === '') return i18n.t('chat:message.photos', { count: summary.imageCount });
+  return formatMessageText(summary).replace(/\s+/g, ' ');
+}

@@ -1,0 +1,2 @@
+export { MessagesTutorial } from './components/MessagesTutorial';
+export { useFirstVisitTutorial } from './useFirstVisitTutorial';
