@@ -83,7 +83,10 @@ pub struct PinsQuery {
 }
 
 /// Browses or searches the active listings.
-#[utoipa::path(params(ListingsQuery, ListingFilters, PageQuery), responses((status = 200, body = ListingPage)))]
+#[utoipa::path(
+    params(ListingsQuery, ListingFilters, PageQuery),
+    responses((status = 200, body = ListingPage))
+)]
 #[get("/listings")]
 pub async fn list_listings(
     state: State,

@@ -48,7 +48,12 @@ impl TestDirectory {
             ),
             (HOTEL, "other", "Cap-Haïtien", ""),
         ] {
-            let fields = json!({ "name": name, "category": category, "address": address, "description": description });
+            let fields = json!({
+                "name": name,
+                "category": category,
+                "address": address,
+                "description": description,
+            });
             directory.owner.create_listing(fields).await;
         }
         let approval =

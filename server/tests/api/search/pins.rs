@@ -65,7 +65,14 @@ async fn pins_apply_the_search_text() {
 async fn hidden_address_gives_the_locality_center() {
     let directory = TestDirectory::start_empty().await;
     let center = directory.member.geocode_address("Flatbush").await;
-    directory.add_listing(json!({ "address": "Flatbush", "lat": 40.6412, "lng": -73.9634, "addressHidden": true })).await;
+    directory
+        .add_listing(json!({
+            "address": "Flatbush",
+            "lat": 40.6412,
+            "lng": -73.9634,
+            "addressHidden": true,
+        }))
+        .await;
 
     let pins = get_pins(&directory, "cells=40:-74").await.expect_success();
 
