@@ -17,6 +17,7 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { useBlockUser } from '@/features/blocks';
+import { useStartDirectChat } from '@/features/chat';
 import { FollowButton, FollowCounts } from '@/features/follows';
 import { ListingRow } from '@/features/listings';
 import { openReportSheet } from '@/features/reports';
@@ -97,7 +98,22 @@ function ProfileContent({ profile }: ProfileProps): ReactElement {
 }
 
 function ContactActions({ profile }: ProfileProps): ReactElement {
-  return <FollowButton user={profile} />;
+  const { t } = useTranslation('community');
+  const { startChat, isStarting } = useStartDirectChat();
+
+  return (
+    <View style={styles.actions}>
+      <FollowButton user={profile} style={styles.action} />
+      <Button
+        variant="secondary"
+        icon="chatbubble-outline"
+        label={t('profile.message')}
+        loading={isStarting}
+        onPress={() => startChat(profile)}
+        style={styles.action}
+      />
+    </View>
+  );
 }
 
 function SafetyActions({ profile }: ProfileProps): ReactElement {
