@@ -7,7 +7,7 @@ export { tones, type ColorName, type Colors, type ColorScheme, type Tone } from 
 export { createThemedStyles } from './createThemedStyles';
 export { getIdentityColor } from './identityColors';
 export { radii, sizes, spacing } from './metrics';
-export { fontFamilies, typography, type TextVariant } from './typography';
+export { fontFamilies, MAX_CONTROL_FONT_SCALE, typography, type TextVariant } from './typography';
 export { useIsLargeText } from './useIsLargeText';
 export { useTheme, type Theme } from './useTheme';
 export { useThemeReady } from './useThemeReady';

@@ -24,3 +24,6 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** The text scale limit of controls and fixed layers, which must leave room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.6;

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones, useTheme, type ColorName, type Tone } from '@/theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  spacing,
+  tones,
+  useTheme,
+  type ColorName,
+  type Tone,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,7 +30,7 @@ export function Badge({ label, icon, tone = 'accent', iconColor }: BadgeProps): 
       <Text
         variant="captionStrong"
         color={content}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

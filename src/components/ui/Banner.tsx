@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useIsOnline } from '@/api';
-import { radii, spacing, tones, useTheme, type Tone } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, radii, spacing, tones, useTheme, type Tone } from '@/theme';
 
 import type { Action } from './actions';
 import { Icon, type IconName } from './Icon';
@@ -43,21 +43,31 @@ export function Banner({
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }, style]}>
-      <Icon name={icon ?? appearance.icon} color={content} />
+      <Icon scalesWithText name={icon ?? appearance.icon} color={content} />
       <View style={styles.body}>
         <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.sentences}>
           {title ? (
-            <Text variant="bodyStrong" color={content} style={styles.text}>
+            <Text
+              variant="bodyStrong"
+              color={content}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.text}
+            >
               {title}
             </Text>
           ) : null}
-          <Text color={content} style={styles.text}>
+          <Text color={content} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
             {message}
           </Text>
         </View>
         {action && (
           <PressableScale hitSlop={spacing.md} onPress={() => action.onPress()}>
-            <Text variant="bodyStrong" color={content} style={[styles.text, styles.action]}>
+            <Text
+              variant="bodyStrong"
+              color={content}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={[styles.text, styles.action]}
+            >
               {action.label}
             </Text>
           </PressableScale>

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useTheme, type ColorName } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ColorName,
+} from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -57,7 +65,7 @@ export function Button({
         variant="bodyStrong"
         color={contentColor}
         align="center"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.label, size === 'regular' && styles.regularLabel]}
       >
         {label}

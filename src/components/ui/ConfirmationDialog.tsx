@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { Overlay, OVERLAY_TRANSITION_MS } from './Overlay';
@@ -55,25 +55,34 @@ export function ConfirmationDialogHost(): ReactElement | null {
     <Overlay role="alertdialog" label={request.title} onRequestClose={cancelRequest}>
       <Animated.View entering={FadeIn.duration(OVERLAY_TRANSITION_MS)} style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading" align="center">
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {request.title}
           </Text>
-          <Text color="foregroundSecondary" align="center">
+          <Text
+            color="foregroundSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {request.message}
           </Text>
-          <View style={styles.actions}>
-            <Button
-              variant={request.destructive ? 'destructive' : 'primary'}
-              label={request.confirmLabel}
-              onPress={() => resolveRequest(true)}
-            />
-            <Button
-              variant="secondary"
-              label={request.cancelLabel ?? t('actions.cancel')}
-              onPress={cancelRequest}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant={request.destructive ? 'destructive' : 'primary'}
+            label={request.confirmLabel}
+            onPress={() => resolveRequest(true)}
+          />
+          <Button
+            variant="secondary"
+            label={request.cancelLabel ?? t('actions.cancel')}
+            onPress={cancelRequest}
+          />
+        </View>
       </Animated.View>
     </Overlay>
   );
@@ -81,8 +90,8 @@ export function ConfirmationDialogHost(): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   dialog: {
-    width: '88%',
-    maxWidth: 360,
+    width: '90%',
+    maxWidth: 330,
     maxHeight: '85%',
     margin: 'auto',
     borderRadius: radii.sheet,
@@ -92,6 +101,11 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     overflow: 'hidden',
     ...shadows.raised,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.lg },
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xs,
+  },
+  actions: { gap: spacing.sm, padding: spacing.lg },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '@/theme';
+import { spacing, useIsLargeText, type Tone } from '@/theme';
 
 import type { Action } from './actions';
 import { Button } from './Button';
@@ -29,9 +29,10 @@ export function EmptyState({
   secondaryAction,
   compact = false,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, compact && styles.compact]}>
-      <IconDisc icon={icon} tone={tone} />
+    <View style={[styles.container, compact && styles.compact, isLargeText && styles.wide]}>
+      <IconDisc icon={icon} tone={tone} size={isLargeText ? 64 : 88} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -62,6 +63,7 @@ const styles = StyleSheet.create({
     paddingVertical: '20%',
   },
   compact: { flexGrow: 0, paddingVertical: spacing.lg },
+  wide: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
   text: { gap: spacing.sm, width: '100%', maxWidth: 300 },
   actions: { gap: spacing.md, minWidth: 240, maxWidth: '100%', marginTop: spacing.sm },
 });

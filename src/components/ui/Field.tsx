@@ -49,7 +49,7 @@ export function Field({
       {children}
       {message || counter ? (
         <View style={styles.messageRow}>
-          {error ? <Icon name="alert-circle" size={17} color="error" /> : null}
+          {error ? <Icon scalesWithText name="alert-circle" size={17} color="error" /> : null}
           <Text
             role={error ? 'alert' : undefined}
             variant="caption"

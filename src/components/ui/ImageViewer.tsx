@@ -1,4 +1,4 @@
-import type { ImageSource } from 'expo-image';
+import type { ImageProps, ImageSource } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ZoomableImage } from './ZoomableImage';
 
-interface ImageViewerProps {
+interface ImageViewerProps extends Pick<ImageProps, 'cachePolicy'> {
   sources: readonly ImageSource[];
   /** The image to open first. Null while the viewer is closed. */
   index: number | null;
@@ -33,6 +33,7 @@ export function ImageViewer({ index, ...props }: ImageViewerProps): ReactElement
 function ImagePager({
   sources,
   initialIndex,
+  cachePolicy,
   onClose,
 }: Omit<ImageViewerProps, 'index'> & { initialIndex: number }): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
@@ -64,6 +65,7 @@ function ImagePager({
         <ZoomableImage
           key={index}
           source={source}
+          cachePolicy={cachePolicy}
           label={t('photoPosition', { position: index + 1, total: sources.length })}
           zoomLabel={t('zoom')}
           onSwipe={moveIndex}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsLargeText } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,10 +25,13 @@ export function RowContent({
   destructive = false,
   children,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       {leading}
-      {icon && <Icon name={icon} size={22} color={destructive ? 'error' : 'accent'} />}
+      {icon && !isLargeText && (
+        <Icon name={icon} size={22} color={destructive ? 'error' : 'accent'} />
+      )}
       <View style={rowStyles.text}>
         <Text variant="bodyStrong" color={destructive ? 'error' : 'foreground'}>
           {title}

@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -31,7 +31,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value !== '' && (

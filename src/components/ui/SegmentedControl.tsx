@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '@/theme';
+import {
+  createThemedStyles,
+  MAX_CONTROL_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useIsLargeText,
+} from '@/theme';
 
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -43,7 +50,7 @@ export function SegmentedControl<Value extends string>({
               variant="bodyStrong"
               color={isSelected ? 'foreground' : 'foregroundSecondary'}
               align="center"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {option.label}
             </Text>

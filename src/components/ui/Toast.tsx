@@ -5,7 +5,7 @@ import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, sizes, spacing } from '@/theme';
 
 import type { Action } from './actions';
 import { triggerHaptic } from './haptics';
@@ -73,7 +73,11 @@ export function ToastViewport(): ReactElement | null {
       <Animated.View entering={FadeInDown} exiting={FadeOut} style={styles.toast}>
         <View accessible role="status" style={styles.status}>
           <Icon name={icons[tone]} size={22} color="background" />
-          <Text color="background" maxFontSizeMultiplier={1.6} style={styles.message}>
+          <Text
+            color="background"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </Text>
         </View>
@@ -89,7 +93,7 @@ export function ToastViewport(): ReactElement | null {
             <Text
               variant="bodyStrong"
               color="background"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               style={styles.actionLabel}
             >
               {action.label}

@@ -1,4 +1,4 @@
-import { Image, type ImageSource } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -20,25 +20,23 @@ const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 80;
 
-interface ZoomableImageProps {
-  source: ImageSource;
+interface ZoomableImageProps extends Pick<
+  ImageProps,
+  'source' | 'cachePolicy' | 'onLoad' | 'onError'
+> {
   label: string;
   zoomLabel: string;
   /** A horizontal swipe at normal scale: 1 is toward the next image and -1 the previous one. */
   onSwipe: (step: number) => void;
   onSwipeDown: () => void;
-  onLoad: () => void;
-  onError: () => void;
 }
 
 export function ZoomableImage({
-  source,
   label,
   zoomLabel,
   onSwipe,
   onSwipeDown,
-  onLoad,
-  onError,
+  ...imageProps
 }: ZoomableImageProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
@@ -105,13 +103,7 @@ export function ZoomableImage({
         style={StyleSheet.absoluteFill}
       >
         <Animated.View style={[styles.fill, transformStyle]}>
-          <Image
-            source={source}
-            contentFit="contain"
-            onLoad={onLoad}
-            onError={onError}
-            style={styles.fill}
-          />
+          <Image {...imageProps} contentFit="contain" style={styles.fill} />
         </Animated.View>
       </View>
     </GestureDetector>

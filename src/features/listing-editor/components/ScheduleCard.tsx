@@ -112,7 +112,7 @@ function DayToggle({ day, checked, onToggle }: DayToggleProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md, padding: spacing.md },
-  days: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   day: {
     alignItems: 'center',
     justifyContent: 'center',
