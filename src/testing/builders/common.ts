@@ -46,6 +46,7 @@ export function buildUserSummary(
     displayName: 'Wilner Pierre',
     photoUrl: null,
     isOwner: false,
+    isDeleted: false,
     ...overrides,
   };
 }

@@ -1,0 +1,252 @@
+import { act, screen, waitFor, type userEvent } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+
+import { api } from '@/api';
+import {
+  buildAuthSession,
+  buildCurrentUser,
+  createDeferred,
+  failRequest,
+  mockApi,
+  refuseRequest,
+} from '@/testing';
+import { buildListing } from '@/testing/builders/listings';
+import { createFakeAppleSignIn } from '@/testing/fakeAppleSignIn';
+import { renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
+jest.mock('@/lib/appVersion', () => ({
+  ...jest.requireActual('@/lib/appVersion'),
+  getAppVersion: () => '1.0.0',
+}));
+
+type User = ReturnType<typeof userEvent.setup>;
+
+const EMAIL = 'rose@example.com';
+const PASSWORD = 'diri ak pwa';
+const APPLE_CREDENTIAL = {
+  identityToken: 'token',
+  authorizationCode: 'code',
+  fullName: 'Rose Lamy',
+};
+
+async function pressButton(user: User, name: string | RegExp): Promise<void> {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+async function fillCredentials(user: User, email = EMAIL, password = PASSWORD): Promise<void> {
+  await user.paste(screen.getByLabelText('Email'), email);
+  await user.paste(screen.getByLabelText('Password'), password);
+}
+
+async function submitSignIn(user: User): Promise<void> {
+  await pressButton(user, 'Sign in with email');
+  await fillCredentials(user);
+  await pressButton(user, 'Sign in');
+}
+
+async function submitSignUp(email?: string, password?: string): Promise<User> {
+  const { user } = await renderApp({ currentUser: null });
+  await pressButton(user, 'Create account');
+  await fillCredentials(user, email, password);
+  await pressButton(user, 'Create account');
+  return user;
+}
+
+describe('sign-up', () => {
+  test('sends the normalized address and the accepted terms, then opens onboarding', async () => {
+    const signUp = mockApi.post(
+      '/auth/signup',
+      buildAuthSession({ user: buildCurrentUser({ displayName: '' }) }),
+    );
+
+    await submitSignUp(' Rose@Example.com ');
+
+    expect(await screen.findByRole('heading', { name: 'Welcome to Kote Nou' })).toBeVisible();
+    expect(signUp.mock.lastCall?.[0].body).toEqual({
+      email: EMAIL,
+      password: PASSWORD,
+      acceptedTerms: true,
+    });
+  });
+
+  test('a short password gets a message and no request', async () => {
+    const signUp = mockApi.post('/auth/signup');
+
+    await submitSignUp(EMAIL, 'kout');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Use at least 8 characters.');
+    expect(signUp).not.toHaveBeenCalled();
+  });
+
+  test('a field error from the server is shown', async () => {
+    const fieldErrors = [{ field: 'email', message: 'Check this address.' }];
+    mockApi.post('/auth/signup', refuseRequest(422, { code: 'validation_failed', fieldErrors }));
+
+    await submitSignUp();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Check this address.');
+  });
+
+  test('a timeout shows an error and keeps the form', async () => {
+    mockApi.post('/auth/signup', failRequest('timeout'));
+
+    await submitSignUp();
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/too slow/);
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
+  });
+
+  test('the return key does not submit again while a request is in flight', async () => {
+    const signUp = mockApi.post('/auth/signup', () => createDeferred<never>().promise);
+    const user = await submitSignUp();
+
+    await user.type(screen.getByLabelText('Password'), '', { submitEditing: true });
+
+    expect(signUp).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Sign in with Apple', () => {
+  async function pressAppleButton(appleSignIn = createFakeAppleSignIn(APPLE_CREDENTIAL)) {
+    const { user } = await renderApp({ currentUser: null, services: { appleSignIn } });
+    await pressButton(user, 'Sign in with Apple');
+    return { user, appleSignIn };
+  }
+
+  test('sends the nonce that Apple received', async () => {
+    const signIn = mockApi.post('/auth/apple', buildAuthSession());
+
+    const { appleSignIn } = await pressAppleButton();
+
+    await screen.findByRole('tab', { name: 'Directory' });
+    const nonce = jest.mocked(appleSignIn.requestCredential).mock.lastCall?.[0];
+    expect(nonce).toEqual(expect.any(String));
+    expect(signIn.mock.lastCall?.[0].body).toMatchObject({ identityToken: 'token', nonce });
+  });
+
+  test('a new user’s onboarding starts with the name from Apple', async () => {
+    mockApi.post('/auth/apple', buildAuthSession({ user: buildCurrentUser({ displayName: '' }) }));
+
+    await pressAppleButton();
+
+    expect(await screen.findByDisplayValue('Rose Lamy')).toBeVisible();
+  });
+
+  test('cancelling Apple’s prompt shows no error', async () => {
+    await pressAppleButton(createFakeAppleSignIn(null));
+
+    await screen.findByRole('button', { name: 'Sign in with Apple' });
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('a refused link offers a password reset', async () => {
+    mockApi.post('/auth/apple', refuseRequest(409, { code: 'apple_link_refused' }));
+    const { user } = await pressAppleButton();
+
+    await pressButton(user, 'Reset your password');
+
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeVisible();
+  });
+});
+
+describe('sessions', () => {
+  test('a revoked session returns to Welcome with an explanation', async () => {
+    mockApi.get('/me', refuseRequest(401, { code: 'unauthenticated' }));
+    mockApi.post('/auth/refresh', refuseRequest(401, { code: 'unauthenticated' }));
+
+    await renderApp();
+
+    expect(await screen.findByText(/You were signed out/)).toBeVisible();
+  });
+
+  test('a suspension replaces the tabs with the notice on the next request', async () => {
+    await renderApp();
+    await screen.findByRole('tab', { name: 'Directory' });
+    mockApi.get('/favorites', refuseRequest(403, { code: 'account_suspended' }));
+
+    await act(() => expect(api.get('/favorites')).rejects.toThrow());
+
+    expect(screen.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  test('a sign-in that restores the account says so', async () => {
+    mockApi.post('/auth/login', buildAuthSession({ restored: true }));
+    const { user } = await renderApp({ currentUser: null });
+
+    await submitSignIn(user);
+
+    expect(await screen.findByText(/Your account will not be deleted/)).toBeOnTheScreen();
+  });
+});
+
+describe('sheets after sign-in', () => {
+  test('dismissing the release notes stores lastSeenVersion', async () => {
+    const updateAccount = mockApi.patch('/me', buildCurrentUser());
+    const { user } = await renderApp({
+      currentUser: buildCurrentUser({ lastSeenVersion: '0.9.0' }),
+    });
+
+    await pressButton(user, 'Dismiss');
+
+    await waitFor(() =>
+      expect(updateAccount.mock.lastCall?.[0].body).toEqual({ lastSeenVersion: '1.0.0' }),
+    );
+  });
+
+  test('the release notes close when the server is unreachable', async () => {
+    mockApi.patch('/me', failRequest('network'));
+    const { user } = await renderApp({
+      currentUser: buildCurrentUser({ lastSeenVersion: '0.9.0' }),
+    });
+
+    await pressButton(user, 'Dismiss');
+
+    expect(screen.queryByText('What’s new')).toBeNull();
+  });
+
+  test('the release notes wait until the account update is done', async () => {
+    const currentUser = buildCurrentUser({ lastSeenVersion: null, profileUpdateDone: false });
+    mockApi.post('/me/profile-update', { ...currentUser, profileUpdateDone: true });
+    const { user } = await renderApp({ currentUser });
+    await screen.findByRole('heading', { name: 'Update your account' });
+    expect(screen.queryByText('What’s new', { includeHiddenElements: true })).toBeNull();
+
+    await pressButton(user, 'Confirm');
+
+    expect(await screen.findByRole('heading', { name: 'What’s new' })).toBeOnTheScreen();
+  });
+});
+
+describe('deep links', () => {
+  beforeEach(() => {
+    mockApi.get('/listings/{id}', ({ path }) => buildListing({ name: `Listing ${path.id}` }));
+  });
+
+  test('a link that starts the app opens its listing above the tabs', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('kotenou://listings/7');
+    const { user } = await renderApp();
+    await screen.findByRole('heading', { name: 'Listing 7' });
+
+    await pressButton(user, 'Back');
+
+    expect(screen.getByRole('tab', { name: 'Directory' })).toBeSelected();
+  });
+
+  test('a link received while signed out opens after sign-in', async () => {
+    mockApi.post('/auth/login', buildAuthSession());
+    const { user } = await renderApp({ currentUser: null });
+    await screen.findByRole('button', { name: 'Sign in with email' });
+    const handleLink = jest.mocked(Linking.addEventListener).mock.lastCall?.[1];
+    await act(async () => handleLink?.({ url: 'kotenou://listings/7' }));
+
+    await submitSignIn(user);
+
+    expect(await screen.findByRole('heading', { name: 'Listing 7' })).toBeVisible();
+  });
+});
