@@ -85,6 +85,46 @@ mail.content_hidden.body:
   fr: "Plusieurs membres ont signalé votre profil ou un de vos contenus. Il est masqué jusqu’à son examen par la modération, et sera rétabli s’il respecte les règles de la communauté."
   ht: "Plizyè manm rapòte pwofil ou oswa yon bagay ou pibliye. Li kache jiskaske yon moderatè egzamine l. Si li respekte règ kominote a, l ap parèt ankò."
 
+mail.content_removed.subject:
+  en: "A moderator hid something you shared"
+  fr: "La modération a masqué un de vos contenus"
+  ht: "Yon moderatè kache yon bagay ou pibliye"
+
+mail.content_removed.body:
+  en: "A moderator found that your profile or something you shared does not follow the community standards, and hid it. You can still use your account."
+  fr: "La modération a jugé que votre profil ou un de vos contenus ne respecte pas les règles de la communauté, et l’a masqué. Vous pouvez toujours utiliser votre compte."
+  ht: "Yon moderatè wè pwofil ou oswa yon bagay ou pibliye pa respekte règ kominote a, epi li kache l. Ou ka toujou sèvi ak kont ou."
+
+mail.content_restored.subject:
+  en: "What you shared is visible again"
+  fr: "Votre contenu est de nouveau visible"
+  ht: "Sa ou te pibliye a parèt ankò"
+
+mail.content_restored.body:
+  en: "A moderator reviewed the reports about your profile or something you shared, and restored it. There is nothing you need to do."
+  fr: "La modération a examiné les signalements visant votre profil ou un de vos contenus, et l’a rétabli. Vous n’avez rien à faire."
+  ht: "Yon moderatè egzamine rapò yo te fè sou pwofil ou oswa sou yon bagay ou pibliye, epi li remete l. Ou pa bezwen fè anyen."
+
+mail.account_suspended.subject:
+  en: "Your account is suspended"
+  fr: "Votre compte est suspendu"
+  ht: "Kont ou sispann"
+
+mail.account_suspended.body:
+  en: "A moderator suspended your account for not following the community standards. Your profile, businesses and reviews are hidden. You can still sign in to delete your account."
+  fr: "La modération a suspendu votre compte pour manquement aux règles de la communauté. Votre profil, vos entreprises et vos avis sont masqués. Vous pouvez encore vous connecter pour supprimer votre compte."
+  ht: "Yon moderatè sispann kont ou paske li pa respekte règ kominote a. Pwofil ou, biznis ou ak evalyasyon ou yo kache. Ou ka toujou konekte pou efase kont ou."
+
+mail.account_unsuspended.subject:
+  en: "Your suspension has ended"
+  fr: "Votre suspension est levée"
+  ht: "Kont ou pa sispann ankò"
+
+mail.account_unsuspended.body:
+  en: "A moderator lifted the suspension of your account. You can sign in and use Kote Nou again."
+  fr: "La modération a levé la suspension de votre compte. Vous pouvez de nouveau vous connecter et utiliser Kote Nou."
+  ht: "Yon moderatè leve sispansyon kont ou a. Ou ka konekte epi sèvi ak Kote Nou ankò."
+
 mail.deletion_scheduled.subject:
   en: "Your account is deleted"
   fr: "Votre compte est supprimé"

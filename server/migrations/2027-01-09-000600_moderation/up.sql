@@ -23,11 +23,13 @@ CREATE TABLE report_groups (
     report_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL DEFAULT now(),
     decided_at timestamptz,
+    -- The target's content at the dismissal. Reports cannot hide that content again.
+    dismissed_content_hash bytea,
     CHECK ((status = 'open') = (decided_at IS NULL))
 );
 CREATE UNIQUE INDEX report_groups_open_target_idx ON report_groups (target_type, target_id)
     WHERE decided_at IS NULL;
-CREATE INDEX report_groups_target_idx ON report_groups (target_type, target_id, status);
+CREATE INDEX report_groups_target_idx ON report_groups (target_type, target_id);
 CREATE INDEX report_groups_queue_idx ON report_groups (status, target_hidden, created_at, id);
 CREATE INDEX report_groups_hidden_idx ON report_groups (decided_at, id) WHERE target_hidden;
 CREATE INDEX report_groups_author_id_idx ON report_groups (author_id);
@@ -42,8 +44,6 @@ CREATE TABLE reports (
     note text CHECK (char_length(note) BETWEEN 1 AND 500),
     -- The content as it was when reported. NULL after the decision.
     snapshot jsonb,
-    -- Identifies that content after the decision, so that a dismissal lasts until an edit.
-    content_hash bytea NOT NULL,
     created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (group_id, ordinal),
     UNIQUE (reporter_id, group_id)

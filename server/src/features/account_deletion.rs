@@ -14,6 +14,7 @@ use crate::{
         apple::revoke_apple_authorization,
         auth::{RESTORATION_PERIOD, end_user_sessions},
         mail::{Mail, enqueue_mail},
+        reports::release_author_snapshots,
         uploads::release_user_uploads,
     },
     infrastructure::{
@@ -85,6 +86,7 @@ async fn purge_next_user(connection: &mut DatabaseConnection) -> ApiResult<bool>
     let Some(user_id) = due_user_id else {
         return Ok(false);
     };
+    release_author_snapshots(connection, user_id).await?;
     release_user_uploads(connection, user_id).await?;
     // Foreign keys delete or anonymize the user's other rows.
     diesel::delete(users::table.find(user_id))

@@ -407,6 +407,7 @@ diesel::table! {
         report_count -> Int4,
         created_at -> Timestamptz,
         decided_at -> Nullable<Timestamptz>,
+        dismissed_content_hash -> Nullable<Bytea>,
     }
 }
 
@@ -423,7 +424,6 @@ diesel::table! {
         reason -> ReportReason,
         note -> Nullable<Text>,
         snapshot -> Nullable<Jsonb>,
-        content_hash -> Bytea,
         created_at -> Timestamptz,
     }
 }

@@ -41,6 +41,10 @@ pub enum Mail {
         reason: String,
     },
     ContentHidden,
+    ContentRemoved,
+    ContentRestored,
+    AccountSuspended,
+    AccountUnsuspended,
     DeletionScheduled,
     DeletionCancelled,
 }

@@ -1,8 +1,20 @@
-//! Members' reports, the evidence that they keep, and hiding their targets.
+//! Members' reports, the snapshots that they keep, and hiding their targets.
 
+mod evidence;
+mod groups;
+mod handlers;
+mod hiding;
+mod models;
 mod target;
+mod target_content;
 
+pub use groups::{ReportGroupRow, close_group, lock_group, release_author_snapshots};
+pub use hiding::set_target_hidden;
+pub use models::{ContentSnapshot, ReportReason, ReportStatus};
 pub use target::{ReportTargetType, Target};
+pub use target_content::load_target_contents;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn configure_routes(_config: &mut ServiceConfig) {}
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(handlers::create_report);
+}

@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::infrastructure::schema::sql_types;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, DbEnum)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize, ToSchema, DbEnum)]
 #[serde(rename_all = "snake_case")]
 #[ExistingTypePath = "crate::infrastructure::schema::sql_types::ReportTargetType"]
 pub enum ReportTargetType {
@@ -62,6 +62,10 @@ impl Target {
             | Self::Thread(id)
             | Self::Comment(id) => id.to_string(),
         }
+    }
+
+    pub fn get_uuid(self) -> Option<Uuid> {
+        self.format_id().parse().ok()
     }
 
     pub fn get_listing_id(self) -> Option<i32> {
