@@ -1,4 +1,5 @@
 import type { Backend } from '../backend';
+import { seedChat } from './chat';
 import { seedDirectory } from './directory';
 import { seedLegacyAppleUser } from './legacyAppleUser';
 import { MEMBERS } from './members';
@@ -18,4 +19,5 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   const users = await seedUsers(server.url);
   await server.grantModerator(users.moderator.email);
   await seedDirectory(users);
+  await seedChat(backend.databaseName, users);
 }
