@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChatRuntime } from '@/features/chat';
+import { ReportSheetHost } from '@/features/reports';
 import { AccountPrompts } from '@/screens/account/AccountPrompts';
 
 /** The background work and app-wide sheets that exist while a member is signed in. */
@@ -8,6 +9,7 @@ export function MemberRuntime(): ReactElement {
   return (
     <>
       <AccountPrompts />
+      <ReportSheetHost />
       <ChatRuntime />
     </>
   );

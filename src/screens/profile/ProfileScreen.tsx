@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { reloadCurrentUser, useCurrentUser } from '@/api';
 import { Banner, ListRow, OfflineBanner, RowGroup, ScrollScreen, TabHeader } from '@/components/ui';
+import { refreshQueueCounts, useModerationCount } from '@/features/moderation';
 import { ProfileCard } from '@/features/profile';
 import { useUserProfile } from '@/features/users';
 import { spacing } from '@/theme';
@@ -13,12 +14,13 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'settings']);
   const { navigate } = useNavigation();
   const user = useCurrentUser();
+  const moderationCount = useModerationCount();
   const { refetch: refetchProfile } = useUserProfile(user.id);
 
   return (
     <ScrollScreen
       header={<TabHeader title={t('title')} />}
-      onRefresh={() => Promise.all([reloadCurrentUser(), refetchProfile()])}
+      onRefresh={() => Promise.all([reloadCurrentUser(), refetchProfile(), refreshQueueCounts()])}
       contentStyle={styles.content}
     >
       <OfflineBanner />
@@ -42,6 +44,7 @@ export function ProfileScreen(): ReactElement {
           <ListRow
             icon="shield-checkmark-outline"
             title={t('moderationQueue')}
+            count={moderationCount}
             onPress={() => navigate('ModerationQueue')}
           />
         )}

@@ -1,1 +1,167 @@
-export const moderation = {} as const;
+export const moderation = {
+  title: 'Moderator queue',
+  sectionsLabel: 'Lists',
+  sections: {
+    reports: 'Reports',
+    listings: 'Listings',
+    verificationRequests: 'Verification',
+    actions: 'Decisions',
+    hiddenItems: 'Hidden',
+    suspendedUsers: 'Suspended',
+  },
+  sectionWithCount: '{{name}} · {{itemCount}}',
+  captionPair: '{{first}} · {{second}}',
+  excerpt: '{{excerpt}}…',
+  targets: {
+    user: 'Profile',
+    listing: 'Listing',
+    review: 'Review',
+    message: 'Message',
+    thread: 'Discussion',
+    comment: 'Comment',
+  },
+  actions: {
+    approve: 'Approve',
+    reject: 'Reject',
+    dismiss: 'Dismiss',
+    hide: 'Hide',
+    suspend: 'Suspend',
+    restore: 'Restore',
+    unsuspend: 'Unsuspend',
+    readAll: 'Read all',
+    refresh: 'Check again',
+  },
+  outcomes: {
+    approve_listing: 'Listing approved',
+    reject_listing: 'Listing rejected',
+    approve_verification: 'Business verified',
+    reject_verification: 'Verification rejected',
+    dismiss: 'Reports dismissed',
+    hide: 'Content hidden',
+    restore: 'Content restored',
+    suspend: 'Member suspended',
+    unsuspend: 'Suspension lifted',
+  },
+  reports: {
+    order: 'Most urgent first',
+    count_one: '{{count}} report',
+    count_other: '{{count}} reports',
+    autoHidden: 'Hidden until you decide',
+    editedVersion: 'After an edit',
+    note: '“{{note}}”',
+    messageCaption: 'Message received {{time}}',
+    openPhoto: 'Open reported photo {{number}}',
+  },
+  accountAge: {
+    new: 'New account',
+    days_one: 'member for {{count}} day',
+    days_other: 'member for {{count}} days',
+    months_one: 'member for {{count}} month',
+    months_other: 'member for {{count}} months',
+    years_one: 'member for {{count}} year',
+    years_other: 'member for {{count}} years',
+  },
+  reporter: {
+    title: 'Reported by {{name}}',
+    selectReports: 'Select everything they reported',
+    openProfile: 'View profile',
+    suspend: 'Suspend for false reports',
+  },
+  selection: {
+    selectAll: 'Select all',
+    clear: 'Deselect all',
+    item: 'Select: {{target}}, {{name}}',
+    dismiss_one: 'Dismiss {{count}} item',
+    dismiss_other: 'Dismiss {{count}} items',
+    confirmTitle_one: 'Dismiss the reports on {{count}} item?',
+    confirmTitle_other: 'Dismiss the reports on {{count}} items?',
+    confirmMessage:
+      'Anything these reports hid comes back. Reports cannot hide it again until it is edited.',
+    dismissed_one: '{{count}} item dismissed',
+    dismissed_other: '{{count}} items dismissed',
+  },
+  suspension: {
+    title: 'Suspend {{name}}?',
+    message:
+      'They can no longer post or chat, and their profile, businesses and reviews are hidden. You can undo this in History.',
+  },
+  preview: {
+    title: 'Listing preview',
+    open: 'Review',
+    openNamed: 'Review {{name}}',
+    notice: 'Not public yet. Check that it is a real business, Haitian-owned or serving Haitians.',
+  },
+  verification: {
+    openImage: 'Open the proof document',
+    openPdf: 'Open the proof (PDF)',
+    pdfFailed:
+      'We couldn’t open the PDF. Check your connection and that this phone has a PDF viewer.',
+    confirmTitle: 'Verify {{name}}?',
+    confirmMessage: 'The listing gets the Verified badge, and the document is deleted.',
+  },
+  rejection: {
+    titles: {
+      listing: 'Reject this listing',
+      verification: 'Reject this request',
+    },
+    reason: 'Reason',
+    hint: 'The owner reads this, so say what to fix.',
+    submit: 'Reject and tell the owner',
+    incomplete: {
+      label: 'Missing details',
+      text: 'Please describe what you offer and add a way to reach you.',
+    },
+    unaffiliated: {
+      label: 'No Haitian link',
+      text: 'Please explain how this business is Haitian-owned or serves Haitians.',
+    },
+    duplicate: {
+      label: 'Duplicate',
+      text: 'This business is already in the directory.',
+    },
+    unreadable: {
+      label: 'Unreadable',
+      text: 'We could not read the document. Please send a clearer copy.',
+    },
+    mismatch: {
+      label: 'Different name',
+      text: 'The name on the document does not match the listing.',
+    },
+    expired: {
+      label: 'Expired',
+      text: 'The document has expired. Please send a current one.',
+    },
+  },
+  history: {
+    title: 'History',
+    byline: 'By {{name}} · {{time}}',
+    suspendedSince: 'Since {{date}}',
+    photosOnly: 'Photos without text',
+  },
+  empty: {
+    reports: {
+      title: 'No open reports',
+      message: 'When members report something, it appears here.',
+    },
+    listings: {
+      title: 'No listings to review',
+      message: 'New and renamed businesses wait here for your approval.',
+    },
+    verificationRequests: {
+      title: 'No documents to check',
+      message: 'Owners who ask for the Verified badge appear here.',
+    },
+    actions: {
+      title: 'No decisions yet',
+      message: 'Every moderator’s decisions are recorded here.',
+    },
+    hiddenItems: {
+      title: 'Nothing is hidden',
+      message: 'What moderators hide can be restored from here.',
+    },
+    suspendedUsers: {
+      title: 'Nobody is suspended',
+      message: 'A suspension can be lifted from here.',
+    },
+  },
+} as const;

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { Avatar, Text } from '@/components/ui';
+import { spacing, useIsLargeText } from '@/theme';
+
+import { formatUserName } from '../texts';
+
+interface UserHeaderProps {
+  user: Schemas['UserSummary'];
+  caption: string;
+  trailing?: ReactNode;
+}
+
+export function UserHeader({ user, caption, trailing }: UserHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const texts = (
+    <View>
+      <Text variant="bodyStrong">{formatUserName(user)}</Text>
+      <Text variant="caption" color="foregroundSecondary">
+        {caption}
+      </Text>
+    </View>
+  );
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Avatar
+          user={user.isDeleted ? null : user}
+          size={40}
+          onPress={() => navigation.navigate('MemberProfile', { userId: user.id })}
+        />
+        <View style={styles.fill}>{!isLargeText && texts}</View>
+        {trailing}
+      </View>
+      {isLargeText && texts}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

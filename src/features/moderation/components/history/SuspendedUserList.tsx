@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { api, type Schemas } from '@/api';
+import { Avatar, Button, Card, ListRow } from '@/components/ui';
+import { useFormatters } from '@/i18n';
+
+import { moderationKeys } from '../../api/moderationKeys';
+import { useQueueQuery } from '../../hooks/queries';
+import { useDecision } from '../../hooks/useDecision';
+import { QueueList } from '../QueueList';
+
+export function SuspendedUserList(): ReactElement {
+  const list = useQueueQuery(moderationKeys.suspendedUsers, (options) =>
+    api.get('/moderation/users', options),
+  );
+  return (
+    <QueueList
+      section="suspendedUsers"
+      list={list}
+      renderCard={(user) => <SuspendedUserCard user={user} />}
+    />
+  );
+}
+
+function SuspendedUserCard({ user }: { user: Schemas['SuspendedUser'] }): ReactElement {
+  const { t } = useTranslation('moderation');
+  const { formatDate } = useFormatters();
+  const unsuspension = useDecision({
+    listKey: moderationKeys.suspendedUsers,
+    itemId: user.id,
+    sendRequest: () => api.post('/moderation/users/{id}/unsuspend', { path: { id: user.id } }),
+    successMessage: t('outcomes.unsuspend'),
+  });
+
+  return (
+    <Card padded={false}>
+      <ListRow
+        leading={<Avatar user={user} />}
+        title={user.displayName}
+        subtitle={t('history.suspendedSince', { date: formatDate(user.suspendedAt) })}
+        trailing={
+          <Button
+            variant="tonal"
+            size="compact"
+            label={t('actions.unsuspend')}
+            loading={unsuspension.isPending}
+            onPress={unsuspension.submit}
+          />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+export { refreshQueueCounts } from './api/queueCache';
+export { ActionLogList } from './components/history/ActionLogList';
+export { HiddenItemList } from './components/history/HiddenItemList';
+export { SuspendedUserList } from './components/history/SuspendedUserList';
+export { ListingDecisionBar } from './components/listings/ListingDecisionBar';
+export { PendingListingList } from './components/listings/PendingListingList';
+export { VerificationList } from './components/listings/VerificationList';
+export { BulkDismissBar } from './components/reports/BulkDismissBar';
+export { ReportGroupList } from './components/reports/ReportGroupList';
+export { SectionChips } from './components/SectionChips';
+export { useListingPreview, useModerationCount, useQueueCounts } from './hooks/queries';
+export { useReportSelection } from './hooks/useReportSelection';
