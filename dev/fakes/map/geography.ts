@@ -38,12 +38,11 @@ function extractPolygons(topology: Topology): LandPolygon[] {
 }
 
 function getLandPolygons(zoom: number): LandPolygon[] {
-  /* eslint-disable @typescript-eslint/no-require-imports -- The files are evaluated on first use. */
+  // With require, each file is evaluated on first use.
   const topology: Topology =
     zoom < MIN_DETAILED_ZOOM
       ? require('world-atlas/countries-110m.json')
       : require('world-atlas/countries-10m.json');
-  /* eslint-enable @typescript-eslint/no-require-imports */
   const polygons = polygonsByTopology.get(topology) ?? extractPolygons(topology);
   polygonsByTopology.set(topology, polygons);
   return polygons;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PopupMenu, type ButtonProps, type MenuAction } from '@/components/ui';
+import { useStartDirectChat } from '@/features/chat';
 import type { Listing } from '@/features/listings';
 import { openReportSheet } from '@/features/reports';
 import { useOwnReview } from '@/features/reviews';
@@ -25,10 +26,17 @@ export function VisitorFooter({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
   const ownReview = useOwnReview(listing.id);
+  const { startChat, isStarting } = useStartDirectChat();
+  const messageButton: ButtonProps = {
+    label: t('detail.messageOwner'),
+    icon: 'chatbubble',
+    loading: isStarting,
+    onPress: () => startChat(listing.owner),
+  };
   const reviewButton: ButtonProps = {
     label: t(ownReview ? 'detail.editReview' : 'detail.writeReview'),
     icon: 'star-outline',
     onPress: () => navigation.navigate('ReviewForm', { listingId: listing.id }),
   };
-  return <ButtonRow buttons={[reviewButton]} />;
+  return <ButtonRow buttons={[messageButton, reviewButton]} />;
 }
