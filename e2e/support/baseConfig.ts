@@ -6,7 +6,7 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   );

@@ -52,7 +52,7 @@ interface MockRoute {
   method: HttpMethod;
   template: string;
   pattern: RegExp;
-  handler: jest.Mock<unknown, [MockRequest]>;
+  handler: (request: MockRequest) => unknown;
 }
 
 /** Newest first, so that a test overrides a handler from its set-up. */
@@ -62,7 +62,7 @@ function createRouteRegistrar<Method extends HttpMethod>(method: Method) {
   return <Path extends ApiPath<Method>>(
     template: Path,
     result?: MockResult<Method, Path> | MockHandler<Method, Path>,
-  ): MockRoute['handler'] => {
+  ): jest.Mock<unknown, Parameters<MockHandler<Method, Path>>> => {
     const pattern = new RegExp(`^${template.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`);
     const handler = jest.fn((request) => (typeof result === 'function' ? result(request) : result));
     routes.unshift({ method, template, pattern, handler });
