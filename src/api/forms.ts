@@ -7,7 +7,7 @@ import { ApiError, getErrorMessage } from './errors';
  * Shows a failed request in a form: each field error under its field, with the first one focused,
  * and anything that matches no field as `formState.errors.root`.
  */
-export function applyFormError<Values extends FieldValues>(
+function applyFormError<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
 ): void {

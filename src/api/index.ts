@@ -6,9 +6,8 @@ export {
   resolveFileUrl,
   usePrivateFileResolver,
   usePrivateFileSource,
-  type FileSource,
 } from './files';
-export { applyFormError, useFormSubmit } from './forms';
+export { useFormSubmit } from './forms';
 export { getApiUrl, setApiUrl } from './http';
 export { subscribeToConnectivity, useIsOnline } from './query/connectivity';
 export {
@@ -20,10 +19,10 @@ export {
 export { getLoadError } from './query/loadError';
 export { startQueryPersistence } from './query/persistence';
 export { queryClient } from './query/queryClient';
-export { getValidAccessToken, refreshAccessToken } from './session/accessToken';
+export { getValidAccessToken } from './session/accessToken';
 export { clearSession, restoreSession, setCurrentUser, startSession } from './session/lifecycle';
 export { reloadCurrentUser } from './session/reloadCurrentUser';
-export { registerBeforeSignOut, signOut } from './session/signOut';
+export { signOut } from './session/signOut';
 export { setTokenStorage } from './session/storage';
 export {
   dismissSessionNotice,

@@ -11,8 +11,6 @@ export type Timestamp = string | number | Date;
 export interface DateFormatters {
   /** "June 3, 2026" */
   formatDate: (timestamp: Timestamp) => string;
-  /** "Jun 3", with the year when it is not the current one. */
-  formatShortDate: (timestamp: Timestamp) => string;
   /** "June 2026" */
   formatMonthYear: (timestamp: Timestamp) => string;
   /** "3:04 PM" */
@@ -23,9 +21,9 @@ export interface DateFormatters {
   formatTimeOfDay: (minuteOfDay: number) => string;
   /** "Monday" or "Mon"; `isoWeekday` is 1 for Monday through 7 for Sunday. */
   formatWeekday: (isoWeekday: number, width?: 'long' | 'short') => string;
-  /** "just now", "5 min ago", "yesterday", then the short date. */
+  /** "just now", "5 min ago", "yesterday", then "Jun 3". */
   formatRelativeTime: (timestamp: Timestamp) => string;
-  /** "Today", "Yesterday", "Tuesday", then the short date. */
+  /** "Today", "Yesterday", "Tuesday", then "Jun 3". */
   formatDay: (timestamp: Timestamp) => string;
   /** The time for today, otherwise as `formatDay`. */
   formatTimeOrDay: (timestamp: Timestamp) => string;
@@ -89,7 +87,6 @@ export function createDateFormatters(language: Language): DateFormatters {
 
   return {
     formatDate: (timestamp) => createMoment(timestamp).format('LL'),
-    formatShortDate,
     formatMonthYear: (timestamp) => createMoment(timestamp).format('MMMM YYYY'),
     formatTime,
     formatDateTime: (timestamp) => createMoment(timestamp).format('lll'),

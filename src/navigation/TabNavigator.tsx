@@ -2,19 +2,22 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import type { TabParamList } from '@/lib/routes';
+import { MessagesScreen } from '@/screens/chat/MessagesScreen';
+import { CommunityScreen } from '@/screens/community/CommunityScreen';
+import { DirectoryScreen } from '@/screens/directory/DirectoryScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 
 import { TabBar } from './tab-bar/TabBar';
-import { TAB_SCREENS } from './tabs';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Directory" component={TAB_SCREENS.Directory} />
-      <Tab.Screen name="Community" component={TAB_SCREENS.Community} />
-      <Tab.Screen name="Messages" component={TAB_SCREENS.Messages} />
-      <Tab.Screen name="Profile" component={TAB_SCREENS.Profile} />
+      <Tab.Screen name="Directory" component={DirectoryScreen} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Messages" component={MessagesScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }

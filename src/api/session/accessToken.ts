@@ -49,7 +49,7 @@ async function rotateTokens(refreshToken: string): Promise<string> {
 }
 
 /** Refreshes once for all concurrent callers. Only a refused refresh ends the session. */
-export async function refreshAccessToken(): Promise<string> {
+function refreshAccessToken(): Promise<string> {
   const { refreshToken } = getTokens();
   let refresh = pendingRefreshes.get(refreshToken);
   if (!refresh) {
