@@ -1,1 +1,21 @@
+pub mod support;
 
+mod accounts;
+mod blocks;
+mod conversation_list;
+mod devices;
+mod direct;
+mod editing;
+mod forwarding;
+mod groups;
+mod history;
+mod images;
+mod instances;
+mod invites;
+mod link_previews;
+mod mentions;
+mod moderation;
+mod presence;
+mod read_state;
+mod sending;
+mod sockets;
