@@ -12,6 +12,8 @@ import {
 } from '../support/listingEditor';
 import { choosePhotos } from '../support/uploads';
 
+const HAVE_ENOUGH_DATA = 4;
+
 async function scrollToTop(locator: Locator): Promise<void> {
   await locator.evaluate((element) => {
     element.style.scrollMarginTop = '16px';
@@ -92,6 +94,30 @@ test('photos', async ({ backend, openDevice, t }) => {
   await choosePhotos(page, t, 1);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'photos-failed');
+});
+
+test('camera', async ({ backend, openDevice, t }) => {
+  const { page } = await openDevice({ user: await backend.createUser(), permissions: ['camera'] });
+  await openNewListingEditor(page, t);
+  await page.getByRole('button', { name: t('listingEditor:photos.add') }).click();
+  await page.getByRole('button', { name: t('uploads:takePhoto') }).click();
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  // Chromium's test video is animated, and a capture needs a still screen.
+  await video.evaluate((element: HTMLVideoElement) => element.pause());
+  await captureScreen(page, 'camera');
+
+  await page.getByRole('button', { name: t('uploads:camera.capture') }).click();
+  const confirmButton = page.getByRole('button', { name: t('uploads:camera.confirm') });
+  await expect(confirmButton).toBeVisible();
+  await captureScreen(page, 'camera-review');
+
+  await confirmButton.click();
+  await page
+    .getByRole('button', { name: t('listingEditor:photos.label', { position: 1 }), exact: true })
+    .click();
+  await expect(page.getByRole('dialog', { name: t('ui:photoViewer') })).toBeVisible();
+  await captureScreen(page, 'photo-viewer');
 });
 
 test('locality picker', async ({ backend, openDevice, t }) => {

@@ -33,7 +33,12 @@ interface AvatarProps {
   onPress?: () => void;
 }
 
-export function Avatar({ user, size = 44, online = false, onPress }: AvatarProps): ReactElement {
+export function Avatar({
+  user,
+  size = sizes.touchTarget,
+  online = false,
+  onPress,
+}: AvatarProps): ReactElement {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const markerSize = Math.min(Math.max(size * 0.36, 17), 28);
@@ -106,7 +111,7 @@ interface IconAvatarProps {
   size?: number;
 }
 
-export function IconAvatar({ id, icon, size = 44 }: IconAvatarProps): ReactElement {
+export function IconAvatar({ id, icon, size = sizes.touchTarget }: IconAvatarProps): ReactElement {
   const styles = useStyles();
   const backgroundColor = getIdentityColor(id).fill;
   return (

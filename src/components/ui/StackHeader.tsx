@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: 6,
     paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
+    paddingRight: spacing.lg,
   },
   title: {
     flex: 1,

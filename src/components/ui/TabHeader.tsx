@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme';
 
 import { Text } from './Text';
+
+// Below this width, the full-size title and two actions do not fit on one line.
+const MIN_REGULAR_WIDTH = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -12,11 +15,17 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, leading, actions }: TabHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <View style={styles.header}>
       <View style={styles.group}>
         {leading}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.2}
+          style={isNarrow && styles.narrowTitle}
+        >
           {title}
         </Text>
       </View>
@@ -34,6 +43,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  narrowTitle: { fontSize: 22 },
   group: {
     flexDirection: 'row',
     alignItems: 'center',

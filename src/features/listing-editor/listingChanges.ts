@@ -27,7 +27,7 @@ export function getChangeWarnings(
 /** Only the edited fields, so that a form opened from a cached listing reverts nothing newer. */
 export function createListingPatch(listing: Listing, input: ListingInput): Partial<ListingInput> {
   const originalInput: Record<string, unknown> = {
-    ...listingFormSchema.parse(createFormValues(listing)),
+    ...listingFormSchema.safeParse(createFormValues(listing)).data,
     photoIds: listing.photos.map((photo) => photo.id),
   };
   return Object.fromEntries(

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -52,14 +57,15 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
   const hasUnsavedChanges = form.formState.isDirty || photos.isDirty;
   const allowLeaving = useDiscardConfirmation(hasUnsavedChanges, () => clearDraft(draftKey));
 
-  function finishEditing(): void {
+  function exitEditor(action: NavigationAction): void {
     clearDraft(draftKey);
     allowLeaving();
+    // The user may have left during a slow request.
+    if (navigation.isFocused()) navigation.dispatch(action);
   }
 
   function exitToOwnListings(): void {
-    finishEditing();
-    navigation.dispatch(StackActions.popTo('MyListings'));
+    exitEditor(StackActions.popTo('MyListings'));
   }
 
   async function confirmWarnings(input: ListingInput): Promise<boolean> {
@@ -81,12 +87,8 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
     if (!(await confirmWarnings(input))) return;
     await saveListing(listing, { ...input, photoIds: photos.uploadIds });
     showToast({ tone: 'success', message: listing ? t('saved') : t('submitted') });
-    if (listing) {
-      finishEditing();
-      navigation.goBack();
-    } else {
-      exitToOwnListings();
-    }
+    if (listing) exitEditor(CommonActions.goBack());
+    else exitToOwnListings();
   }
 
   const submit = useFormSubmit(form, submitInput);

@@ -32,7 +32,14 @@ export function UploadThumbnail({
 }: UploadThumbnailProps): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
   const styles = useStyles();
-  const picture = <Image source={image.uri} alt={onPress ? '' : label} style={styles.fill} />;
+  const picture = (
+    <Image
+      source={image.uri}
+      accessible={!onPress}
+      alt={onPress ? '' : label}
+      style={styles.fill}
+    />
+  );
 
   return (
     <View style={[styles.frame, { width: size }, round && styles.round]}>

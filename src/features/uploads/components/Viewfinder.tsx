@@ -54,6 +54,7 @@ export function Viewfinder({ initialFacing, onConfirm, onClose }: ViewfinderProp
         />
         {capturedUri ? (
           <Image
+            accessible
             source={capturedUri}
             alt={t('camera.preview')}
             contentFit="contain"
