@@ -13,6 +13,7 @@ export interface ServerProcessOptions {
 }
 
 export interface ServerProcess extends HttpService {
+  pid: number;
   /** Resolves when the process has exited, for any reason. */
   exited: Promise<unknown>;
   grantModerator: (email: string) => Promise<void>;
@@ -52,6 +53,7 @@ export async function startServerProcess({
 
   return {
     url,
+    pid: child.pid!,
     exited,
     grantModerator: async (email) => {
       await promisify(execFile)(binaryPath, ['grant-moderator', email], { env });

@@ -1,20 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = CHROMIUM_COMMANDS.flatMap((command) =>
-    directories.map((directory) => path.join(directory, command)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
+import { findChromium } from './findChromium';
 
 export const baseConfig = {
   globalSetup: './support/globalSetup.ts',
