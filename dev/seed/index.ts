@@ -1,5 +1,6 @@
 import type { Backend } from '../backend';
 import { seedChat } from './chat';
+import { seedCommunity } from './community';
 import { seedDirectory } from './directory';
 import { seedLegacyAppleUser } from './legacyAppleUser';
 import { MEMBERS } from './members';
@@ -20,4 +21,5 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   await server.grantModerator(users.moderator.email);
   await seedDirectory(users);
   await seedChat(backend.databaseName, users);
+  await seedCommunity(users);
 }
