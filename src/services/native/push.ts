@@ -78,6 +78,8 @@ async function showNotification(notification: PushNotification): Promise<void> {
     ios: { threadId: conversationId, ...soundOptions },
     android: {
       channelId,
+      // Expo's prebuild generates this resource from the adaptive icon's monochrome image.
+      smallIcon: 'ic_launcher_monochrome',
       category: AndroidCategory.MESSAGE,
       visibility: AndroidVisibility.PRIVATE,
       pressAction: { id: 'default' },

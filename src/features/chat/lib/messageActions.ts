@@ -68,7 +68,7 @@ export function listMessageActions(item: TimelineItem, options: ActionOptions): 
       isOwn &&
       !message.forwardedFromId && {
         label: i18n.t('actions.edit'),
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         onPress: () => startEdit(message),
       },
     isOwn &&

@@ -3,6 +3,8 @@ import { i18n } from '@/i18n';
 import type { Mention, Message, MessageSummary, UserSummary } from '../types';
 import { findLinks } from './links';
 
+const MAX_EXCERPT_LENGTH = 32;
+
 export interface TextSegment {
   text: string;
   url?: string;
@@ -46,6 +48,13 @@ export function formatMessageText(message: Pick<Message, 'text' | 'mentions'>): 
   return splitMessageText(message)
     .map((segment) => segment.text)
     .join('');
+}
+
+/** The start of the text, on one line. Empty for a message without text. */
+export function formatMessageExcerpt(message: Message): string {
+  const characters = [...formatMessageText(message).replace(/\s+/g, ' ')];
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd();
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt}…` : excerpt;
 }
 
 /** One line that stands for a message in the list, a quote or a notification. */

@@ -8,7 +8,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 const ACTION_ICONS: IconName[] = [
   'arrow-redo-outline',
   'copy-outline',
-  'pencil-outline',
+  'create-outline',
   'trash-outline',
 ];
 const SAMPLE_NAME_KEYS = ['samples.firstName', 'samples.secondName'] as const;

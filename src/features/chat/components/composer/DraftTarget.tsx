@@ -28,7 +28,7 @@ export function DraftTarget({ conversationId, draft }: DraftTargetProps): ReactE
   if (editedMessage) {
     return (
       <DraftAttachment
-        icon="pencil"
+        icon="create-outline"
         title={t('composer.editing')}
         subtitle={formatMessagePreview(summarizeMessage(editedMessage))}
         removeLabel={t('composer.cancelEdit')}

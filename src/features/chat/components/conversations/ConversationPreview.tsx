@@ -45,7 +45,9 @@ function usePreview(conversation: Conversation): Preview {
   if (entries.some(({ status }) => status === 'failed')) {
     return { text: t('message.status.failed'), icon: 'alert-circle', color: 'error' };
   }
-  if (draftText) return { text: t('list.draft', { text: draftText }), color: 'highlight' };
+  if (draftText && conversation.isAvailable) {
+    return { text: t('list.draft', { text: draftText }), color: 'highlight' };
+  }
   if (unsentEntry) {
     return { text: formatWithSender(summarizeEntry(unsentEntry)), icon: 'time-outline' };
   }

@@ -52,7 +52,7 @@ export function GroupSummary({ conversation, participantIds }: GroupSummaryProps
         />
         {role === 'admin' && (
           <ListRow
-            icon="pencil-outline"
+            icon="create-outline"
             title={t('group.edit')}
             onPress={() => setOpenSheet('edit')}
           />

@@ -6,6 +6,7 @@ import { Icon, PressableScale, showActionSheet, Text, triggerHaptic } from '@/co
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { listMessageActions } from '../../lib/messageActions';
+import { formatMessageExcerpt } from '../../lib/messageText';
 import type { TimelineItem } from '../../lib/timeline';
 import { getChatClient } from '../../store/chatClientStore';
 import { LinkPreviewCard } from './LinkPreviewCard';
@@ -35,7 +36,7 @@ export function MessageBubble({ item, context }: MessageBubbleProps): ReactEleme
   function openMenu(): void {
     if (actions.length === 0) return;
     triggerHaptic('impact');
-    showActionSheet({ actions });
+    showActionSheet({ title: formatMessageExcerpt(message), actions });
   }
 
   function retryIfFailed(): void {

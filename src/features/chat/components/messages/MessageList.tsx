@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type NativeScrollEvent } from 'react-native';
+import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { createThemedStyles, spacing, useReducedMotion } from '@/theme';
@@ -43,6 +43,7 @@ export function MessageList({
   const animated = !useReducedMotion();
   const { id: conversationId, type, isAvailable } = conversation;
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const viewportHeight = useRef(0);
   const [firstUnreadIndex] = useState(() => items.findIndex((item) => item.startsUnread));
   const [isAtLatest, setIsAtLatest] = useState(true);
   const unreadCount = useUnreadCount(conversationId);
@@ -74,8 +75,15 @@ export function MessageList({
     if (!olderPage.isPending) olderPage.mutate();
   }
 
+  // The keyboard or a taller composer must not cover the latest message.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const hasShrunk = layout.height < viewportHeight.current;
+    viewportHeight.current = layout.height;
+    if (hasShrunk && isAtLatest) listRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View style={styles.container}>
+    <View onLayout={handleLayout} style={styles.container}>
       <FlashList
         ref={listRef}
         testID="message-list"
