@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { openProfileTab } from './account';
 import type { Translate } from './translator';
 
 export const BUSINESS_NAME = 'Ti Chodyè Kitchen';
 export const BUSINESS_ADDRESS = '1820 Nostrand Ave, Brooklyn, NY 11226';
 
 export async function openMyListings(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('tab', { name: t('navigation:tabs.Profile') }).click();
+  await openProfileTab(page, t);
   await page.getByRole('button', { name: t('profile:myListings') }).click();
 }
 

@@ -18,7 +18,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-export interface AvatarUser {
+interface AvatarUser {
   id: string;
   displayName: string;
   photoUrl?: string | null;

@@ -15,7 +15,7 @@ interface OverlayProps {
   label: string | undefined;
   role?: 'dialog' | 'alertdialog';
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
-  onRequestClose: (() => void) | undefined;
+  onRequestClose: () => void;
 }
 
 /**
@@ -37,7 +37,7 @@ export function Overlay({
   useEffect(() => {
     if (isCovered) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onRequestClose?.();
+      onRequestClose();
       return true;
     });
     return (): void => subscription.remove();
@@ -58,11 +58,7 @@ export function Overlay({
           exiting={FadeOut.duration(OVERLAY_TRANSITION_MS)}
           style={StyleSheet.absoluteFill}
         >
-          <Pressable
-            accessible={false}
-            onPress={() => onRequestClose?.()}
-            style={styles.backdrop}
-          />
+          <Pressable accessible={false} onPress={() => onRequestClose()} style={styles.backdrop} />
         </Animated.View>
         {children}
       </View>

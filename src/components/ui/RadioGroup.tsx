@@ -7,7 +7,7 @@ import { PressableScale } from './PressableScale';
 import { RowContent, rowStyles } from './RowContent';
 import { RowGroup } from './RowGroup';
 
-export interface RadioOption<Value extends string> {
+interface RadioOption<Value extends string> {
   value: Value;
   label: string;
   description?: string;

@@ -24,7 +24,6 @@ interface SheetProps {
   children: ReactNode;
   title?: string;
   footer?: ReactNode;
-  dismissible?: boolean;
   size?: 'content' | 'full';
   /** False for a full sheet whose children include their own `SheetList`. */
   scrollable?: boolean;
@@ -39,7 +38,6 @@ function OpenSheet({
   children,
   title,
   footer,
-  dismissible = true,
   size = 'content',
   scrollable = true,
 }: Omit<SheetProps, 'visible'>): ReactElement {
@@ -48,9 +46,8 @@ function OpenSheet({
   const bottomBarInset = useBottomBarInset();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCloseCount, setSwipeCloseCount] = useState(0);
-  const onRequestClose = dismissible ? onClose : undefined;
   const isFull = size === 'full' || !scrollable;
-  const header = <SheetHeader title={title} onClose={onRequestClose} />;
+  const header = <SheetHeader title={title} onClose={onClose} />;
 
   // A sheet that is still mounted after a swipe was kept open by its owner, so it slides back.
   useEffect(() => {
@@ -63,7 +60,7 @@ function OpenSheet({
   }
 
   return (
-    <Overlay label={title} onRequestClose={onRequestClose}>
+    <Overlay label={title} onRequestClose={onClose}>
       <Animated.View
         exiting={SlideOutDown.duration(OVERLAY_TRANSITION_MS)}
         pointerEvents="box-none"
@@ -86,7 +83,7 @@ function OpenSheet({
               accessibilityLabel={null}
               enableDynamicSizing={!isFull}
               snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
-              enablePanDownToClose={dismissible}
+              enablePanDownToClose
               onClose={handleSwipeClose}
               handleComponent={SheetHandle}
               backgroundComponent={SheetBackground}
@@ -115,7 +112,7 @@ function OpenSheet({
   );
 }
 
-function SheetHeader({ title, onClose }: { title?: string; onClose?: () => void }): ReactElement {
+function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   if (!title) return <View />;
@@ -124,15 +121,13 @@ function SheetHeader({ title, onClose }: { title?: string; onClose?: () => void 
       <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.fill}>
         {title}
       </Text>
-      {onClose && (
-        <IconButton
-          variant="plain"
-          color="foregroundSecondary"
-          icon="close"
-          label={t('actions.close')}
-          onPress={onClose}
-        />
-      )}
+      <IconButton
+        variant="plain"
+        color="foregroundSecondary"
+        icon="close"
+        label={t('actions.close')}
+        onPress={onClose}
+      />
     </View>
   );
 }

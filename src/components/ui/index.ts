@@ -1,6 +1,6 @@
 export type { Action, MenuAction } from './actions';
 export { showActionSheet } from './ActionSheet';
-export { Avatar, IconAvatar, type AvatarUser } from './Avatar';
+export { Avatar, IconAvatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner, OfflineBanner } from './Banner';
 export { BottomBar } from './BottomBar';
@@ -36,7 +36,7 @@ export { PermissionState } from './PermissionState';
 export { PopupMenu } from './PopupMenu';
 export { PressableScale } from './PressableScale';
 export { QueryFallback } from './QueryFallback';
-export { RadioGroup, type RadioOption } from './RadioGroup';
+export { RadioGroup } from './RadioGroup';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
 export { ScrollScreen } from './ScrollScreen';

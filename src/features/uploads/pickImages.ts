@@ -14,11 +14,9 @@ type ImageSource = 'library' | 'camera';
 
 interface PickImagesOptions {
   limit: number;
-  /** When absent, the user chooses the source in an action sheet. */
-  source?: ImageSource;
   maxDimension?: number;
   facing?: CameraType;
-  /** Further entries of the action sheet, such as removing the current photo. */
+  /** Further entries of the source sheet, such as removing the current photo. */
   extraActions?: MenuAction[];
 }
 
@@ -77,16 +75,14 @@ function reportUnreadableImage(): [] {
 /** Resolves to resized JPEG files, or to none when the user cancels. It never rejects. */
 export async function pickImages({
   limit,
-  source,
   maxDimension = DEFAULT_MAX_DIMENSION,
   facing = 'back',
   extraActions = [],
 }: PickImagesOptions): Promise<LocalImage[]> {
-  const chosenSource = source ?? (await requestSource(extraActions));
-  if (!chosenSource) return [];
+  const source = await requestSource(extraActions);
+  if (!source) return [];
 
-  const selection =
-    chosenSource === 'camera' ? pickFromCamera(facing, limit) : pickFromLibrary(limit);
+  const selection = source === 'camera' ? pickFromCamera(facing, limit) : pickFromLibrary(limit);
   const uris = await selection.catch(reportUnreadableImage);
 
   // Decoding one image at a time bounds the memory use.

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Divider, ScrollScreen, StackHeader } from '@/components/ui';
+import { Button, Divider, FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 
 import { useDeleteListing } from '../hooks/useDeleteListing';
@@ -22,7 +22,6 @@ export function ListingEditor({ initialListing }: ListingEditorProps): ReactElem
   const { t } = useTranslation(['listingEditor', 'common']);
   const [listing] = useState(initialListing);
   const { form, photos, submit, exitToOwnListings } = useListingEditor(listing);
-  const { errors, isSubmitting } = form.formState;
 
   function getSubmitLabel(): string {
     if (photos.isUploading) return t('sendingPhotos');
@@ -34,14 +33,12 @@ export function ListingEditor({ initialListing }: ListingEditorProps): ReactElem
     <ScrollScreen
       header={<StackHeader title={listing ? t('editTitle') : t('createTitle')} />}
       footer={
-        <>
-          {errors.root?.message ? <Banner tone="error" message={errors.root.message} /> : null}
-          <Button
-            label={getSubmitLabel()}
-            loading={isSubmitting || photos.isUploading}
-            onPress={submit}
-          />
-        </>
+        <FormSubmit
+          control={form.control}
+          label={getSubmitLabel()}
+          loading={photos.isUploading}
+          onPress={submit}
+        />
       }
     >
       {listing && <ListingStatusNotice listing={listing} />}

@@ -20,7 +20,6 @@ import { getChangeWarnings } from '../listingChanges';
 import {
   createFormValues,
   listingFormSchema,
-  MAX_PHOTO_COUNT,
   type ListingForm,
   type ListingFormValues,
   type ListingInput,
@@ -50,7 +49,6 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
 
   const photos = useImageUploads({
     purpose: 'listing_photo',
-    limit: MAX_PHOTO_COUNT,
     initialImages: listing?.photos,
   });
 

@@ -17,8 +17,7 @@ interface UploadThumbnailProps {
   onRetry?: () => void;
   onRemove?: () => void;
   onPress?: () => void;
-  size?: DimensionValue;
-  round?: boolean;
+  size: DimensionValue;
 }
 
 export function UploadThumbnail({
@@ -27,8 +26,7 @@ export function UploadThumbnail({
   onRetry,
   onRemove,
   onPress,
-  size = 96,
-  round = false,
+  size,
 }: UploadThumbnailProps): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
   const styles = useStyles();
@@ -42,7 +40,7 @@ export function UploadThumbnail({
   );
 
   return (
-    <View style={[styles.frame, { width: size }, round && styles.round]}>
+    <View style={[styles.frame, { width: size }]}>
       {onPress ? (
         <PressableScale aria-label={label} onPress={() => onPress()} style={styles.fill}>
           {picture}
@@ -89,7 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.field,
     overflow: 'hidden',
   },
-  round: { borderRadius: radii.pill },
   fill: { flex: 1 },
   uploading: { justifyContent: 'center', padding: spacing.md, backgroundColor: colors.backdrop },
   failed: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },

@@ -38,8 +38,6 @@ interface StoredImage {
 
 interface ImageUploadsOptions {
   purpose: UploadPurpose;
-  /** With a limit of 1, a new image replaces the current one. */
-  limit: number;
   initialImages?: StoredImage[];
 }
 
@@ -54,7 +52,6 @@ function convertLocalImage(file: LocalImage): ImageUpload {
 /** An ordered list of images, each of which starts uploading when it is added. */
 export function useImageUploads({
   purpose,
-  limit,
   initialImages = [],
 }: ImageUploadsOptions): ImageUploads {
   const [images, setImages] = useState(() => initialImages.map(convertStoredImage));
@@ -93,12 +90,8 @@ export function useImageUploads({
   }
 
   function addImages(files: LocalImage[]): void {
-    if (files.length === 0) return;
-    const isReplacement = limit === 1;
-    if (isReplacement) images.forEach((image) => removeImage(image.key));
-    const freeSlotCount = isReplacement ? 1 : limit - images.length;
-    const addedImages = files.slice(0, freeSlotCount).map(convertLocalImage);
-    setImages((current) => [...current, ...addedImages].slice(0, limit));
+    const addedImages = files.map(convertLocalImage);
+    setImages((current) => [...current, ...addedImages]);
     addedImages.forEach((image) => void startUpload(image));
   }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  Button,
   EmptyState,
   FormField,
+  FormSubmit,
   FormTextField,
   ScrollScreen,
 } from '@/components/ui';
@@ -27,17 +27,12 @@ export function VerificationForm({
 }: VerificationFormProps): ReactElement {
   const { t } = useTranslation('verification');
   const { form, uploadProgress, submit } = useVerificationForm(listingId);
-  const { errors, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
 
   return (
     <ScrollScreen
       header={header}
-      footer={
-        <>
-          {errors.root?.message ? <Banner tone="error" message={errors.root.message} /> : null}
-          <Button label={t('submit')} loading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<FormSubmit control={form.control} label={t('submit')} onPress={submit} />}
     >
       {rejectionReason ? (
         <Banner tone="warning" title={t('rejected')} message={rejectionReason} />
