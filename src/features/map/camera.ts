@@ -4,7 +4,8 @@ import { MAP_TILE_SIZE, type MapCamera } from '@/services/map';
 export const STREET_ZOOM = 14;
 export const NEIGHBORHOOD_ZOOM = 12;
 
-const FIT_PADDING = 56;
+/** Keeps the outermost markers clear of the zoom buttons. */
+const FIT_PADDING = 84;
 const HAITI_CAMERA: MapCamera = { center: { lat: 19, lng: -72.8 }, zoom: 6 };
 
 /** The Web Mercator ordinate as a fraction of the world's width, 0 at the equator. */
@@ -38,4 +39,10 @@ export function fitCamera(
     center: { lat: unprojectLatitude(y.middle), lng: x.middle * 360 },
     zoom: Math.min(Math.log2(Math.max(worldWidth / MAP_TILE_SIZE, 1)), STREET_ZOOM),
   };
+}
+
+/** The camera that shows `point` at `offset` points above the map's center. */
+export function createOffsetCamera(point: Coordinates, zoom: number, offset: number): MapCamera {
+  const y = projectLatitude(point.lat) - offset / (MAP_TILE_SIZE * 2 ** zoom);
+  return { center: { lat: unprojectLatitude(y), lng: point.lng }, zoom };
 }

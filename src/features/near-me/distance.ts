@@ -37,7 +37,7 @@ function listWholeDegrees(center: number, radius: number): number[] {
   );
 }
 
-/** The whole-degree cells, as "lat:lng", that cover the nearby circle. They stand in for the position in requests. */
+/** The whole-degree cells, as "lat:lng", that requests carry instead of the position. */
 export function listNearbyCells({ lat, lng }: Coordinates): string[] {
   const latitudeRadius = NEARBY_RADIUS_KM / KM_PER_DEGREE;
   const longitudeRadius = Math.min(

@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { api, queryClient, type Schemas } from '@/api';
 import { listingKeys } from '@/features/listings';
@@ -38,10 +38,10 @@ export function createPinsQueryOptions(
     ? { cells: listNearbyCells(criteria.position).join() }
     : { bounds: bounds?.join() };
   const query = { ...createSearchParameters(criteria), ...area };
-  return queryOptions<ListingPins>({
+  return {
     queryKey: [...listingKeys.all, 'pins', query],
     queryFn: ({ signal }) => api.get('/listings/pins', { query, signal }),
-  });
+  };
 }
 
 /** The ids are sent in numeric order, because their order by distance would reveal the position. */

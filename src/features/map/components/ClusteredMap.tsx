@@ -5,7 +5,7 @@ import type { Bounds, Coordinates } from '@/lib/coordinates';
 import { useServices } from '@/services';
 import { MAX_MAP_ZOOM, type MapViewport } from '@/services/map';
 
-import { fitCamera } from '../camera';
+import { createOffsetCamera, fitCamera } from '../camera';
 import { createClusterIndex, type MapItem, type MapPin, type PinGroup } from '../clustering';
 import { MapSurface } from './MapSurface';
 import { ClusterButton, PinButton } from './MarkerButtons';
@@ -15,6 +15,8 @@ import { ZoomButtons } from './ZoomButtons';
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 /** The part of the window that the header, the tab bar and the panels leave to the map. */
 const UNCOVERED_HEIGHT_RATIO = 0.5;
+/** Keeps a selected marker clear of the preview card at the bottom of the map. */
+const SELECTION_OFFSET = 100;
 
 interface ClusteredMapProps<Pin> {
   pins: readonly Pin[];
@@ -59,6 +61,11 @@ export function ClusteredMap<Pin extends MapPin>({
     onViewportChange(nextViewport);
   }
 
+  function selectPins(pinIds: number[], coordinates: Coordinates): void {
+    setCamera(createOffsetCamera(coordinates, viewport.zoom, SELECTION_OFFSET));
+    onSelect(pinIds);
+  }
+
   function renderButton(item: MapItem<Pin>): ReactElement {
     switch (item.kind) {
       case 'pin':
@@ -66,11 +73,16 @@ export function ClusteredMap<Pin extends MapPin>({
           <PinButton
             {...describePin(item.pin)}
             selected={selectedIds.includes(item.pin.id)}
-            onPress={() => onSelect([item.pin.id])}
+            onPress={() => selectPins([item.pin.id], item.coordinates)}
           />
         );
       case 'stack':
-        return <ClusterButton count={item.count} onPress={() => onSelect(item.pinIds)} />;
+        return (
+          <ClusterButton
+            count={item.count}
+            onPress={() => selectPins(item.pinIds, item.coordinates)}
+          />
+        );
       case 'cluster': {
         // One level past the split, so that the parts stand clearly apart.
         const zoom = Math.min(item.expansionZoom + 1, MAX_MAP_ZOOM);

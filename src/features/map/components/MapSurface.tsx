@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useServices } from '@/services';
 import type { MapViewProps } from '@/services/map';
 import { createThemedStyles, useTheme } from '@/theme';
-import { onlineManager } from '@tanstack/react-query';
 
 const LOAD_TIMEOUT_MS = 30_000;
 

@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     minWidth: PIN_SIZE,
     minHeight: PIN_SIZE,
     paddingHorizontal: 6,
-    backgroundColor: brandColors.blue,
+    backgroundColor: brandColors.navy,
   },
 });

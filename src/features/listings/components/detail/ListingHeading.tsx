@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Stars, Text } from '@/components/ui';
 import { useFormatters } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import type { ListingSummary } from '../../types';
 
 export function ListingHeading({ listing }: { listing: ListingSummary }): ReactElement {
   const { t } = useTranslation('listings');
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const category = t(`categories.${listing.category}`);
 
   return (
     <View style={styles.heading}>
@@ -29,8 +31,9 @@ export function ListingHeading({ listing }: { listing: ListingSummary }): ReactE
         ) : (
           <Text color="foregroundSecondary">{t('unrated')}</Text>
         )}
-        <Text color="foregroundSecondary">{`· ${t(`categories.${listing.category}`)}`}</Text>
+        {!isLargeText && <Text color="foregroundSecondary">{`· ${category}`}</Text>}
       </View>
+      {isLargeText && <Text color="foregroundSecondary">{category}</Text>}
       <View style={styles.badges}>
         {listing.verified && <Badge icon="checkmark-circle" label={t('verifiedOwner')} />}
         <Badge tone="highlight" icon="flower" label={t(`affiliations.${listing.affiliation}`)} />
