@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+
+import type { Translate } from './translator';
+
+export async function openTab(page: Page, t: Translate, tabName: string): Promise<void> {
+  await page.getByRole('tab', { name: t(`navigation:tabs.${tabName}`) }).click();
+}
+
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function fillReview(
+  page: Page,
+  t: Translate,
+  stars: number,
+  text: string,
+): Promise<void> {
+  await page.getByRole('radio', { name: t('ui:starCount', { count: stars }) }).click();
+  await page.getByRole('textbox', { name: t('reviews:form.text') }).fill(text);
+}
