@@ -77,7 +77,7 @@ function ProfileContent({ profile }: ProfileProps): ReactElement {
         {isSelf ? (
           <Button
             variant="secondary"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('profile.edit')}
             onPress={() => navigation.navigate('EditProfile')}
           />

@@ -18,7 +18,7 @@ export function useReviewActions({ id, listingId }: Schemas['Review']): ReviewAc
   return {
     edit: {
       label: t('common:actions.edit'),
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       onPress: () => navigation.navigate('ReviewForm', { listingId }),
     },
     delete: {
