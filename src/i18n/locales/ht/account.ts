@@ -5,8 +5,7 @@ export const account: Translation<'account'> = {
     displayName: 'Non ou',
     displayNameHint: 'Yon prenon oswa yon ti non jwèt sifi.',
     homeCity: 'Vil kote ou rete',
-    homeCityHint:
-      'Nou sèvi avè l pou montre biznis ak manm ki bò kote ou. L ap parèt sou pwofil ou.',
+    homeCityHint: 'Nou sèvi avè l pou montre biznis ak manm ki bò kote ou. Li parèt sou pwofil ou.',
     chooseCity: 'Chwazi yon vil',
     removeCity: 'Retire vil la',
   },

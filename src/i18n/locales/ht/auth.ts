@@ -6,7 +6,8 @@ export const auth: Translation<'auth'> = {
     subtitle: 'Jwenn yo, evalye yo, epi pale ak kominote ou depi Okap rive Monreyal.',
     signUp: 'Kreye yon kont',
     signIn: 'Konekte ak imèl',
-    sessionExpired: 'Ou dekonekte. Konekte ankò: bouyon ou yo ak mesaj ki poko ale yo toujou la.',
+    sessionExpired:
+      'Ou dekonekte. Konekte ankò: sa ou t ap ekri ak mesaj ki poko ale yo toujou la.',
   },
   termsNotice:
     'Si ou kontinye, ou aksepte <terms>Kondisyon yo</terms> ak <privacy>Règleman sou vi prive a</privacy>.',
@@ -27,7 +28,7 @@ export const auth: Translation<'auth'> = {
   },
   signIn: {
     title: 'Nou kontan wè ou ankò',
-    subtitle: 'Konekte pou jwenn favori ak konvèsasyon ou yo.',
+    subtitle: 'Konekte pou ou ka jwenn favori ou yo ak konvèsasyon ou yo.',
     submit: 'Konekte',
     forgotPassword: 'Ou bliye modpas ou?',
     signUp: 'Se premye fwa ou? Kreye yon kont',
@@ -47,6 +48,6 @@ export const auth: Translation<'auth'> = {
   signOut: {
     action: 'Dekonekte',
     title: 'Ou vle dekonekte?',
-    message: 'N ap efase bouyon ou yo, mesaj ki poko ale yo ak sa ki te sere sou telefòn sa a.',
+    message: 'N ap efase sa ou t ap ekri, mesaj ki poko ale yo ak sa ki te sere sou telefòn sa a.',
   },
 };
