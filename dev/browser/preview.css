@@ -32,3 +32,8 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 div:has(> input[role='switch']:checked) > div:nth-child(2) {
   left: 22px !important;
 }
+
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

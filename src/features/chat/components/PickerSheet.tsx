@@ -13,8 +13,6 @@ interface PickerSheetProps<Item> {
   empty: ReactElement;
   footer: ReactNode;
   onClose: () => void;
-  /** Shown between the search field and the list. */
-  children?: ReactNode;
 }
 
 /** A sheet with a searchable, paged list. */
@@ -23,15 +21,11 @@ export function PickerSheet<Item extends { id: string }>({
   results: { items, query, loadMore },
   renderRow,
   empty,
-  children,
   ...sheetProps
 }: PickerSheetProps<Item>): ReactElement {
   return (
     <Sheet visible scrollable={false} {...sheetProps}>
-      <View style={styles.header}>
-        <SearchField {...search} placeholder={search.label} style={styles.inset} />
-        {children}
-      </View>
+      <SearchField {...search} placeholder={search.label} style={styles.inset} />
       <SheetList
         data={items}
         keyExtractor={({ id }) => id}
@@ -48,6 +42,5 @@ export function PickerSheet<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingVertical: spacing.sm },
-  inset: { marginHorizontal: spacing.lg },
+  inset: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

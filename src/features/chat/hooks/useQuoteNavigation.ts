@@ -24,7 +24,7 @@ async function loadThroughSequence(conversationId: string, sequence: number): Pr
   const client = getChatClient();
   for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount += 1) {
     const olderCursor = client?.store.getState().histories[conversationId]?.olderCursor ?? 0;
-    if (olderCursor <= sequence) return;
+    if (olderCursor < sequence) return;
     await client?.history.loadOlderPage(conversationId, PAGE_SIZE);
   }
 }

@@ -89,5 +89,9 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
       endsRun: true,
     });
   }
-  return items;
+
+  // A row's height depends on its predecessor. The oldest loaded message is withheld until that is
+  // known, so that no displayed row changes height when an older page arrives.
+  const isPredecessorUnknown = Boolean(history?.olderCursor) && committedMessages.length > 1;
+  return isPredecessorUnknown ? items.slice(1) : items;
 }

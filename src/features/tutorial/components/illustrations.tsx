@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Icon, IconDisc, Text, type IconName, type TextProps } from '@/components/ui';
+import { Avatar, Icon, Text, type IconName, type TextProps } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 const ACTION_ICONS: IconName[] = [
@@ -95,7 +95,7 @@ function OfflineIllustration(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.centered}>
-      <IconDisc icon="cloud-offline-outline" tone="highlight" />
+      <Icon name="cloud-offline" size={80} color="accent" />
       <View>
         <OwnBubble statusIcon="time-outline" />
       </View>

@@ -1,7 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar, showToast } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import { useContactSearch } from '../../hooks/useContactSearch';
 import { MAX_PARTICIPANT_COUNT } from '../../lib/groupForm';
@@ -23,7 +25,8 @@ export function MemberPickerSheet({
   users,
   onChange,
   participantIds,
-  ...sheetProps
+  footer,
+  onClose,
 }: MemberPickerSheetProps): ReactElement {
   const { t } = useTranslation('chat');
   const [searchText, setSearchText] = useState('');
@@ -54,14 +57,25 @@ export function MemberPickerSheet({
 
   return (
     <PickerSheet
-      {...sheetProps}
       title={t('group.invite')}
       search={{ label: t('picker.search'), value: searchText, onChangeText: setSearchText }}
       results={results}
       renderRow={renderRow}
       empty={<MemberSearchEmptyState searchText={searchText} />}
-    >
-      <SelectedUserChips users={users} onChange={onChange} />
-    </PickerSheet>
+      // The selection is in the footer, so that the rows do not shift at the first tap.
+      footer={
+        <>
+          <View style={styles.selection}>
+            <SelectedUserChips users={users} onChange={onChange} />
+          </View>
+          {footer}
+        </>
+      }
+      onClose={onClose}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  selection: { marginHorizontal: -spacing.lg },
+});
