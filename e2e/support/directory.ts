@@ -5,7 +5,7 @@ import type { Translate } from './translator';
 /** Context options of a device in Flatbush whose user allows location. */
 export const FLATBUSH_DEVICE = {
   permissions: ['geolocation'],
-  geolocation: { latitude: 40.646713, longitude: -73.955219 },
+  geolocation: { latitude: 40.653713, longitude: -73.955219 },
 };
 
 /** The card or row of a listing. */

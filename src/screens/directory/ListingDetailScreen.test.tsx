@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Platform, Share } from 'react-native';
+
+import { queryClient } from '@/api';
+import { listingKeys, type Listing } from '@/features/listings';
+import {
+  buildCurrentUser,
+  buildPage,
+  failRequest,
+  mockApi,
+  refuseRequest,
+  renderScreen,
+  setOnline,
+} from '@/testing';
+import { buildListing, buildListingSummary } from '@/testing/builders/listings';
+import { selectMenuItem } from '@/testing/selectMenuItem';
+
+import { ListingDetailScreen } from './ListingDetailScreen';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+
+function renderDetailScreen() {
+  return renderScreen(ListingDetailScreen, { params: { listingId: 1 } });
+}
+
+async function renderListing(overrides: Partial<Listing> = {}) {
+  mockApi.get('/listings/{id}', buildListing(overrides));
+  const view = await renderDetailScreen();
+  await screen.findByRole('heading', { name: 'Ti Chodyè Kitchen' });
+  return view;
+}
+
+beforeEach(() => {
+  mockApi.get('/favorites', buildPage([]));
+});
+
+test.each([
+  [
+    'Book',
+    { bookingUrl: 'https://tichodye.example/book' },
+    openBrowserAsync,
+    'https://tichodye.example/book',
+  ],
+  ['Call', { phone: '+50937001234' }, openURL, 'tel:+50937001234'],
+  ['WhatsApp', { whatsapp: '+50937001234' }, openURL, 'https://wa.me/50937001234'],
+])('%s opens its target', async (name, fields, openTarget, expectedUrl) => {
+  const { user } = await renderListing(fields);
+
+  await user.press(screen.getByRole('link', { name }));
+
+  expect(openTarget).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a call that cannot start shows the number', async () => {
+  jest.mocked(openURL).mockRejectedValueOnce(new Error('no handler for tel:'));
+  const { user } = await renderListing({ phone: '+50937001234' });
+
+  await user.press(screen.getByRole('link', { name: 'Call' }));
+
+  expect(await screen.findByText(/The number is \+50937001234/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['the address', {}, '1820 Nostrand Ave, Brooklyn, New York'],
+  ['the pin in Haiti', { country: 'HT', lat: 18.55, lng: -72.3 }, '18.55,-72.3'],
+])(
+  'Directions opens the platform’s map app at %s',
+  async (_target, fields, expectedDestination) => {
+    const expectedBaseUrl = Platform.select({
+      ios: 'https://maps.apple.com/?daddr=',
+      android: 'geo:0,0?q=',
+    });
+    const { user } = await renderListing(fields);
+
+    await user.press(screen.getByRole('link', { name: 'Directions' }));
+
+    expect(openURL).toHaveBeenCalledWith(expectedBaseUrl + encodeURIComponent(expectedDestination));
+  },
+);
+
+test('a hidden address offers no directions', async () => {
+  await renderListing({ addressHidden: true, address: null });
+
+  expect(screen.getByText('The street address is private')).toBeOnTheScreen();
+  expect(screen.queryByRole('link', { name: 'Directions' })).toBeNull();
+});
+
+test('the hours row expands to the week', async () => {
+  const { user } = await renderListing({
+    hours: { byAppointment: false, intervals: [{ day: 5, opens: '18:00', closes: '02:00' }] },
+  });
+
+  await user.press(screen.getByHintText('Opening hours'));
+
+  expect(screen.getByText('6 PM – 2 AM')).toBeOnTheScreen();
+});
+
+test('Share sends the listing’s deep link', async () => {
+  const share = jest
+    .spyOn(Share, 'share')
+    .mockResolvedValue({ action: 'sharedAction', activityType: null });
+  await renderListing();
+
+  await selectMenuItem('More options', 'Share');
+
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('kotenou://listings/1') });
+});
+
+test('the owner can edit the listing and cannot review it', async () => {
+  await renderListing({ ownerId: buildCurrentUser().id });
+
+  expect(screen.getByRole('button', { name: 'Edit business' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Write review' })).toBeNull();
+});
+
+test('a listing that was removed is gone even though it is cached', async () => {
+  queryClient.setQueryData(listingKeys.detail(1), buildListing(), { updatedAt: 0 });
+  mockApi.get('/listings/{id}', refuseRequest(404, { code: 'not_found' }));
+
+  await renderDetailScreen();
+
+  expect(await screen.findByText('This business isn’t available')).toBeOnTheScreen();
+});
+
+test('a favorite shows whole when its own request fails', async () => {
+  mockApi.get('/favorites', buildPage([buildListing()]));
+  mockApi.get('/listings/{id}', failRequest('network'));
+
+  await renderDetailScreen();
+
+  expect(await screen.findByText('1820 Nostrand Ave')).toBeOnTheScreen();
+});
+
+test('offline, a listing that was never opened shows the fields of its card', async () => {
+  queryClient.setQueryData(listingKeys.lists, {
+    pages: [buildPage([buildListingSummary()])],
+    pageParams: [null],
+  });
+  await setOnline(false);
+
+  await renderDetailScreen();
+
+  expect(screen.getByText('Flatbush, Brooklyn')).toBeOnTheScreen();
+});
