@@ -8,7 +8,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 const EXCERPT_LENGTH = 240;
 
 interface ContentQuoteProps {
-  text: string;
+  text?: string;
   title?: string | null;
   stars?: number | null;
   caption?: string;
@@ -17,7 +17,7 @@ interface ContentQuoteProps {
 
 /** A member's content, set apart from the moderator's own interface. */
 export function ContentQuote({
-  text,
+  text = '',
   title,
   stars,
   caption,

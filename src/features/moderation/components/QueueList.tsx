@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CursorPage, CursorQuery } from '@/api';
-import { CardSkeletons, EmptyState, PagedList, type IconName } from '@/components/ui';
+import {
+  CardSkeletons,
+  EmptyState,
+  OfflineBanner,
+  PagedList,
+  type IconName,
+} from '@/components/ui';
 import { spacing } from '@/theme';
 
 import type { QueueItemId } from '../api/queueCache';
@@ -34,6 +40,12 @@ export function QueueList<Item extends { id: QueueItemId }>({
   header,
 }: QueueListProps<Item>): ReactElement {
   const { t } = useTranslation('moderation');
+  const listHeader = (
+    <>
+      <OfflineBanner style={styles.banner} />
+      {header}
+    </>
+  );
   const emptyState = (
     <EmptyState
       icon={EMPTY_ICONS[section]}
@@ -50,10 +62,17 @@ export function QueueList<Item extends { id: QueueItemId }>({
       keyExtractor={({ id }) => String(id)}
       // The key keeps a recycled cell from passing a pending decision on to another item.
       renderItem={({ item }) => <View key={item.id}>{renderCard(item)}</View>}
-      ListHeaderComponent={items.length > 0 ? header : null}
+      ListHeaderComponent={items.length > 0 ? listHeader : null}
+      contentContainerStyle={items.length > 0 && styles.content}
       gap={spacing.md}
       skeleton={<CardSkeletons />}
       empty={query.isFetching ? <CardSkeletons /> : emptyState}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The last card's buttons can scroll clear of the toast that follows each decision.
+  content: { paddingBottom: 200 },
+  banner: { marginBottom: spacing.md },
+});

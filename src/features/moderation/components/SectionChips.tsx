@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, OfflineBanner } from '@/components/ui';
+import { Chip, ChipRow } from '@/components/ui';
 import { spacing } from '@/theme';
 
 import type { SectionName } from './QueueList';
@@ -28,26 +28,22 @@ export function SectionChips<Section extends SectionName>({
   }
 
   return (
-    <View style={styles.container}>
-      <View role="radiogroup" aria-label={t('sectionsLabel')}>
-        <ChipRow>
-          {sections.map((section) => (
-            <Chip
-              key={section}
-              role="radio"
-              label={formatLabel(section, counts?.[section])}
-              selected={section === value}
-              onPress={() => onChange(section)}
-            />
-          ))}
-        </ChipRow>
-      </View>
-      <OfflineBanner style={styles.banner} />
+    <View role="radiogroup" aria-label={t('sectionsLabel')} style={styles.container}>
+      <ChipRow>
+        {sections.map((section) => (
+          <Chip
+            key={section}
+            role="radio"
+            label={formatLabel(section, counts?.[section])}
+            selected={section === value}
+            onPress={() => onChange(section)}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, paddingBottom: spacing.md },
-  banner: { marginHorizontal: spacing.lg },
+  container: { paddingBottom: spacing.md },
 });

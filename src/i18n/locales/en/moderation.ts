@@ -137,6 +137,7 @@ export const moderation = {
     byline: 'By {{name}} · {{time}}',
     suspendedSince: 'Since {{date}}',
     photosOnly: 'Photos without text',
+    hiddenProfile: 'Left out of member search and Active nearby',
   },
   empty: {
     reports: {

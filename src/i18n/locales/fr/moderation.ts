@@ -1,7 +1,7 @@
 import type { Translation } from '@/i18n/types';
 
 export const moderation: Translation<'moderation'> = {
-  title: 'File de modération',
+  title: 'Modération',
   sectionsLabel: 'Listes',
   sections: {
     reports: 'Signalements',
@@ -140,6 +140,7 @@ export const moderation: Translation<'moderation'> = {
     byline: 'Par {{name}} · {{time}}',
     suspendedSince: 'Depuis le {{date}}',
     photosOnly: 'Photos sans texte',
+    hiddenProfile: 'Absent de la recherche et des membres actifs',
   },
   empty: {
     reports: {

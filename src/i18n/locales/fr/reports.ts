@@ -25,7 +25,7 @@ export const reports: Translation<'reports'> = {
       'La modération voit ce message, pas le reste de la conversation. Son auteur ne saura pas qui l’a signalé.',
     user: 'Ce membre ne saura pas qui l’a signalé. Si votre conversation est indisponible, la modération voit aussi les derniers messages qu’il vous a envoyés.',
   },
-  submit: 'Envoyer le signalement',
+  submit: 'Signaler',
   submitted: 'Merci. La modération va examiner votre signalement.',
   discardTitle: 'Abandonner ce signalement ?',
 };

@@ -138,6 +138,7 @@ export const moderation: Translation<'moderation'> = {
     byline: 'Desizyon {{name}} · {{time}}',
     suspendedSince: 'Depi {{date}}',
     photosOnly: 'Foto san tèks',
+    hiddenProfile: 'Li pa parèt nan rechèch ni pami manm aktif yo',
   },
   empty: {
     reports: {

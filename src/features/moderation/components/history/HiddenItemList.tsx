@@ -30,7 +30,6 @@ function HiddenItemCard({ item }: { item: Schemas['HiddenItem'] }): ReactElement
   const { t } = useTranslation('moderation');
   const { formatRelativeTime } = useFormatters();
   const restoration = useRestoreTarget(item.id);
-  const hasText = item.title !== null || item.text !== '';
   const caption = t('captionPair', {
     first: t(`targets.${item.targetType}`),
     second: formatRelativeTime(item.hiddenAt),
@@ -39,11 +38,7 @@ function HiddenItemCard({ item }: { item: Schemas['HiddenItem'] }): ReactElement
   return (
     <Card style={cardStyles.body}>
       <UserHeader user={item.author} caption={caption} />
-      <ContentQuote
-        title={item.title}
-        text={item.text}
-        caption={hasText ? undefined : t('history.photosOnly')}
-      />
+      <HiddenContent item={item} />
       <Button
         variant="tonal"
         size="compact"
@@ -54,4 +49,11 @@ function HiddenItemCard({ item }: { item: Schemas['HiddenItem'] }): ReactElement
       />
     </Card>
   );
+}
+
+function HiddenContent({ item }: { item: Schemas['HiddenItem'] }): ReactElement {
+  const { t } = useTranslation('moderation');
+  if (item.targetType === 'user') return <ContentQuote caption={t('history.hiddenProfile')} />;
+  if (!item.title && !item.text) return <ContentQuote caption={t('history.photosOnly')} />;
+  return <ContentQuote title={item.title} text={item.text} />;
 }

@@ -20,7 +20,7 @@ interface ReportRowProps {
 
 export function ReportRow({ groupId, report, onSelectByReporter }: ReportRowProps): ReactElement {
   const { t } = useTranslation(['moderation', 'reports']);
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatRelativeTime } = useFormatters();
   const isLargeText = useIsLargeText();
   const { reporter, reason, note, snapshot } = report;
 
@@ -29,7 +29,14 @@ export function ReportRow({ groupId, report, onSelectByReporter }: ReportRowProp
       <View style={styles.row}>
         {!isLargeText && <Icon name={REASON_ICONS[reason]} color="foregroundSecondary" />}
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{t(`reports:reasons.${reason}`)}</Text>
+          <View style={styles.title}>
+            <Text variant="bodyStrong" style={styles.reason}>
+              {t(`reports:reasons.${reason}`)}
+            </Text>
+            <Text variant="caption" color="foregroundSecondary">
+              {formatRelativeTime(report.createdAt)}
+            </Text>
+          </View>
           {reporter && <ReporterCaption reporter={reporter} />}
           {note ? <Text style={styles.note}>{t('reports.note', { note })}</Text> : null}
         </View>
@@ -119,6 +126,8 @@ function ReporterMenu({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, paddingVertical: spacing.xs },
   texts: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  reason: { flexShrink: 1 },
   note: { marginTop: spacing.xs },
   menu: { marginVertical: -spacing.xs, marginHorizontal: -spacing.sm },
 });
