@@ -1,1 +1,10 @@
-
+mod access;
+mod auto_hiding;
+mod decisions;
+mod pending_listings;
+mod purge;
+mod queue;
+mod reporting;
+pub mod support;
+mod suspensions;
+mod verification;
