@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn neither_user_can_send_in_their_direct_conversation() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
 
@@ -12,7 +12,7 @@ async fn neither_user_can_send_in_their_direct_conversation() {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blocked_user_cannot_start_a_conversation() {
     let (_app, rose, jude) = start_with_two_users().await;
 
@@ -23,7 +23,7 @@ async fn blocked_user_cannot_start_a_conversation() {
         .assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn direct_conversation_is_hidden_for_the_blocker_only() {
     let (_app, rose, jude) = start_direct_chat().await;
 
@@ -33,7 +33,7 @@ async fn direct_conversation_is_hidden_for_the_blocker_only() {
     assert_eq!(jude.get_conversation().await["hidden"], false);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blocked_user_sees_an_unavailable_conversation_with_only_the_peer_id() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     rose.send_text("Bonjou").await;
@@ -46,7 +46,7 @@ async fn blocked_user_sees_an_unavailable_conversation_with_only_the_peer_id() {
     assert!(!conversation.to_string().contains("Rose"));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn group_message_reaches_everyone_but_the_blocked_user() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;
@@ -60,7 +60,7 @@ async fn group_message_reaches_everyone_but_the_blocked_user() {
     assert!(jude.socket.collect_frames("message.new").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn history_omits_the_other_user_in_both_directions() {
     let (_app, mut rose, mut jude, _wilner) = start_group_chat().await;
     rose.send_text("From Rose").await;
@@ -72,7 +72,7 @@ async fn history_omits_the_other_user_in_both_directions() {
     assert_eq!(jude.list_texts().await, ["From Jude"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn quote_of_a_blocked_user_has_no_content() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;
@@ -90,7 +90,7 @@ async fn quote_of_a_blocked_user_has_no_content() {
     assert_eq!(rose.get_last_message().await, message);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_of_a_blocked_user_changes_neither_unread_count_nor_preview() {
     let (_app, rose, mut jude, mut wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;
@@ -103,7 +103,7 @@ async fn message_of_a_blocked_user_changes_neither_unread_count_nor_preview() {
     assert_eq!(conversation["lastMessage"]["text"], "From Wilner");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn typing_and_read_receipts_do_not_cross_a_block() {
     let (_app, mut rose, mut jude, _wilner) = start_group_chat().await;
     rose.send_text("Bonjou").await;
@@ -117,7 +117,7 @@ async fn typing_and_read_receipts_do_not_cross_a_block() {
     assert_eq!(rose.get_messages("").await.body["peerReadSequence"], 0);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn participant_list_omits_a_blocked_user() {
     let (_app, rose, jude, _wilner) = start_group_chat().await;
 
@@ -128,7 +128,7 @@ async fn participant_list_omits_a_blocked_user() {
     assert_eq!(names, ["Jude", "Wilner"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn block_invalidates_the_cached_history_of_the_two_users_only() {
     let (_app, mut rose, mut jude, wilner) = start_group_chat().await;
     let newest_version = wilner.get_history_version().await;
@@ -145,7 +145,7 @@ async fn block_invalidates_the_cached_history_of_the_two_users_only() {
     assert_eq!(wilner.get_history_version().await, newest_version);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn unblock_restores_the_messages_under_a_new_history_version() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;

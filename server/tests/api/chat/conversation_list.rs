@@ -13,7 +13,7 @@ async fn start_with_two_conversations() -> (TestApp, TestParticipant, TestPartic
     (app, rose, jude)
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn new_message_moves_its_conversation_to_the_top() {
     let (_app, rose, mut jude) = start_with_two_conversations().await;
 
@@ -22,7 +22,7 @@ async fn new_message_moves_its_conversation_to_the_top() {
     assert_eq!(list_types(&rose, "").await, ["direct", "group"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn pages_hold_every_conversation_once() {
     let (_app, rose, _jude) = start_with_two_users().await;
     for name in ["Youn", "De", "Twa"] {
@@ -37,7 +37,7 @@ async fn pages_hold_every_conversation_once() {
     assert_eq!(names, ["Twa", "De", "Youn"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn empty_direct_conversation_is_listed_only_for_its_creator() {
     let (_app, rose, jude) = start_direct_chat().await;
 
@@ -45,7 +45,7 @@ async fn empty_direct_conversation_is_listed_only_for_its_creator() {
     assert!(list_types(&jude, "").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn filter_selects_unread_conversations_or_groups() {
     let (_app, rose, mut jude) = start_with_two_conversations().await;
 
@@ -55,7 +55,7 @@ async fn filter_selects_unread_conversations_or_groups() {
     assert_eq!(list_types(&rose, "filter=groups").await, ["group"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn search_matches_names_without_case_accents_or_word_order() {
     let (_app, rose, _jude) = start_with_two_conversations().await;
 
@@ -63,7 +63,7 @@ async fn search_matches_names_without_case_accents_or_word_order() {
     assert_eq!(list_types(&rose, "q=jùd").await, ["direct"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn search_does_not_match_the_name_of_a_blocker() {
     let (_app, rose, jude) = start_direct_chat().await;
 
@@ -72,7 +72,7 @@ async fn search_does_not_match_the_name_of_a_blocker() {
     assert!(list_types(&rose, "q=jude").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn hidden_conversation_stays_hidden_after_a_new_message() {
     let (_app, rose, mut jude) = start_with_two_conversations().await;
     rose.update_conversation(json!({ "hidden": true }))
@@ -85,7 +85,7 @@ async fn hidden_conversation_stays_hidden_after_a_new_message() {
     assert_eq!(list_types(&rose, "filter=hidden").await, ["direct"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn hidden_conversation_is_silent() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     rose.update_conversation(json!({ "hidden": true }))
@@ -103,7 +103,7 @@ async fn hidden_conversation_is_silent() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn own_message_is_delivered_in_a_hidden_conversation() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     rose.update_conversation(json!({ "hidden": true }))
@@ -115,7 +115,7 @@ async fn own_message_is_delivered_in_a_hidden_conversation() {
     assert_eq!(rose.wait_for_message("message.new").await["text"], "Bonjou");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn new_chat_restores_a_hidden_conversation() {
     let (_app, rose, jude) = start_direct_chat().await;
     rose.update_conversation(json!({ "hidden": true }))

@@ -18,7 +18,7 @@ async fn query_devices(app: &TestApp) -> Value {
     .await
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn new_token_replaces_the_token_of_the_session() {
     let (app, rose, _jude) = start_with_two_users().await;
     register_device(&rose, "old").await;
@@ -28,7 +28,7 @@ async fn new_token_replaces_the_token_of_the_session() {
     assert_eq!(query_devices(&app).await, json!({ "new": "Rose" }));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn token_moves_to_the_last_user_who_registers_it() {
     let (app, rose, jude) = start_with_two_users().await;
     register_device(&rose, "phone").await;
@@ -38,7 +38,7 @@ async fn token_moves_to_the_last_user_who_registers_it() {
     assert_eq!(query_devices(&app).await, json!({ "phone": "Jude" }));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn sign_out_removes_the_token() {
     let (app, rose, _jude) = start_with_two_users().await;
     register_device(&rose, "phone").await;
@@ -53,7 +53,7 @@ async fn sign_out_removes_the_token() {
     assert_eq!(query_devices(&app).await, Value::Null);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn account_deletion_removes_the_token() {
     let (app, rose, _jude) = start_with_two_users().await;
     register_device(&rose, "phone").await;

@@ -2,7 +2,7 @@ use futures_util::future::join_all;
 
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn concurrent_starts_create_one_conversation() {
     let (app, rose, jude) = start_with_two_users().await;
     let pairs = [(&rose, &jude), (&jude, &rose)].repeat(3);
@@ -22,7 +22,7 @@ async fn concurrent_starts_create_one_conversation() {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn conversation_with_oneself_is_refused() {
     let (_app, rose, _jude) = start_with_two_users().await;
 
@@ -31,7 +31,7 @@ async fn conversation_with_oneself_is_refused() {
         .assert_error(422, "self_action_refused");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn gate_refuses_a_non_follower_without_a_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     enable_invite_gate(&jude).await;
@@ -41,7 +41,7 @@ async fn gate_refuses_a_non_follower_without_a_code() {
         .assert_error(403, "invite_code_required");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn gate_accepts_the_code_in_any_case_and_spacing() {
     let (_app, rose, jude) = start_with_two_users().await;
     let code = enable_invite_gate(&jude).await.to_lowercase();
@@ -52,7 +52,7 @@ async fn gate_accepts_the_code_in_any_case_and_spacing() {
     assert_eq!(response.expect_success()["peerId"], jude.id);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn regenerating_the_code_voids_the_old_one() {
     let (_app, rose, jude) = start_with_two_users().await;
     let old_code = enable_invite_gate(&jude).await;
@@ -66,7 +66,7 @@ async fn regenerating_the_code_voids_the_old_one() {
         .assert_error(403, "invalid_invite_code");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn gate_leaves_an_existing_conversation_open() {
     let (_app, rose, jude) = start_direct_chat().await;
 
@@ -78,7 +78,7 @@ async fn gate_leaves_an_existing_conversation_open() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn follow_that_predates_the_gate_needs_no_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     follow_user(&rose, &jude).await;
@@ -90,7 +90,7 @@ async fn follow_that_predates_the_gate_needs_no_code() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn follow_after_the_gate_needs_a_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     enable_invite_gate(&jude).await;
@@ -101,7 +101,7 @@ async fn follow_after_the_gate_needs_a_code() {
         .assert_error(403, "invite_code_required");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn mutual_follow_needs_no_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     enable_invite_gate(&jude).await;
@@ -114,7 +114,7 @@ async fn mutual_follow_needs_no_code() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn eleventh_guess_is_refused_even_if_correct() {
     let (_app, rose, jude) = start_with_two_users().await;
     let code = enable_invite_gate(&jude).await;
@@ -128,7 +128,7 @@ async fn eleventh_guess_is_refused_even_if_correct() {
         .assert_error(429, "rate_limited");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn participants_of_a_direct_conversation_are_fixed() {
     let (app, rose, _jude) = start_direct_chat().await;
 

@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn edit_is_delivered_with_the_next_revision() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -15,7 +15,7 @@ async fn edit_is_delivered_with_the_next_revision() {
     assert!(message["editedAt"].is_string());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn ack_echoes_the_request_id() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -27,7 +27,7 @@ async fn ack_echoes_the_request_id() {
     assert_eq!(ack["requestId"], frame["requestId"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn repeated_edit_is_acknowledged_without_a_new_revision() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -38,7 +38,7 @@ async fn repeated_edit_is_acknowledged_without_a_new_revision() {
     assert_eq!(ack["revision"], 2);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn delayed_edit_does_not_overwrite_a_newer_edit() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Youn").await;
@@ -51,7 +51,7 @@ async fn delayed_edit_does_not_overwrite_a_newer_edit() {
     assert_eq!(rose.list_texts().await, ["Twa"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn delayed_send_does_not_overwrite_an_edit() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -63,7 +63,7 @@ async fn delayed_send_does_not_overwrite_an_edit() {
     assert_eq!(rose.list_texts().await, ["Bonswa"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn only_the_sender_can_change_a_message() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -72,7 +72,7 @@ async fn only_the_sender_can_change_a_message() {
     assert_refused(&jude.delete_message(&sent).await, "forbidden");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn delete_is_delivered_without_the_text() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -83,7 +83,7 @@ async fn delete_is_delivered_without_the_text() {
     assert_eq!([&message["state"], &message["text"]], ["deleted", ""]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn delete_erases_the_text_in_quotes() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -96,7 +96,7 @@ async fn delete_erases_the_text_in_quotes() {
     assert_eq!([&quote["state"], &quote["text"]], ["deleted", ""]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn repeated_delete_is_acknowledged_without_a_new_revision() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -105,7 +105,7 @@ async fn repeated_delete_is_acknowledged_without_a_new_revision() {
     assert_eq!(rose.delete_message(&sent).await["revision"], 2);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn deleted_message_cannot_be_edited() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;

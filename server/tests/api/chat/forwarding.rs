@@ -5,7 +5,7 @@ async fn switch_to_new_group(participant: &mut TestParticipant) {
     participant.conversation_id = get_id(post_group(participant, json!({})).await);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn forward_is_a_copy_without_the_original_sender() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let original = jude.send_text("Fèt la se samdi").await;
@@ -20,7 +20,7 @@ async fn forward_is_a_copy_without_the_original_sender() {
     assert!(!message.to_string().contains(&jude.id));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn forward_cannot_be_edited() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let original = jude.send_text("Bonjou").await;
@@ -31,7 +31,7 @@ async fn forward_cannot_be_edited() {
     assert_refused(&rose.edit_message(&forward, "Forged").await, "forbidden");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_of_a_foreign_conversation_cannot_be_forwarded() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     let original = rose.send_text("Private").await;
@@ -45,7 +45,7 @@ async fn message_of_a_foreign_conversation_cannot_be_forwarded() {
     assert_refused(&answer, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn forward_into_a_group_with_a_blocked_user_is_refused() {
     let (_app, mut rose, jude, mut wilner) = start_group_chat().await;
     let original = wilner.send_text("Bonjou").await;
@@ -58,7 +58,7 @@ async fn forward_into_a_group_with_a_blocked_user_is_refused() {
     assert_refused(&answer, "forward_refused");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn forwarded_image_outlives_the_original() {
     let (app, mut rose, mut jude) = start_direct_chat().await;
     let original = jude.send_image().await;

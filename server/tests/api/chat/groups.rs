@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn creator_is_the_only_admin() {
     let (_app, _rose, jude, _wilner) = start_group_chat().await;
 
@@ -10,7 +10,7 @@ async fn creator_is_the_only_admin() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn repeated_creation_returns_the_same_group() {
     let (_app, rose, jude) = start_with_two_users().await;
     let fields = json!({ "requestId": uuid::Uuid::new_v4(), "userIds": [jude.id] });
@@ -20,7 +20,7 @@ async fn repeated_creation_returns_the_same_group() {
     assert_eq!(get_id(post_group(&rose, fields).await), first_id);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn request_id_gives_no_access_to_a_foreign_group() {
     let (_app, rose, jude) = start_with_two_users().await;
     let group_id = get_id(post_group(&rose, json!({})).await);
@@ -30,7 +30,7 @@ async fn request_id_gives_no_access_to_a_foreign_group() {
         .assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blank_name_is_refused() {
     let (_app, rose, _jude) = start_with_two_users().await;
 
@@ -39,7 +39,7 @@ async fn blank_name_is_refused() {
         .assert_invalid_field("name");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn rename_is_announced_to_the_participants() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
 
@@ -51,7 +51,7 @@ async fn rename_is_announced_to_the_participants() {
     assert_eq!(jude.get_conversation().await["name"], "Rara Lakay");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn member_cannot_administer_the_group() {
     let (_app, _rose, jude, wilner) = start_group_chat().await;
 
@@ -63,7 +63,7 @@ async fn member_cannot_administer_the_group() {
         .assert_error(403, "admin_required");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn longest_standing_member_succeeds_the_last_admin() {
     let (_app, rose, jude, wilner) = start_group_chat().await;
 
@@ -73,7 +73,7 @@ async fn longest_standing_member_succeeds_the_last_admin() {
     assert_eq!(wilner.get_conversation().await["role"], "member");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn removed_participant_cannot_read() {
     let (_app, rose, jude, _wilner) = start_group_chat().await;
 
@@ -86,7 +86,7 @@ async fn removed_participant_cannot_read() {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn removed_participant_cannot_write() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
     let sent = jude.send_text("Bonjou").await;
@@ -101,7 +101,7 @@ async fn removed_participant_cannot_write() {
     assert_refused(&jude.delete_message(&sent).await, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn removed_participant_cannot_signal() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
 
@@ -114,7 +114,7 @@ async fn removed_participant_cannot_signal() {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn removed_participant_receives_no_messages() {
     let (_app, mut rose, mut jude, _wilner) = start_group_chat().await;
     rose.remove_user(&jude.id).await.expect_success();
@@ -124,7 +124,7 @@ async fn removed_participant_receives_no_messages() {
     assert!(jude.socket.collect_frames("message.new").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn group_that_everyone_left_is_deleted_with_its_files() {
     let (app, mut rose, jude, wilner) = start_group_chat().await;
     rose.send_image().await;

@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn latest_page_holds_the_newest_messages_in_sequence_order() {
     let (app, rose, jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 5).await;
@@ -11,7 +11,7 @@ async fn latest_page_holds_the_newest_messages_in_sequence_order() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn next_cursor_leads_to_older_messages() {
     let (app, rose, jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 5).await;
@@ -28,7 +28,7 @@ async fn next_cursor_leads_to_older_messages() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn catch_up_returns_edits_and_deletes_of_older_messages() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     let (first, second) = (rose.send_text("Youn").await, rose.send_text("De").await);
@@ -43,7 +43,7 @@ async fn catch_up_returns_edits_and_deletes_of_older_messages() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn catch_up_over_several_pages_returns_every_message_in_order() {
     let (app, rose, jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 120).await;
@@ -58,7 +58,7 @@ async fn catch_up_over_several_pages_returns_every_message_in_order() {
     assert_eq!(sequences, (1..=120).collect::<Vec<i64>>());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn through_revision_covers_messages_that_the_viewer_may_not_read() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;
@@ -72,7 +72,7 @@ async fn through_revision_covers_messages_that_the_viewer_may_not_read() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn after_and_before_cannot_be_combined() {
     let (_app, rose, _jude) = start_direct_chat().await;
 
@@ -81,7 +81,7 @@ async fn after_and_before_cannot_be_combined() {
         .assert_error(400, "invalid_request");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn non_participant_cannot_read_a_conversation() {
     let (app, rose, _jude) = start_direct_chat().await;
     let moderator = app.create_moderator().await;

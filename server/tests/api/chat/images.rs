@@ -4,7 +4,7 @@ fn get_image_path(message: &Value) -> &str {
     message["images"][0]["thumbnailUrl"].as_str().unwrap()
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn participant_can_load_an_image() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     let message = rose.send_image().await;
@@ -17,7 +17,7 @@ async fn participant_can_load_an_image() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn non_participant_cannot_load_an_image() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     let message = rose.send_image().await;
@@ -31,7 +31,7 @@ async fn non_participant_cannot_load_an_image() {
     response.assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn former_participant_cannot_load_an_image() {
     let (_app, mut rose, jude, _wilner) = start_group_chat().await;
     let message = rose.send_image().await;
@@ -43,7 +43,7 @@ async fn former_participant_cannot_load_an_image() {
         .assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_gives_no_access_to_an_unrelated_upload() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     let upload = jude.upload_image("proof_document").await;
@@ -57,7 +57,7 @@ async fn message_gives_no_access_to_an_unrelated_upload() {
     response.assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn upload_of_another_user_cannot_be_attached() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     let upload = jude.upload_image("chat_image").await;
@@ -69,7 +69,7 @@ async fn upload_of_another_user_cannot_be_attached() {
     assert_refused(&answer, "upload_not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn fifth_image_is_refused() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let upload_ids = [(); 5].map(|()| uuid::Uuid::new_v4());
@@ -79,7 +79,7 @@ async fn fifth_image_is_refused() {
     assert_refused(&answer, "validation_failed");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn deleting_a_message_removes_its_files() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     let message = rose.send_image().await;

@@ -20,7 +20,7 @@ async fn terminate_connections(app: &TestApp, query_pattern: &str) {
 )).await;
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_changes_reach_a_socket_on_another_instance() {
     let (app, mut rose, mut jude) = start_direct_chat().await;
     let _instance = move_to_second_instance(&app, &mut jude).await;
@@ -41,7 +41,7 @@ async fn message_changes_reach_a_socket_on_another_instance() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn typing_reaches_a_socket_on_another_instance() {
     let (app, mut rose, mut jude) = start_direct_chat().await;
     let _instance = move_to_second_instance(&app, &mut jude).await;
@@ -54,7 +54,7 @@ async fn typing_reaches_a_socket_on_another_instance() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn block_applies_on_another_instance() {
     let (app, mut rose, mut jude, mut wilner) = start_group_chat().await;
     let _instance = move_to_second_instance(&app, &mut jude).await;
@@ -69,7 +69,7 @@ async fn block_applies_on_another_instance() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn sign_out_closes_a_socket_on_another_instance() {
     let (app, _rose, mut jude) = start_direct_chat().await;
     let _instance = move_to_second_instance(&app, &mut jude).await;
@@ -84,7 +84,7 @@ async fn sign_out_closes_a_socket_on_another_instance() {
     assert_eq!(jude.socket.wait_for_close_code().await, 4401);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn messages_sent_through_two_instances_at_once_are_stored_once() {
     let (app, mut rose, jude) = start_direct_chat().await;
     let _instance = move_to_second_instance(&app, &mut rose).await;
@@ -105,7 +105,7 @@ async fn messages_sent_through_two_instances_at_once_are_stored_once() {
     assert_eq!(jude.list_texts().await.len(), 10);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn starting_instance_resynchronizes_the_sockets_of_the_others() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 3).await;
@@ -118,7 +118,7 @@ async fn starting_instance_resynchronizes_the_sockets_of_the_others() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn reconnected_listener_resynchronizes_the_sockets() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 3).await;
@@ -131,7 +131,7 @@ async fn reconnected_listener_resynchronizes_the_sockets() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn reconnected_listener_closes_the_sockets_of_ended_sessions() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     app.execute_sql("DELETE FROM sessions").await;
@@ -141,7 +141,7 @@ async fn reconnected_listener_closes_the_sockets_of_ended_sessions() {
     assert_eq!(rose.socket.wait_for_close_code().await, 4401);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn committer_replaces_a_lost_connection() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     rose.send_text("Youn").await;

@@ -7,7 +7,7 @@ async fn add_new_participant(app: &TestApp, inviter: &TestParticipant) -> TestPa
     participant
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn invitee_is_told_who_added_them() {
     let (app, _rose, jude, _wilner) = start_group_chat().await;
 
@@ -20,7 +20,7 @@ async fn invitee_is_told_who_added_them() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn invitee_sees_only_later_messages() {
     let (app, mut rose, _jude, _wilner) = start_group_chat().await;
     rose.send_text("Before").await;
@@ -31,7 +31,7 @@ async fn invitee_sees_only_later_messages() {
     assert_eq!(invitee.list_texts().await, ["After"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn invitee_sees_no_quote_of_an_earlier_message() {
     let (app, mut rose, _jude, _wilner) = start_group_chat().await;
     let earlier = rose.send_text("Before").await;
@@ -45,7 +45,7 @@ async fn invitee_sees_no_quote_of_an_earlier_message() {
     assert_eq!(invitee.get_last_message().await, message);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn invitee_sees_no_edit_of_an_earlier_message() {
     let (app, mut rose, _jude, _wilner) = start_group_chat().await;
     let earlier = rose.send_text("Before").await;
@@ -70,7 +70,7 @@ async fn invitee_sees_no_edit_of_an_earlier_message() {
     assert_eq!(invitee.get_conversation().await["lastMessage"], Value::Null);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn inviting_a_participant_again_keeps_their_history() {
     let (_app, mut rose, jude, _wilner) = start_group_chat().await;
     rose.send_text("Bonjou").await;
@@ -80,7 +80,7 @@ async fn inviting_a_participant_again_keeps_their_history() {
     assert_eq!(jude.list_texts().await, ["Bonjou"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn block_in_either_direction_refuses_an_invite() {
     let (_app, rose, jude) = start_with_two_users().await;
 
@@ -94,7 +94,7 @@ async fn block_in_either_direction_refuses_an_invite() {
         .assert_error(403, "invite_refused");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn refused_invitee_is_named_and_no_group_is_created() {
     let (app, rose, jude) = start_with_two_users().await;
 
@@ -107,7 +107,7 @@ async fn refused_invitee_is_named_and_no_group_is_created() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn gated_user_is_added_only_by_someone_they_follow() {
     let (app, rose, jude, _wilner) = start_group_chat().await;
     let invitee = app.create_user().await;
@@ -120,7 +120,7 @@ async fn gated_user_is_added_only_by_someone_they_follow() {
     assert_eq!(jude.invite_user(&invitee.id).await.status, 200);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn user_who_left_is_added_only_by_someone_they_follow() {
     let (_app, rose, jude, wilner) = start_group_chat().await;
     follow_user(&wilner, &jude).await;
@@ -133,7 +133,7 @@ async fn user_who_left_is_added_only_by_someone_they_follow() {
     assert_eq!(jude.invite_user(&wilner.id).await.status, 200);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn removed_user_is_added_only_by_an_admin() {
     let (_app, rose, jude, wilner) = start_group_chat().await;
     follow_user(&wilner, &jude).await;
@@ -150,7 +150,7 @@ async fn removed_user_is_added_only_by_an_admin() {
     assert_eq!(rose.invite_user(&wilner.id).await.status, 200);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn group_cannot_be_created_with_257_participants() {
     let (app, rose, _jude) = start_with_two_users().await;
     let user_ids = insert_users(&app, 256).await;
@@ -160,7 +160,7 @@ async fn group_cannot_be_created_with_257_participants() {
         .assert_error(409, "group_full");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn concurrent_invites_stop_at_256_participants() {
     let (app, rose, jude, _wilner) = start_group_chat().await;
     let user_ids = insert_users(&app, 254).await;

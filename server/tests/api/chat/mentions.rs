@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn mention_follows_a_rename() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     rose.send_message(json!({ "text": "Mèsi @Jude!", "mentions": [jude.id] }))
@@ -14,7 +14,7 @@ async fn mention_follows_a_rename() {
     assert_eq!(message["mentions"][0]["user"]["id"], jude.id);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn mention_of_a_deleted_account_has_no_name() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     rose.send_message(json!({ "text": "Mèsi @Jude!", "mentions": [jude.id] }))
@@ -27,7 +27,7 @@ async fn mention_of_a_deleted_account_has_no_name() {
     assert_eq!(message["mentions"][0]["user"]["isDeleted"], true);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn non_participant_is_not_mentioned() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     let outsider = app.create_named_user("Sabine").await;
@@ -38,7 +38,7 @@ async fn non_participant_is_not_mentioned() {
     assert_eq!(rose.get_last_message().await["mentions"], json!([]));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blocked_participant_is_not_mentioned() {
     let (_app, mut rose, jude, wilner) = start_group_chat().await;
     block_user(&jude, &rose).await;
@@ -49,7 +49,7 @@ async fn blocked_participant_is_not_mentioned() {
     assert_eq!(wilner.get_last_message().await["mentions"], json!([]));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn mention_has_no_name_for_a_reader_who_blocks_that_user() {
     let (_app, mut rose, jude, mut wilner) = start_group_chat().await;
     block_user(&rose, &jude).await;
@@ -63,4 +63,22 @@ async fn mention_has_no_name_for_a_reader_who_blocks_that_user() {
         wilner.wait_for_message("message.new").await["text"],
         "Mèsi @Jude"
     );
+}
+
+#[actix_web::test]
+async fn edit_keeps_the_mention_of_a_user_who_has_left() {
+    let (_app, mut rose, jude, _wilner) = start_group_chat().await;
+    let sent = rose
+        .send_message(json!({ "text": "@Jude", "mentions": [jude.id] }))
+        .await;
+    jude.leave_group().await;
+
+    rose.send_edit(
+        &sent,
+        json!({ "text": "Mèsi @Jude", "mentions": [jude.id] }),
+    )
+    .await;
+
+    let message = rose.wait_for_message("message.updated").await;
+    assert_eq!(message["mentions"][0]["user"]["id"], jude.id);
 }

@@ -16,6 +16,7 @@ mod link_previews;
 mod mentions;
 mod moderation;
 mod presence;
+mod preview_guard;
 mod read_state;
 mod sending;
 mod sockets;

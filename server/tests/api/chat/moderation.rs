@@ -34,7 +34,7 @@ async fn set_hidden(app: &TestApp, message: &Value, is_hidden: bool) {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn snapshot_spells_out_mentions() {
     let (app, mut rose, jude) = start_direct_chat().await;
     let sent = rose
@@ -46,7 +46,7 @@ async fn snapshot_spells_out_mentions() {
     assert_eq!(text.unwrap(), "Alo @Jude");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_of_a_foreign_conversation_equals_a_missing_one() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     let sent = rose.send_text("Private").await;
@@ -62,7 +62,7 @@ async fn message_of_a_foreign_conversation_equals_a_missing_one() {
     assert_eq!(error.to_string(), expected_error.to_string());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn last_direct_messages_ignore_a_block() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 3).await;
@@ -83,7 +83,7 @@ async fn last_direct_messages_ignore_a_block() {
     assert_eq!(texts, ["2", "3"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn hidden_message_is_delivered_without_content() {
     let (app, mut rose, mut jude) = start_direct_chat().await;
     let sent = rose.send_text("Spam").await;
@@ -94,7 +94,7 @@ async fn hidden_message_is_delivered_without_content() {
     assert_eq!([&message["state"], &message["text"]], ["hidden", ""]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn image_of_a_hidden_message_is_not_served() {
     let (app, mut rose, jude) = start_direct_chat().await;
     let message = rose.send_image().await;
@@ -106,7 +106,7 @@ async fn image_of_a_hidden_message_is_not_served() {
         .assert_error(404, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn restored_message_appears_in_a_catch_up() {
     let (app, mut rose, jude) = start_direct_chat().await;
     let sent = rose.send_text("Bonjou").await;
@@ -120,7 +120,7 @@ async fn restored_message_appears_in_a_catch_up() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_deleted_while_hidden_is_not_restored() {
     let (app, mut rose, jude) = start_direct_chat().await;
     let sent = rose.send_text("Spam").await;

@@ -6,7 +6,7 @@ async fn show_presence(user: &TestUser, peer: &mut TestParticipant) {
     while peer.socket.wait_for_frame("presence").await["presence"]["isOnline"] != true {}
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn presence_is_absent_by_default() {
     let (_app, rose, mut jude) = start_direct_chat().await;
 
@@ -17,7 +17,7 @@ async fn presence_is_absent_by_default() {
     assert!(jude.socket.collect_frames("presence").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn visible_user_with_a_socket_is_online() {
     let (_app, rose, mut jude) = start_direct_chat().await;
 
@@ -26,7 +26,7 @@ async fn visible_user_with_a_socket_is_online() {
     assert_eq!(jude.get_conversation().await["presence"]["isOnline"], true);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn closing_the_last_socket_announces_the_last_active_time() {
     let (_app, rose, mut jude) = start_direct_chat().await;
     show_presence(&rose, &mut jude).await;
@@ -38,7 +38,7 @@ async fn closing_the_last_socket_announces_the_last_active_time() {
     assert!(presence["lastActiveAt"].is_string());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn turning_visibility_off_withdraws_the_presence() {
     let (_app, rose, mut jude) = start_direct_chat().await;
     show_presence(&rose, &mut jude).await;
@@ -51,7 +51,7 @@ async fn turning_visibility_off_withdraws_the_presence() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blocked_user_receives_no_presence() {
     let (_app, rose, mut jude) = start_direct_chat().await;
     block_user(&rose, &jude).await;

@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn unread_count_omits_own_and_deleted_messages() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     rose.send_text("Youn").await;
@@ -11,7 +11,7 @@ async fn unread_count_omits_own_and_deleted_messages() {
     assert_eq!(jude.get_conversation().await["unread"]["count"], 1);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn unread_count_stops_at_100() {
     let (app, rose, jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 150).await;
@@ -19,7 +19,7 @@ async fn unread_count_stops_at_100() {
     assert_eq!(jude.get_conversation().await["unread"]["count"], 100);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn ready_frame_lists_the_unread_conversations() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     rose.send_text("Bonjou").await;
@@ -32,7 +32,7 @@ async fn ready_frame_lists_the_unread_conversations() {
     assert_eq!(socket.ready_frame["unread"], json!([expected_state]));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn read_updates_the_count_on_every_device() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 5).await;
@@ -43,7 +43,7 @@ async fn read_updates_the_count_on_every_device() {
     assert_eq!(second_socket.wait_for_frame("unread").await["count"], 2);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn read_sequence_never_decreases() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 5).await;
@@ -52,7 +52,7 @@ async fn read_sequence_never_decreases() {
     assert_eq!(jude.mark_read(i64::MIN).await["readSequence"], 4);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn read_sequence_stops_at_the_last_message() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     rose.send_text("Bonjou").await;
@@ -60,7 +60,7 @@ async fn read_sequence_stops_at_the_last_message() {
     assert_eq!(jude.mark_read(i64::MAX).await["readSequence"], 1);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn read_receipt_reaches_only_the_sender() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
     rose.send_text("Bonjou").await;
@@ -71,7 +71,7 @@ async fn read_receipt_reaches_only_the_sender() {
     assert!(wilner.socket.collect_frames("read").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn peer_read_sequence_ignores_a_participant_who_has_just_joined() {
     let (app, rose, mut jude, _wilner) = start_group_chat().await;
     insert_messages(&app, &rose, 5).await;
@@ -84,7 +84,7 @@ async fn peer_read_sequence_ignores_a_participant_who_has_just_joined() {
     assert_eq!(rose.get_messages("").await.body["peerReadSequence"], 2);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn typing_reaches_only_the_other_participants() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
 

@@ -1,6 +1,6 @@
 use super::support::*;
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_is_delivered_to_the_other_participant() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
 
@@ -14,7 +14,7 @@ async fn message_is_delivered_to_the_other_participant() {
     assert_eq!(message["sender"]["displayName"], "Rose");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn live_event_equals_the_stored_message() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
 
@@ -26,7 +26,7 @@ async fn live_event_equals_the_stored_message() {
     assert_eq!(jude.wait_for_message("message.new").await, stored_message);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_is_delivered_to_the_other_devices_of_the_sender() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let mut second_socket = TestSocket::connect(&rose).await;
@@ -39,7 +39,7 @@ async fn message_is_delivered_to_the_other_devices_of_the_sender() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn resent_message_is_acknowledged_and_stored_once() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let frame = rose.build_send_frame(json!({ "text": "Bonjou" }));
@@ -52,7 +52,7 @@ async fn resent_message_is_acknowledged_and_stored_once() {
     assert_eq!(jude.socket.collect_frames("message.new").await.len(), 1);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn id_of_another_message_is_refused() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let ack = rose.send_text("Bonjou").await;
@@ -64,7 +64,7 @@ async fn id_of_another_message_is_refused() {
     assert_refused(&answer, "invalid_request");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn concurrent_sends_are_delivered_with_consecutive_revisions() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
 
@@ -83,7 +83,7 @@ async fn concurrent_sends_are_delivered_with_consecutive_revisions() {
     }
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn failing_messages_do_not_affect_the_rest_of_their_batch() {
     let (app, mut rose, jude) = start_direct_chat().await;
     app.execute_sql("ALTER TABLE messages ADD CHECK (text <> 'database error')")
@@ -101,7 +101,7 @@ async fn failing_messages_do_not_affect_the_rest_of_their_batch() {
     assert_eq!(jude.list_texts().await, ["Youn", "De", "Twa"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn message_that_is_not_committed_is_retryable_and_not_delivered() {
     let (app, mut rose, mut jude) = start_direct_chat().await;
     app.execute_sql("ALTER TABLE messages ADD CHECK (false)")
@@ -113,7 +113,7 @@ async fn message_that_is_not_committed_is_retryable_and_not_delivered() {
     assert!(jude.socket.collect_frames("message.new").await.is_empty());
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn non_participant_cannot_send() {
     let (app, rose, _jude) = start_direct_chat().await;
     let mut outsider =
@@ -124,7 +124,7 @@ async fn non_participant_cannot_send() {
     assert_refused(&answer, "not_found");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn blank_message_is_refused() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
 
@@ -133,7 +133,7 @@ async fn blank_message_is_refused() {
     assert_refused(&answer, "validation_failed");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn reply_quotes_the_start_of_the_original() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
     let original = rose.send_text(&"è".repeat(300)).await;
@@ -147,7 +147,7 @@ async fn reply_quotes_the_start_of_the_original() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn reply_to_a_message_of_another_conversation_is_refused() {
     let (_app, mut rose, _jude) = start_direct_chat().await;
     let original = rose.send_text("Private").await;

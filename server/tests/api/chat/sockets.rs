@@ -15,7 +15,7 @@ async fn start_with_socket() -> (TestApp, TestUser, TestSocket) {
     (app, user, socket)
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn handshake_with_an_invalid_token_is_refused() {
     let app = TestApp::start().await;
 
@@ -24,7 +24,7 @@ async fn handshake_with_an_invalid_token_is_refused() {
     assert_eq!(result.err(), Some(401));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn handshake_of_a_suspended_user_is_refused() {
     let (app, user, _socket) = start_with_socket().await;
     set_suspended(&app, &user).await;
@@ -34,7 +34,7 @@ async fn handshake_of_a_suspended_user_is_refused() {
     assert_eq!(result.err(), Some(403));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn invalid_frame_is_refused_with_its_id() {
     let (_app, _user, mut socket) = start_with_socket().await;
     let frame = json!({ "type": "message.send", "id": uuid::Uuid::new_v4() });
@@ -45,7 +45,7 @@ async fn invalid_frame_is_refused_with_its_id() {
     assert_eq!(answer["id"], frame["id"]);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn refusal_is_in_the_language_of_the_socket() {
     let (app, mut rose, _jude) = start_direct_chat().await;
     rose.socket = TestSocket::try_connect(app.address, "?language=ht", &rose.access_token)
@@ -59,7 +59,7 @@ async fn refusal_is_in_the_language_of_the_socket() {
     assert_eq!(answer["message"], "Pa depase 4000 karaktè.");
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn fragmented_frame_is_reassembled() {
     let (_app, _user, mut socket) = start_with_socket().await;
 
@@ -77,7 +77,7 @@ async fn fragmented_frame_is_reassembled() {
     );
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn oversized_frame_closes_the_socket() {
     let (_app, _user, mut socket) = start_with_socket().await;
 
@@ -88,7 +88,7 @@ async fn oversized_frame_closes_the_socket() {
     assert_eq!(socket.wait_for_close_code().await, 1009);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn binary_frame_closes_the_socket() {
     let (_app, _user, mut socket) = start_with_socket().await;
 
@@ -97,7 +97,7 @@ async fn binary_frame_closes_the_socket() {
     assert_eq!(socket.wait_for_close_code().await, 1003);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn frame_over_the_rate_limit_gets_a_retryable_error() {
     let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 0.001).await;
     let mut socket = TestSocket::connect(&app.create_user().await).await;
@@ -111,7 +111,7 @@ async fn frame_over_the_rate_limit_gets_a_retryable_error() {
     assert!(answer["retryAfterMs"].as_u64() > Some(0));
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn seventeenth_socket_of_a_user_closes_the_oldest() {
     let (_app, user, mut oldest_socket) = start_with_socket().await;
 
@@ -121,7 +121,7 @@ async fn seventeenth_socket_of_a_user_closes_the_oldest() {
     assert_eq!(oldest_socket.wait_for_close_code().await, 1008);
 }
 
-#[tokio::test]
+#[actix_web::test]
 async fn stalled_reader_is_closed_without_delaying_the_sender() {
     let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 100.0).await;
     let (sender, reader) = (app.create_user().await, app.create_user().await);

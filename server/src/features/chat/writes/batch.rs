@@ -89,20 +89,24 @@ impl Batch {
         Ok(())
     }
 
-    /// Converts `text` to its stored form. Only participants whom the author may see are mentioned.
+    /// Converts `text` to its stored form. The author may mention unblocked participants, and an
+    /// edit may keep the mention of a user who has left since.
     pub fn resolve_mentions(
         &self,
         author: &Reader,
+        row: &MessageRow,
         text: &str,
         user_ids: &[Uuid],
     ) -> (String, Vec<StoredMention>) {
+        let is_participant = |id| {
+            self.audiences
+                .find_reader(row.conversation_id, id)
+                .is_some()
+        };
+        let was_mentioned = |id| row.list_mentioned_user_ids().any(|other_id| other_id == id);
         let candidates = user_ids
             .iter()
-            .filter(|&&id| {
-                self.audiences
-                    .find_reader(author.conversation_id, id)
-                    .is_some()
-            })
+            .filter(|&&id| is_participant(id) || was_mentioned(id))
             .filter(|&&id| !self.context.has_block(author.user_id, id))
             .map(|&id| self.context.get_user_summary(Some(id)))
             .collect();

@@ -47,7 +47,7 @@ pub async fn edit_message(
         return Err(create_empty_message_error(socket));
     }
 
-    let (text, mentions) = batch.resolve_mentions(&author, &frame.text, &frame.mentions);
+    let (text, mentions) = batch.resolve_mentions(&author, &row, &frame.text, &frame.mentions);
     let link_preview = frame
         .link_preview_token
         .iter()

@@ -68,7 +68,8 @@ async fn compose_message(
     if row.reply_to_id.is_some() && batch.context.find_readable_quote(author, &row).is_none() {
         return Err(ApiError::not_found("quoted message"));
     }
-    (row.text, row.details.mentions) = batch.resolve_mentions(author, &frame.text, &frame.mentions);
+    (row.text, row.details.mentions) =
+        batch.resolve_mentions(author, &row, &frame.text, &frame.mentions);
     row.details.link_preview = frame
         .link_preview_token
         .as_ref()

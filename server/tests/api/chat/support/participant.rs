@@ -55,14 +55,17 @@ impl TestParticipant {
 
     /// `message` is a message or an `ack`. Returns the `ack` or `error`.
     pub async fn edit_message(&mut self, message: &Value, text: &str) -> Value {
+        self.send_edit(message, json!({ "text": text })).await
+    }
+
+    pub async fn send_edit(&mut self, message: &Value, fields: Value) -> Value {
         let frame = json!({
             "type": "message.edit",
             "id": message["id"],
             "requestId": Uuid::new_v4(),
             "baseRevision": message["revision"],
-            "text": text,
         });
-        self.socket.send_request(&frame).await
+        self.socket.send_request(&merge_json(frame, fields)).await
     }
 
     pub async fn delete_message(&mut self, message: &Value) -> Value {
