@@ -17,7 +17,7 @@ interface SocketListener {
 
 /** Keeps one connection open: it detects a dead one with pings and reconnects with backoff. */
 export class ReconnectingSocket {
-  private status: 'stopped' | 'waiting' | 'connecting' | 'connected' = 'stopped';
+  private status: 'stopped' | 'waiting' | 'connecting' | 'connected' | 'pinging' = 'stopped';
   private connection: Connection | null = null;
   /** Incremented at each disconnect, so that events of an abandoned connection are ignored. */
   private generation = 0;
@@ -41,7 +41,7 @@ export class ReconnectingSocket {
 
   /** Discards `frame` while there is no connection. */
   sendFrame(frame: ClientFrame): void {
-    if (this.status === 'connected') this.connection?.sendFrame(frame);
+    if (this.isOpen()) this.connection?.sendFrame(frame);
   }
 
   /** Skips the backoff, or pings a connection that may have died without closing. */
@@ -52,7 +52,11 @@ export class ReconnectingSocket {
 
   /** Abandons the open connection. The next attempt follows the usual backoff. */
   reconnect(): void {
-    if (this.status === 'connected') this.handleClose();
+    if (this.isOpen()) this.handleClose();
+  }
+
+  private isOpen(): boolean {
+    return this.status === 'connected' || this.status === 'pinging';
   }
 
   private async connect(): Promise<void> {
@@ -83,6 +87,7 @@ export class ReconnectingSocket {
   }
 
   private sendPing(): void {
+    this.status = 'pinging';
     this.setTimer(() => this.handleClose(), PONG_TIMEOUT_MS);
     this.sendFrame({ type: 'ping' });
   }

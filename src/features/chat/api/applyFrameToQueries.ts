@@ -28,7 +28,8 @@ async function applyMessage(message: Message): Promise<void> {
     .map((query) => query.promise);
   await Promise.allSettled(requests);
 
-  const isListed = findListedConversation(({ id }) => id === message.conversationId);
+  const mainListKey = conversationKeys.list('all', '');
+  const isListed = findListedConversation(({ id }) => id === message.conversationId, mainListKey);
   if (isListed) updateLastMessage(message);
   else invalidateConversationLists();
 }

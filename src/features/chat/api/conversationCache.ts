@@ -1,4 +1,4 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 
 import { queryClient, updateCursorItems, type CursorPage, type QueryParameters } from '@/api';
 
@@ -19,9 +19,10 @@ export const conversationKeys = {
 
 export function findListedConversation(
   isMatch: (conversation: Conversation) => boolean,
+  queryKey: QueryKey = conversationKeys.lists,
 ): Conversation | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<CursorPage<Conversation>>>({ queryKey: conversationKeys.lists })
+    .getQueriesData<InfiniteData<CursorPage<Conversation>>>({ queryKey })
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
     .find(isMatch);
 }

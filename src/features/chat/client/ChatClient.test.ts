@@ -81,6 +81,17 @@ describe('connection', () => {
     expect(device.state.isConnected).toBe(false);
   });
 
+  test('a second check does not extend the pong timeout', async () => {
+    server.abandonConnections();
+    device.client.socket.checkConnection();
+    await advanceTime(PONG_TIMEOUT_MS - 1);
+
+    device.client.socket.checkConnection();
+    await advanceTime(1);
+
+    expect(device.state.isConnected).toBe(false);
+  });
+
   test.each([
     { closeCode: 4401, expectedCallCount: 1 },
     { closeCode: 4403, expectedCallCount: 1 },

@@ -6,7 +6,7 @@ export const chat: Translation<'chat'> = {
   copied: 'Copié',
   list: {
     title: 'Messages',
-    search: 'Rechercher une conversation',
+    search: 'Rechercher',
     filters: {
       all: 'Toutes',
       unread: 'Non lues',
@@ -44,7 +44,7 @@ export const chat: Translation<'chat'> = {
     typing: 'écrit…',
     usersTyping_one: '{{names}} écrit…',
     usersTyping_other: '{{names}} écrivent…',
-    lastActive: 'Dernière visite : {{time}}',
+    lastActive: 'En ligne {{time}}',
   },
   history: {
     emptyTitle: 'Pas encore de message',
@@ -117,7 +117,7 @@ export const chat: Translation<'chat'> = {
     groupDescription: 'Un quartier, un métier ou une passion',
   },
   picker: {
-    search: 'Rechercher un membre',
+    search: 'Nom du membre',
     noContacts: {
       title: 'Cherchez quelqu’un par son nom',
       message: 'Les personnes que vous suivez ou à qui vous écrivez apparaîtront ici.',
@@ -129,8 +129,7 @@ export const chat: Translation<'chat'> = {
   },
   invitePrompt: {
     title: 'Code d’invitation requis',
-    message:
-      '{{name}} n’accepte de nouvelles conversations qu’avec un code d’invitation. Demandez-le-lui.',
+    message: 'Demandez son code à {{name}} pour lui écrire.',
     label: 'Code d’invitation',
     submit: 'Commencer',
   },
@@ -150,7 +149,7 @@ export const chat: Translation<'chat'> = {
     info: 'Infos du groupe',
     edit: 'Modifier le nom et le thème',
     name: 'Nom du groupe',
-    namePlaceholder: 'Voisins de Saint-Michel',
+    namePlaceholder: 'Konpa Laval',
     topic: 'Thème',
     members: 'Membres',
     memberCount_one: '{{count}} membre',

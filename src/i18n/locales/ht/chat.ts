@@ -6,7 +6,7 @@ export const chat: Translation<'chat'> = {
   copied: 'Li kopye',
   list: {
     title: 'Mesaj',
-    search: 'Chèche yon konvèsasyon',
+    search: 'Chèche',
     filters: {
       all: 'Tout',
       unread: 'Poko li',
@@ -43,7 +43,7 @@ export const chat: Translation<'chat'> = {
     typing: 'ap ekri…',
     usersTyping_one: '{{names}} ap ekri…',
     usersTyping_other: '{{names}} ap ekri…',
-    lastActive: 'Dènye fwa li te la: {{time}}',
+    lastActive: 'Te anliy {{time}}',
   },
   history: {
     emptyTitle: 'Poko gen mesaj',
@@ -115,7 +115,7 @@ export const chat: Translation<'chat'> = {
     groupDescription: 'Yon katye, yon metye oswa yon pasyon',
   },
   picker: {
-    search: 'Chèche non yon manm',
+    search: 'Non manm nan',
     noContacts: {
       title: 'Chèche yon moun ak non li',
       message: 'Moun ou swiv oswa ou konn pale avè yo ap parèt la a.',

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent, type NativeScrollEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { createThemedStyles, spacing, useReducedMotion } from '@/theme';
 
 import { useReadReceipts } from '../../hooks/useOpenConversation';
 import { useQuoteNavigation } from '../../hooks/useQuoteNavigation';
+import { END_THRESHOLD, useScrollToLatest } from '../../hooks/useScrollToLatest';
 import type { TimelineItem } from '../../lib/timeline';
 import { getChatClient, useUnreadCount } from '../../store/chatClientStore';
 import type { OpenConversation } from '../../types';
@@ -17,18 +18,9 @@ import { HistoryHeader } from './HistoryHeader';
 import { MessageRow } from './MessageRow';
 import type { RowContext } from './rowContext';
 
-/** The distance from the end, as a fraction of the viewport, that counts as being at the end. */
-const END_THRESHOLD = 0.25;
-
 export interface MessageListProps extends Pick<RowContext, 'onForward' | 'onImagePress'> {
   conversation: OpenConversation;
   items: TimelineItem[];
-}
-
-function isScrolledToEnd(event: NativeScrollEvent): boolean {
-  const viewportHeight = event.layoutMeasurement.height;
-  const remainingHeight = event.contentSize.height - event.contentOffset.y - viewportHeight;
-  return remainingHeight <= viewportHeight * END_THRESHOLD;
 }
 
 export function MessageList({
@@ -43,21 +35,17 @@ export function MessageList({
   const animated = !useReducedMotion();
   const { id: conversationId, type, isAvailable } = conversation;
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
-  const viewportHeight = useRef(0);
   const [firstUnreadIndex] = useState(() => items.findIndex((item) => item.startsUnread));
-  const [isAtLatest, setIsAtLatest] = useState(true);
+  const { isAtLatest, scrollToLatest, handleScroll, handleLayout } = useScrollToLatest(
+    items,
+    listRef,
+  );
   const unreadCount = useUnreadCount(conversationId);
   const { showOriginal, highlightedId } = useQuoteNavigation(conversationId, items, listRef);
   const olderPage = useMutation({
     mutationFn: async () => getChatClient()?.history.loadOlderPage(conversationId),
   });
   useReadReceipts(conversationId, isAtLatest);
-
-  const lastEntry = items.at(-1)?.entry;
-  const lastUnsentId = lastEntry?.frame.type === 'message.send' ? lastEntry.id : undefined;
-  useEffect(() => {
-    if (lastUnsentId) listRef.current?.scrollToEnd({ animated });
-  }, [lastUnsentId, animated]);
 
   const context = useMemo(
     (): RowContext => ({
@@ -73,13 +61,6 @@ export function MessageList({
 
   function loadOlderPage(): void {
     if (!olderPage.isPending) olderPage.mutate();
-  }
-
-  // The keyboard or a taller composer must not cover the latest message.
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hasShrunk = layout.height < viewportHeight.current;
-    viewportHeight.current = layout.height;
-    if (hasShrunk && isAtLatest) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -105,7 +86,7 @@ export function MessageList({
         }}
         onStartReached={loadOlderPage}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAtLatest(isScrolledToEnd(nativeEvent))}
+        onScroll={handleScroll}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -122,7 +103,7 @@ export function MessageList({
           icon="chevron-down"
           label={t('history.jumpToLatest')}
           badgeCount={unreadCount}
-          onPress={() => listRef.current?.scrollToEnd({ animated })}
+          onPress={scrollToLatest}
           style={styles.jumpButton}
         />
       )}
