@@ -43,6 +43,7 @@ module.exports = defineConfig([
     '**/.expo/',
     '**/dist/',
     'android/',
+    'benchmarks/load/',
     'ios/',
     'server/',
     'e2e/.results/',
