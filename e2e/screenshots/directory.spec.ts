@@ -193,3 +193,12 @@ test('Favorites', async ({ backend, openDevice, t }) => {
   }
   await captureState(page, 'favorites-empty', t('favorites:emptyTitle'));
 });
+
+test('Pin editor', async ({ backend, openDevice, t }) => {
+  const { page } = await openDevice({ user: await backend.signInMember('owner') });
+  await openListing(page, t, KITCHEN_NAME);
+  await getButton(page, t('listings:detail.edit')).click();
+
+  await page.getByRole('button', { name: t('map:picker.title') }).click();
+  await captureState(page, 'pin-editor', getButton(page, t('map:zoomIn')));
+});
