@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createListing } from '../../dev/seed/directory';
 import { captureScreen, expect, test } from '../support';
@@ -18,6 +18,13 @@ async function scrollToTop(locator: Locator): Promise<void> {
   await locator.evaluate((element) => {
     element.style.scrollMarginTop = '16px';
     element.scrollIntoView({ block: 'start' });
+  });
+}
+
+async function denyCameraPermission(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
   });
 }
 
@@ -78,6 +85,7 @@ test('photos', async ({ backend, openDevice, t }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'photo-source');
 
+  await denyCameraPermission(page);
   await page.getByRole('button', { name: t('uploads:takePhoto') }).click();
   await expect(page.getByText(t('uploads:camera.deniedTitle'))).toBeVisible();
   await captureScreen(page, 'camera-denied');

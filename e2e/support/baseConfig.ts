@@ -19,7 +19,11 @@ export const baseConfig = {
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--use-fake-device-for-media-stream'],
+      args: [
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+      ],
     },
   },
 } satisfies PlaywrightTestConfig;

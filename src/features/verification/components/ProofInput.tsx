@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, IconDisc, ImageViewer, ListRow, RowGroup } from '@/components/ui';
+import { IconButton, ImageViewer, ListRow, RowGroup } from '@/components/ui';
 import { UploadProgress, type LocalFile } from '@/features/uploads';
 import { radii } from '@/theme';
 
@@ -53,11 +53,10 @@ export function ProofInput({ value, onChange, uploadProgress }: ProofInputProps)
       <RowGroup>
         <ListRow
           title={name}
+          icon={isPdf ? 'document-text-outline' : undefined}
           leading={
-            isPdf ? (
-              <IconDisc icon="document-text-outline" size={PREVIEW_SIZE} />
-            ) : (
-              <Image source={value.uri} alt="" style={styles.preview} />
+            !isPdf && (
+              <Image source={value.uri} alt="" cachePolicy="memory" style={styles.preview} />
             )
           }
           onPress={isPdf ? undefined : () => setViewerIndex(0)}
@@ -78,6 +77,7 @@ export function ProofInput({ value, onChange, uploadProgress }: ProofInputProps)
         </ListRow>
       </RowGroup>
       <ImageViewer
+        cachePolicy="memory"
         sources={[{ uri: value.uri }]}
         index={viewerIndex}
         onClose={() => setViewerIndex(null)}

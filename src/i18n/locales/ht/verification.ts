@@ -4,7 +4,7 @@ export const verification: Translation<'verification'> = {
   title: 'Verifikasyon',
   introTitle: 'Montre se biznis pa w',
   introMessage: 'Yon moderatè ap tcheke yon dokiman, epi paj ou ap gen badj Verifye a.',
-  privacy: 'Se moderatè yo sèlman ki wè dokiman sa a. N ap efase l apre desizyon yo.',
+  privacy: 'Se moderatè yo sèlman ki wè dokiman sa a. Nou efase l apre desizyon yo.',
   proof: {
     label: 'Prèv ki montre se pou ou',
     hint: 'Yon lisans, yon patant, yon papye taks oswa yon bòdwo ki gen non biznis la.',
