@@ -20,6 +20,12 @@ const VERBATIM_INPUT = {
   submitBehavior: 'submit',
 } as const;
 
+const PASSWORD_INPUT = {
+  ...VERBATIM_INPUT,
+  icon: 'lock-closed-outline',
+  secureTextEntry: true,
+} as const;
+
 export function EmailField<Values extends FieldValues>(
   props: CredentialFieldProps<Values>,
 ): ReactElement {
@@ -45,10 +51,8 @@ export function CurrentPasswordField<Values extends FieldValues>(
   const { t } = useTranslation('auth');
   return (
     <FormTextField
-      {...VERBATIM_INPUT}
+      {...PASSWORD_INPUT}
       label={t('fields.password')}
-      icon="lock-closed-outline"
-      secureTextEntry
       autoComplete="current-password"
       {...props}
     />
@@ -61,11 +65,9 @@ export function NewPasswordField<Values extends FieldValues>(
   const { t } = useTranslation('auth');
   return (
     <FormTextField
-      {...VERBATIM_INPUT}
+      {...PASSWORD_INPUT}
       label={t('fields.newPassword')}
       hint={t('fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
-      icon="lock-closed-outline"
-      secureTextEntry
       autoComplete="new-password"
       {...props}
     />
