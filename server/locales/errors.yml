@@ -28,7 +28,7 @@ errors.payload_too_large:
 errors.request_timeout:
   en: "The connection is too slow. Try again."
   fr: "La connexion est trop lente. Réessayez."
-  ht: "Koneksyon an twò dousman. Eseye ankò."
+  ht: "Koneksyon an twò lan. Eseye ankò."
 
 errors.rate_limited:
   en: "Too many attempts. Try again later."
@@ -92,7 +92,7 @@ errors.apple_link_refused:
 
 errors.file_too_large:
   en: "This file is too large. Choose one under 10 MB."
-  fr: "Ce fichier est trop volumineux. Choisissez-en un de moins de 10 Mo."
+  fr: "Ce fichier est trop volumineux. Choisissez-en un de moins de 10 Mo."
   ht: "Fichye sa a twò gwo. Chwazi youn ki pi piti pase 10 MB."
 
 errors.image_too_large:
@@ -113,7 +113,7 @@ errors.upload_not_found:
 errors.listing_changed:
   en: "This listing changed since you opened it. Look at the new version."
   fr: "Cette fiche a changé depuis son ouverture. Consultez la nouvelle version."
-  ht: "Fich sa a chanje depi ou te louvri l. Gade nouvo vèsyon an."
+  ht: "Paj biznis sa a chanje depi ou te louvri l. Gade nouvo vèsyon an."
 
 errors.own_listing_review:
   en: "You can’t review your own business."
@@ -131,7 +131,7 @@ errors.already_verified:
   ht: "Biznis sa a deja verifye."
 
 errors.verification_pending:
-  en: "A verification request is already under review."
+  en: "A verification request is already in review."
   fr: "Une demande de vérification est déjà en cours d’examen."
   ht: "Gen yon demann verifikasyon y ap egzamine deja."
 
@@ -171,12 +171,12 @@ errors.admin_required:
   ht: "Se administratè gwoup la sèlman ki ka fè sa."
 
 errors.conversation_unavailable:
-  en: "This conversation is unavailable."
-  fr: "Cette conversation est indisponible."
+  en: "This chat isn’t available."
+  fr: "Cette conversation n’est pas disponible."
   ht: "Konvèsasyon sa a pa disponib."
 
 errors.forward_refused:
-  en: "You can’t forward messages to this conversation."
+  en: "You can’t forward messages to this chat."
   fr: "Vous ne pouvez pas transférer de messages dans cette conversation."
   ht: "Ou pa ka transfere mesaj nan konvèsasyon sa a."
 

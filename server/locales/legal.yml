@@ -1,17 +1,17 @@
 _version: 2
 
 legal.terms:
-  en: "Terms of Use"
+  en: "Terms of use"
   fr: "Conditions d’utilisation"
   ht: "Kondisyon itilizasyon"
 
 legal.privacy:
-  en: "Privacy Policy"
+  en: "Privacy policy"
   fr: "Politique de confidentialité"
   ht: "Règleman sou vi prive"
 
 legal.community-standards:
-  en: "Community Standards"
+  en: "Community standards"
   fr: "Règles de la communauté"
   ht: "Règ kominote a"
 

@@ -2,7 +2,7 @@ _version: 2
 
 mail.footer:
   en: "You receive this because this address has a Kote Nou account. Privacy policy: %{url}"
-  fr: "Vous recevez ce message car cette adresse est liée à un compte Kote Nou. Politique de confidentialité : %{url}"
+  fr: "Vous recevez ce message car cette adresse est liée à un compte Kote Nou. Politique de confidentialité : %{url}"
   ht: "Ou resevwa mesaj sa a paske imèl sa a gen yon kont Kote Nou. Règleman sou vi prive: %{url}"
 
 mail.email_confirmation.subject:
@@ -31,9 +31,9 @@ mail.password_changed.subject:
   ht: "Modpas ou chanje"
 
 mail.password_changed.body:
-  en: "Your Kote Nou password was changed, and your other devices were signed out. If this wasn’t you, use “Forgot password” in the app right away."
-  fr: "Votre mot de passe Kote Nou a été modifié et vos autres appareils ont été déconnectés. Si ce n’était pas vous, utilisez tout de suite « Mot de passe oublié » dans l’application."
-  ht: "Modpas Kote Nou ou a chanje, epi lòt aparèy ou yo dekonekte. Si se pa ou ki fè sa, mande yon nouvo modpas nan aplikasyon an touswit."
+  en: "Your Kote Nou password was changed, and your other devices were signed out. If this wasn’t you, use “Forgot your password?” in the app right away."
+  fr: "Votre mot de passe Kote Nou a été modifié et vos autres appareils ont été déconnectés. Si ce n’était pas vous, utilisez tout de suite « Mot de passe oublié ? » dans l’application."
+  ht: "Modpas Kote Nou ou a chanje, epi lòt aparèy ou yo dekonekte. Si se pa ou ki fè sa, peze “Ou bliye modpas ou?” nan aplikasyon an touswit."
 
 mail.listing_approved.subject:
   en: "Your business is in the directory"
@@ -42,18 +42,18 @@ mail.listing_approved.subject:
 
 mail.listing_approved.body:
   en: "A moderator approved “%{name}”. Members can now find it on Kote Nou."
-  fr: "La modération a approuvé « %{name} ». Les membres peuvent maintenant trouver votre entreprise sur Kote Nou."
+  fr: "La modération a approuvé « %{name} ». Les membres peuvent maintenant trouver votre entreprise sur Kote Nou."
   ht: "Yon moderatè apwouve “%{name}”. Kounye a manm yo ka jwenn li sou Kote Nou."
 
 mail.listing_rejected.subject:
   en: "Your listing needs changes"
   fr: "Votre fiche doit être modifiée"
-  ht: "Fich biznis ou bezwen koreksyon"
+  ht: "Paj biznis ou bezwen koreksyon"
 
 mail.listing_rejected.body:
-  en: "A moderator could not approve “%{name}”. The reason:\n\n%{reason}\n\nEdit the listing in the app to submit it again."
-  fr: "La modération n’a pas pu approuver « %{name} ». Motif :\n\n%{reason}\n\nModifiez la fiche dans l’application pour la soumettre de nouveau."
-  ht: "Yon moderatè pa t ka apwouve “%{name}”. Men rezon an:\n\n%{reason}\n\nModifye fich la nan aplikasyon an pou w voye l ankò."
+  en: "A moderator could not approve “%{name}”. The reason:\n\n%{reason}\n\nEdit the listing in the app to send it for review again."
+  fr: "La modération n’a pas pu approuver « %{name} ». Motif :\n\n%{reason}\n\nModifiez la fiche dans l’application pour la soumettre à nouveau."
+  ht: "Yon moderatè pa t ka apwouve “%{name}”. Men rezon an:\n\n%{reason}\n\nModifye biznis la nan aplikasyon an pou w voye l ankò."
 
 mail.verification_approved.subject:
   en: "Your business is verified"
@@ -62,7 +62,7 @@ mail.verification_approved.subject:
 
 mail.verification_approved.body:
   en: "“%{name}” now shows the Verified badge. We deleted your proof document."
-  fr: "« %{name} » affiche maintenant le badge de vérification. Nous avons supprimé votre justificatif."
+  fr: "« %{name} » affiche maintenant le badge Vérifié. Nous avons supprimé votre justificatif."
   ht: "Kounye a “%{name}” gen badj Verifye a. Nou efase dokiman ou te voye a."
 
 mail.verification_rejected.subject:
@@ -72,11 +72,11 @@ mail.verification_rejected.subject:
 
 mail.verification_rejected.body:
   en: "A moderator could not verify “%{name}”. The reason:\n\n%{reason}\n\nWe deleted your proof document. You can send another one in the app."
-  fr: "La modération n’a pas pu vérifier « %{name} ». Motif :\n\n%{reason}\n\nNous avons supprimé votre justificatif. Vous pouvez en envoyer un autre dans l’application."
+  fr: "La modération n’a pas pu vérifier « %{name} ». Motif :\n\n%{reason}\n\nNous avons supprimé votre justificatif. Vous pouvez en envoyer un autre dans l’application."
   ht: "Yon moderatè pa t ka verifye “%{name}”. Men rezon an:\n\n%{reason}\n\nNou efase dokiman ou te voye a. Ou ka voye yon lòt nan aplikasyon an."
 
 mail.content_hidden.subject:
-  en: "Something you shared is under review"
+  en: "Something you shared is in review"
   fr: "Un de vos contenus est en cours d’examen"
   ht: "Y ap egzamine yon bagay ou pibliye"
 
@@ -138,9 +138,9 @@ mail.deletion_scheduled.body:
 mail.deletion_cancelled.subject:
   en: "Your account is restored"
   fr: "Votre compte est rétabli"
-  ht: "Kont ou retounen"
+  ht: "Kont ou tounen"
 
 mail.deletion_cancelled.body:
-  en: "You signed in, so we cancelled the deletion. Your profile, businesses and reviews are back."
+  en: "You signed in, so we canceled the deletion. Your profile, businesses and reviews are back."
   fr: "Votre connexion a annulé la suppression. Votre profil, vos entreprises et vos avis sont rétablis."
-  ht: "Ou konekte, donk nou pa p efase kont ou ankò. Pwofil ou, biznis ou ak evalyasyon ou yo retounen."
+  ht: "Ou konekte, donk nou p ap efase kont ou ankò. Pwofil ou, biznis ou ak evalyasyon ou yo tounen."

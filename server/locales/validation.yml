@@ -7,12 +7,12 @@ validation.required:
 
 validation.too_short:
   en: "Use at least %{min} characters."
-  fr: "Saisissez au moins %{min} caractères."
+  fr: "Utilisez au moins %{min} caractères."
   ht: "Mete omwen %{min} karaktè."
 
 validation.too_long:
   en: "Use at most %{max} characters."
-  fr: "Saisissez au plus %{max} caractères."
+  fr: "Utilisez au plus %{max} caractères."
   ht: "Pa depase %{max} karaktè."
 
 validation.too_many:
@@ -21,9 +21,9 @@ validation.too_many:
   ht: "Pa chwazi plis pase %{max}."
 
 validation.email:
-  en: "Enter an email address like name@example.com."
-  fr: "Saisissez une adresse e-mail comme nom@example.com."
-  ht: "Mete yon imèl tankou non@example.com."
+  en: "Enter an email address, like name@example.com."
+  fr: "Saisissez une adresse e-mail, comme nom@exemple.com."
+  ht: "Mete yon adrès imèl, tankou non@egzanp.com."
 
 validation.terms:
   en: "Accept the terms to create an account."
@@ -31,7 +31,7 @@ validation.terms:
   ht: "Aksepte kondisyon yo pou w kreye yon kont."
 
 validation.locality:
-  en: "Choose a town from the suggestions."
+  en: "Choose a city from the suggestions."
   fr: "Choisissez une ville parmi les suggestions."
   ht: "Chwazi yon vil nan lis la."
 
@@ -42,8 +42,8 @@ validation.pin:
 
 validation.url:
   en: "Enter a web address like example.com/menu."
-  fr: "Saisissez une adresse web comme example.com/menu."
-  ht: "Mete yon adrès entènèt tankou example.com/meni."
+  fr: "Saisissez une adresse web comme exemple.com/menu."
+  ht: "Mete yon adrès entènèt tankou egzanp.com/meni."
 
 validation.phone:
   en: "Enter a valid phone number. For another country, start with + and its code."
@@ -56,12 +56,12 @@ validation.hours_format:
   ht: "Tcheke jou ak lè biznis la louvri yo."
 
 validation.hours_overlap:
-  en: "Two opening periods overlap."
+  en: "Two time ranges overlap."
   fr: "Deux plages horaires se chevauchent."
   ht: "Gen de peryòd ki tonbe sou menm lè."
 
 validation.hours_count:
-  en: "Use at most 4 opening periods a day."
+  en: "Use at most 4 time ranges a day."
   fr: "Indiquez au plus 4 plages horaires par jour."
   ht: "Pa mete plis pase 4 peryòd pa jou."
 

@@ -43,6 +43,10 @@ describe('translations', () => {
     expect(new Intl.PluralRules(language).select(count)).toBe(expectedCategory);
   });
 
+  test('French has no breaking space before high punctuation or inside guillemets', () => {
+    expect(JSON.stringify(fr).match(/\S* [:;?!»]|« \S*/g)).toBeNull();
+  });
+
   test('every country has a Kreyòl name', () => {
     expect(Object.keys(htCountries)).toEqual(Object.keys(enCountries));
   });
@@ -95,8 +99,8 @@ describe('formatters', () => {
 
   test.each([
     ['à l’instant', new Date(2026, 5, 3, 15, 6)],
-    ['il y a 5 min', new Date(2026, 5, 3, 14, 59)],
-    ['il y a 2 h', new Date(2026, 5, 3, 13, 0)],
+    ['il y a 5\u00a0min', new Date(2026, 5, 3, 14, 59)],
+    ['il y a 2\u00a0h', new Date(2026, 5, 3, 13, 0)],
     ['hier', new Date(2026, 5, 2, 9, 0)],
     ['il y a 3 jours', new Date(2026, 4, 31, 9, 0)],
     ['2 mai', new Date(2026, 4, 2)],

@@ -24,14 +24,16 @@
   <li>A proof document for verification, until a moderator decides on it.</li>
 </ul>
 <h2>What other members see</h2>
-<p>Signed-in members see your name, photo, home city, followers, the members you follow, and your listings, reviews and forum posts. They never see your email address or favorites. Anyone who has the exact link to a profile or listing photo can open it.</p>
-<p>Chat visibility is off by default. Only while it is on do we record when you were last active and show you in Active nearby. If you hide a listing’s street address, only you and moderators see it.</p>
+<p>Signed-in members see your name, photo, home city, followers, the members you follow, and your listings, reviews and forum posts. Any member can search for you by name. Members never see your email address or favorites. Anyone who has the exact link to a profile or listing photo can open it.</p>
+<p>Chat visibility is off by default. Only while it is on do we record when you were last active and show you in Active nearby. Even while it is off, the members of a chat see when you are typing and whether you have read their messages.</p>
+<p>If you hide a listing’s street address, only you and moderators see it.</p>
 <h2>Your location</h2>
-<p>The app reads your position only when you tap Near me, and the position stays on your phone. The app asks our server for the businesses in squares about 100 km wide, then for the details of those near you. These requests suggest your general area; we neither store nor log them. Maps come from Mapbox, which receives your network address and the area that you view. Its telemetry is off.</p>
+<p>The app reads your position only when you tap “Near me”, and your exact position stays on your phone. The app asks our server for the businesses in squares about 100 km wide, then for the details of those near you. These requests suggest your general area; we neither store nor log them. Maps come from Mapbox, which receives your network address and the area that you view. Its telemetry is off.</p>
 <h2>Your messages</h2>
-<p>Messages are not end-to-end encrypted: they are stored on our server. Moderators see a message only when a participant reports it or its sender, and that copy is removed after the decision. Our server fetches link previews, so the linked site does not learn who reads them.</p>
+<p>Messages are not end-to-end encrypted: they are stored on our server. Moderators see a message only when a participant reports it or its sender, and that copy is removed after the decision. A message that they hide stays readable to them, so that they can restore it. Our server fetches link previews, so the linked site does not learn who reads them.</p>
 <h2>Security and mail</h2>
 <p>To limit abuse we keep a hash of your network address for up to a day. We mail you only about your account and your content.</p>
+<p>The app keeps recent chats, drafts and businesses on your phone for use offline. Signing out erases them.</p>
 <h2>Your choices</h2>
 <p>Edit your profile or delete your account in Settings. Write to us for a copy of your data or to object to its use. We disclose data to an authority only when the law obliges us to.</p>
 
@@ -45,9 +47,9 @@
   <li>Sexual content, graphic violence, and illegal goods or services.</li>
 </ul>
 <h2>Child safety</h2>
-<p>We forbid any content or conduct that sexually exploits or endangers a child. We remove it, suspend the account and report it to the authorities. Report it in the app or at the address below. If a child is in immediate danger, call the local police.</p>
+<p>We forbid any content or conduct that sexually exploits or endangers a child. We hide it, suspend the account and report it to the authorities. Report it in the app or at the address below. If a child is in immediate danger, call the local police.</p>
 <h2>Reporting and blocking</h2>
-<p>You can report any member, listing, review, post or message. The reported member is not told who reported them. Three reports from different members hide an item until a moderator reviews it. When you block someone, neither of you sees the other.</p>
+<p>You can report any member, listing, review, post or message. The reported member is not told who reported them. Three reports from different members hide an item until a moderator reviews it; a reported profile only leaves member search and Active nearby. When you block someone, neither of you sees the other.</p>
 <h2>Consequences</h2>
 <p>Moderators hide content and suspend accounts. Every action is logged and can be reviewed. Write to us if you think we made a mistake.</p>
 
@@ -55,11 +57,11 @@
 <ol>
   <li>Open Kote Nou and sign in.</li>
   <li>Go to Profile, then Settings.</li>
-  <li>Choose Delete account and confirm twice.</li>
+  <li>Choose “Delete account” and confirm twice.</li>
 </ol>
 <p>Without the app, write to us from your account’s email address.</p>
 <h2>At once</h2>
-<p>Your profile, listings, reviews and follows disappear, and your devices are signed out. Your messages and forum posts stay, shown as from “Deleted user”. To remove their text too, delete them first.</p>
+<p>Your profile, listings, reviews and follows disappear, and your devices are signed out. Your messages and forum posts stay, shown as from “Deleted user”. To remove their text too, delete them first. Copies that others forwarded stay, without your name.</p>
 <h2>For 30 days</h2>
 <p>Signing in cancels the deletion and restores everything.</p>
 <h2>After 30 days</h2>

@@ -3,11 +3,11 @@
 {% when LegalPage::Terms %}
 <p>Kote Nou est géré par {{ operator_name }}. En créant un compte, vous acceptez ces conditions et les règles de la communauté.</p>
 <h2>Votre compte</h2>
-<p>Vous devez avoir au moins 16 ans. Gardez votre mot de passe pour vous : vous répondez de ce qui est fait avec votre compte.</p>
+<p>Vous devez avoir au moins 16 ans. Gardez votre mot de passe pour vous : vous répondez de ce qui est fait avec votre compte.</p>
 <h2>Ce que vous publiez</h2>
 <p>Vos fiches, avis, publications, messages et photos restent à vous. Vous nous autorisez à les conserver et à les montrer aux membres auxquels ils sont destinés. Ne publiez que ce que vous avez le droit de partager.</p>
 <h2>Les entreprises</h2>
-<p>N’inscrivez une entreprise que si vous la possédez ou la gérez, et si elle appartient à des Haïtiens ou sert la communauté haïtienne. La modération approuve chaque fiche. « Vérifié » signifie qu’un modérateur a vu un document qui relie le propriétaire à l’entreprise. Ce n’est pas une garantie de qualité.</p>
+<p>N’inscrivez une entreprise que si vous la possédez ou la gérez, et si elle appartient à des Haïtiens ou sert la communauté haïtienne. La modération approuve chaque fiche. « Vérifié » signifie qu’un modérateur a vu un document qui relie le propriétaire à l’entreprise. Ce n’est pas une garantie de qualité.</p>
 <p>Les réservations, commandes et paiements se font en dehors de Kote Nou, entre vous et l’entreprise.</p>
 <h2>La modération</h2>
 <p>Nous pouvons masquer un contenu ou suspendre un compte qui enfreint ces conditions ou la loi. Écrivez-nous pour contester une décision.</p>
@@ -24,14 +24,16 @@
   <li>Un justificatif de vérification, jusqu’à la décision de la modération.</li>
 </ul>
 <h2>Ce que voient les autres membres</h2>
-<p>Les membres connectés voient votre nom, votre photo, votre ville, vos abonnés, vos abonnements, vos fiches, vos avis et vos publications. Ils ne voient jamais votre adresse e-mail ni vos favoris. Toute personne qui a le lien exact d’une photo de profil ou de fiche peut l’ouvrir.</p>
-<p>La visibilité est désactivée par défaut. Nous n’enregistrons votre dernière activité et ne vous montrons parmi les membres actifs que lorsqu’elle est activée. Si vous masquez l’adresse d’une fiche, seuls vous et les modérateurs la voyez.</p>
+<p>Les membres connectés voient votre nom, votre photo, votre ville, vos abonnés, vos abonnements, vos fiches, vos avis et vos publications. Tout membre peut vous chercher par votre nom. Les membres ne voient jamais votre adresse e-mail ni vos favoris. Toute personne qui a le lien exact d’une photo de profil ou de fiche peut l’ouvrir.</p>
+<p>La visibilité en ligne est désactivée par défaut. Nous n’enregistrons votre dernière activité et ne vous montrons dans « Actifs près de chez vous » que lorsqu’elle est activée. Même si elle est désactivée, les membres d’une conversation voient quand vous écrivez et si vous avez lu leurs messages.</p>
+<p>Si vous masquez l’adresse d’une fiche, seuls vous et les modérateurs la voyez.</p>
 <h2>Votre position</h2>
-<p>L’application ne lit votre position que lorsque vous touchez « Près de moi », et cette position reste sur votre téléphone. L’application demande à notre serveur les entreprises situées dans des carrés d’environ 100 km de côté, puis le détail des plus proches. Ces demandes laissent deviner votre secteur ; nous ne les conservons pas et ne les journalisons pas. Les cartes viennent de Mapbox, qui reçoit votre adresse réseau et la zone affichée. Sa télémétrie est désactivée.</p>
+<p>L’application ne lit votre position que lorsque vous touchez « Près de moi », et votre position exacte reste sur votre téléphone. L’application demande à notre serveur les entreprises situées dans des carrés d’environ 100 km de côté, puis le détail des plus proches. Ces demandes laissent deviner votre secteur ; nous ne les conservons pas et ne les journalisons pas. Les cartes viennent de Mapbox, qui reçoit votre adresse réseau et la zone affichée. Sa télémétrie est désactivée.</p>
 <h2>Vos messages</h2>
-<p>Les messages ne sont pas chiffrés de bout en bout : ils sont conservés sur notre serveur. Les modérateurs ne voient un message que si un participant le signale ou signale son auteur, et cette copie est supprimée après la décision. Notre serveur charge les aperçus de liens : le site lié ne sait pas qui les lit.</p>
+<p>Les messages ne sont pas chiffrés de bout en bout : ils sont conservés sur notre serveur. Les modérateurs ne voient un message que si un participant le signale ou signale son auteur, et cette copie est supprimée après la décision. Un message qu’ils masquent leur reste accessible, pour qu’ils puissent le rétablir. Notre serveur charge les aperçus de liens : le site lié ne sait pas qui les lit.</p>
 <h2>Sécurité et e-mails</h2>
 <p>Pour limiter les abus, nous gardons une empreinte de votre adresse réseau pendant un jour au plus. Nous ne vous écrivons qu’au sujet de votre compte et de vos contenus.</p>
+<p>L’application garde sur votre téléphone vos conversations récentes, vos brouillons et des fiches, pour fonctionner hors ligne. La déconnexion les efface.</p>
 <h2>Vos choix</h2>
 <p>Modifiez votre profil ou supprimez votre compte dans les paramètres. Écrivez-nous pour obtenir une copie de vos données ou vous opposer à leur utilisation. Nous ne communiquons de données à une autorité que si la loi nous y oblige.</p>
 
@@ -45,9 +47,9 @@
   <li>Les contenus sexuels, la violence explicite et les biens ou services illégaux.</li>
 </ul>
 <h2>Protection des enfants</h2>
-<p>Nous interdisons tout contenu ou comportement qui exploite sexuellement un enfant ou le met en danger. Nous le retirons, suspendons le compte et alertons les autorités. Signalez-le dans l’application ou à l’adresse ci-dessous. Si un enfant est en danger immédiat, appelez la police.</p>
+<p>Nous interdisons tout contenu ou comportement qui exploite sexuellement un enfant ou le met en danger. Nous le masquons, suspendons le compte et alertons les autorités. Signalez-le dans l’application ou à l’adresse ci-dessous. Si un enfant est en danger immédiat, appelez la police.</p>
 <h2>Signaler et bloquer</h2>
-<p>Vous pouvez signaler un membre, une fiche, un avis, une publication ou un message. Le membre signalé ne sait pas qui l’a signalé. Trois signalements de membres différents masquent un contenu jusqu’à son examen. Quand vous bloquez quelqu’un, aucun de vous ne voit plus l’autre.</p>
+<p>Vous pouvez signaler un membre, une fiche, un avis, une publication ou un message. Le membre signalé ne sait pas qui l’a signalé. Trois signalements de membres différents masquent un contenu jusqu’à son examen ; un profil signalé quitte seulement la recherche et la liste des membres actifs. Quand vous bloquez quelqu’un, aucun de vous ne voit plus l’autre.</p>
 <h2>Conséquences</h2>
 <p>Les modérateurs masquent des contenus et suspendent des comptes. Chaque action est consignée et peut être réexaminée. Écrivez-nous si vous pensez que nous nous sommes trompés.</p>
 
@@ -55,11 +57,11 @@
 <ol>
   <li>Ouvrez Kote Nou et connectez-vous.</li>
   <li>Allez dans Profil, puis Paramètres.</li>
-  <li>Choisissez « Supprimer le compte » et confirmez deux fois.</li>
+  <li>Choisissez « Supprimer le compte » et confirmez deux fois.</li>
 </ol>
 <p>Sans l’application, écrivez-nous depuis l’adresse e-mail de votre compte.</p>
 <h2>Tout de suite</h2>
-<p>Votre profil, vos fiches, vos avis et vos abonnements disparaissent, et vos appareils sont déconnectés. Vos messages et publications restent, sous le nom « Utilisateur supprimé ». Pour retirer aussi leur texte, supprimez-les d’abord.</p>
+<p>Votre profil, vos fiches, vos avis et vos abonnements disparaissent, et vos appareils sont déconnectés. Vos messages et publications restent, sous le nom « Utilisateur supprimé ». Pour retirer aussi leur texte, supprimez-les d’abord. Les copies transférées par d’autres restent, sans votre nom.</p>
 <h2>Pendant 30 jours</h2>
 <p>Une connexion annule la suppression et rétablit tout.</p>
 <h2>Après 30 jours</h2>

@@ -64,7 +64,7 @@ async fn author_of_an_auto_hidden_target_gets_a_mail() {
     fixture.submit_reports(3).await;
 
     let mail_text = fixture
-        .wait_for_author_mail("Something you shared is under review")
+        .wait_for_author_mail("Something you shared is in review")
         .await;
     assert!(mail_text.contains("hidden until a moderator reviews it"));
 }

@@ -11,7 +11,7 @@ export const account = {
     add: 'Add a photo',
     change: 'Change photo',
     remove: 'Remove photo',
-    uploading: 'Uploading photo… {{percent}}%',
+    uploading: 'Sending photo… {{percent}}%',
   },
   editProfile: { title: 'Edit profile', saved: 'Your profile is saved.' },
   changePassword: {

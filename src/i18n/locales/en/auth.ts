@@ -7,7 +7,7 @@ export const auth = {
     sessionExpired: 'You were signed out. Sign in again: your drafts and unsent messages are kept.',
   },
   termsNotice:
-    'By continuing you accept the\n<terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
+    'By continuing you accept the\n<terms>Terms</terms> and <privacy>Privacy policy</privacy>.',
   fields: {
     email: 'Email',
     emailPlaceholder: 'name@example.com',
@@ -25,7 +25,7 @@ export const auth = {
   },
   signIn: {
     title: 'Welcome back',
-    subtitle: 'Sign in to find your favorites and your conversations.',
+    subtitle: 'Sign in to find your favorites and your chats.',
     submit: 'Sign in',
     forgotPassword: 'Forgot your password?',
     signUp: 'New here? Create an account',

@@ -27,7 +27,7 @@ export const chat = {
       },
       groups: {
         title: 'No groups yet',
-        message: 'Start one for your neighborhood, your trade or something you love.',
+        message: 'Start one for your neighborhood, your industry or something you love.',
       },
       search: {
         title: 'No chats found',
@@ -110,7 +110,7 @@ export const chat = {
   newChat: {
     title: 'New chat',
     contacts: 'People you follow or chat with',
-    groupDescription: 'A neighborhood, a trade or an interest',
+    groupDescription: 'A neighborhood, an industry or an interest',
   },
   picker: {
     search: 'Search members by name',
@@ -119,8 +119,8 @@ export const chat = {
       message: 'People you follow or chat with will appear here.',
     },
     noMatch: {
-      title: 'No member has this name',
-      message: 'Check the spelling, or try only the first name.',
+      title: 'No member has that name',
+      message: 'Check the spelling, or try the first name alone.',
     },
   },
   invitePrompt: {

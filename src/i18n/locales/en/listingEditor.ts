@@ -62,7 +62,7 @@ export const listingEditor = {
   },
   contact: {
     title: 'Contact and links',
-    description: 'Each one becomes a button on your page.',
+    description: 'Each one becomes a button on your listing.',
     phone: {
       label: 'Phone',
       placeholder: 'Local or international number',

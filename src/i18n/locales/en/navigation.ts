@@ -15,6 +15,6 @@ export const navigation = {
     thread: 'Start a discussion',
     threadDescription: 'Ask a question or share news in the forum',
     group: 'Create a group',
-    groupDescription: 'Chat around a neighborhood, a trade or an interest',
+    groupDescription: 'Chat around a neighborhood, an industry or an interest',
   },
 } as const;

@@ -1,6 +1,6 @@
 export const nearMe = {
   label: 'Near me',
-  locating: 'Finding where you are. Your position never leaves this phone.',
+  locating: 'Finding where you are. Your exact position never leaves this phone.',
   resultCount_one: '{{count}} business near you',
   resultCount_other: '{{count}} businesses near you',
   closestToHome: 'Closest to {{city}}',
@@ -11,7 +11,7 @@ export const nearMe = {
   denied: {
     title: 'Location isn’t allowed',
     message:
-      'Near me reads your position once per tap, and it never leaves this phone. You can allow it in settings.',
+      'Near me reads your position once per tap, and your exact position never leaves this phone. You can allow it in settings.',
   },
   disabled: {
     title: 'Location is turned off',

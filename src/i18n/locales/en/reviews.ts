@@ -7,7 +7,7 @@ export const reviews = {
   options: 'Review options',
   write: 'Write a review',
   edit: 'Edit your review',
-  placeholder: 'A block hides this review from you. Its stars still count.',
+  placeholder: 'This review isn’t available to you. Its stars still count.',
   empty: {
     title: 'No reviews yet',
     member: 'Been here? Tell the community how it went.',

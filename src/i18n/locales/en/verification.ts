@@ -1,7 +1,7 @@
 export const verification = {
   title: 'Verification',
   introTitle: 'Show that it’s your business',
-  introMessage: 'A moderator checks one document, and your page gets the Verified badge.',
+  introMessage: 'A moderator checks one document, and your listing gets the Verified badge.',
   privacy: 'Only moderators see this document. It is deleted after their decision.',
   proof: {
     label: 'Proof of ownership',
@@ -21,5 +21,5 @@ export const verification = {
   pendingTitle: 'Your request is in review',
   pendingMessage: 'Sent on {{date}}. We will email you the moderator’s decision.',
   approvedTitle: 'Your business is verified',
-  approvedMessage: 'Members see the Verified badge on your page.',
+  approvedMessage: 'Members see the Verified badge on your listing.',
 } as const;

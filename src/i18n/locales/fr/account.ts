@@ -21,7 +21,7 @@ export const account: Translation<'account'> = {
     title: 'Changer de mot de passe',
     subtitle: 'Votre session reste ouverte ici, et vos autres téléphones sont déconnectés.',
     currentPassword: 'Mot de passe actuel',
-    saved: 'Votre mot de passe a été changé.',
+    saved: 'Votre mot de passe a été modifié.',
   },
   confirmEmail: {
     title: 'Confirmez votre e-mail',
@@ -56,7 +56,8 @@ export const account: Translation<'account'> = {
       'Vous changez d’avis ? Connectez-vous avant le {{date}} et tout sera rétabli. Ensuite, c’est définitif.',
     submit: 'Supprimer mon compte',
     confirmTitle: 'Supprimer votre compte ?',
-    confirmMessage: 'La suppression sera définitive le {{date}}.',
+    confirmMessage:
+      'Toutes vos sessions seront fermées. La suppression sera définitive le {{date}}.',
     confirm: 'Oui, le supprimer',
     cancel: 'Garder mon compte',
     done: 'Votre compte est supprimé. Vous avez jusqu’au {{date}} pour changer d’avis.',

@@ -74,7 +74,7 @@ export const chat: Translation<'chat'> = {
     sendFailed: 'Non envoyé. Touchez pour réessayer.',
     editFailed: 'Modification non enregistrée. Touchez pour réessayer.',
     deleteFailed: 'Non supprimé. Touchez pour réessayer.',
-    discardChange: 'Abandonner ce changement',
+    discardChange: 'Abandonner cette modification',
     reply: 'Répondre',
     forward: 'Transférer',
     open: 'Ouvrir {{name}}',
@@ -124,7 +124,7 @@ export const chat: Translation<'chat'> = {
     },
     noMatch: {
       title: 'Aucun membre ne porte ce nom',
-      message: 'Vérifiez l’orthographe ou essayez seulement le prénom.',
+      message: 'Vérifiez l’orthographe ou essayez le prénom seul.',
     },
   },
   invitePrompt: {
@@ -169,7 +169,7 @@ export const chat: Translation<'chat'> = {
     removeNamed: 'Retirer {{name}}',
     removeTitle: 'Retirer {{name}} ?',
     removeMessage:
-      'Cette personne n’aura plus accès aux messages du groupe. Seul un admin pourra l’ajouter à nouveau.',
+      'Cette personne n’aura plus accès aux messages du groupe. Seul un administrateur pourra l’ajouter à nouveau.',
     leave: 'Quitter le groupe',
     leaveTitle: 'Quitter ce groupe ?',
     leaveMessage:
@@ -192,7 +192,7 @@ export const chat: Translation<'chat'> = {
       'Les nouvelles personnes ont besoin de votre code pour vous écrire, mais pas vos abonnés ni vos contacts actuels.',
     yourCode: 'Votre code',
     ownerNotice:
-      'Les clients qui veulent vous écrire depuis la page de votre entreprise ont aussi besoin de ce code.',
+      'Les clients qui veulent vous écrire depuis votre fiche ont aussi besoin de ce code.',
     regenerate: 'Nouveau code',
     regenerateTitle: 'Remplacer votre code ?',
     regenerateMessage: 'L’ancien code ne fonctionnera plus. Vos conversations ne changent pas.',

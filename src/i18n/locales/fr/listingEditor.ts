@@ -58,7 +58,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     closesNextDay: 'Ferme le lendemain.',
     addRange: 'Rouvrir après une pause',
     removeRange: 'Retirer cette plage horaire',
-    allDay: 'Ouvert 24 h/24',
+    allDay: 'Ouvert 24 h/24',
     closedDays: 'Fermé : {{days}}',
     daysRequired: 'Choisissez au moins un jour pour chaque horaire.',
     byAppointment: 'Sur rendez-vous',
@@ -88,7 +88,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     },
   },
   warnings: {
-    title: 'Enregistrer ces changements ?',
+    title: 'Enregistrer ces modifications ?',
     returnsToReview:
       'Changer le nom ou le lien avec la communauté retire votre entreprise de l’annuaire jusqu’à une nouvelle approbation.',
     losesVerification: 'Un nouveau nom retire le badge Vérifié. Vous pourrez le redemander.',

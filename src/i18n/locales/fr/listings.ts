@@ -26,7 +26,7 @@ export const listings: Translation<'listings'> = {
     unknown: 'Horaires non indiqués',
     open: 'Ouvert',
     closed: 'Fermé',
-    openAllDay: 'Ouvert 24 h/24',
+    openAllDay: 'Ouvert 24 h/24',
     byAppointment: 'Sur rendez-vous',
     alsoByAppointment: 'Aussi sur rendez-vous.',
     closes: 'Ferme à {{time}}',

@@ -2,18 +2,18 @@ import type { Translation } from '@/i18n/types';
 
 export const nearMe: Translation<'nearMe'> = {
   label: 'Près de moi',
-  locating: 'Localisation en cours. Votre position ne quitte jamais ce téléphone.',
+  locating: 'Localisation en cours. Votre position exacte ne quitte jamais ce téléphone.',
   resultCount_one: '{{count}} entreprise près de vous',
   resultCount_other: '{{count}} entreprises près de vous',
   closestToHome: 'Les plus proches : {{city}}',
   chooseCity: 'Choisir votre ville',
   noHomeCity: 'Ou choisissez votre ville pour voir les entreprises les plus proches.',
-  kilometers: '{{value}} km',
-  miles: '{{value}} mi',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
   denied: {
     title: 'Localisation non autorisée',
     message:
-      '« Près de moi » lit votre position une fois par appui, et elle ne quitte jamais ce téléphone. Vous pouvez l’autoriser dans les réglages.',
+      '« Près de moi » ne vous localise qu’à votre demande, et votre position exacte ne quitte jamais ce téléphone. Vous pouvez autoriser la localisation dans les réglages.',
   },
   disabled: {
     title: 'La localisation est désactivée',

@@ -8,7 +8,7 @@ export const profile: Translation<'profile'> = {
   myReviews: 'Mes avis',
   hidden:
     'À la suite de signalements, votre profil n’apparaît ni dans la recherche ni parmi les membres actifs, jusqu’à ce que la modération le rétablisse.',
-  moderationQueue: 'File de modération',
+  moderationQueue: 'Modération',
   confirmEmail: {
     message: 'Confirmez votre adresse e-mail pour protéger votre compte.',
     action: 'Confirmer',

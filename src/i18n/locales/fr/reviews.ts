@@ -9,10 +9,10 @@ export const reviews: Translation<'reviews'> = {
   options: 'Options de l’avis',
   write: 'Donner un avis',
   edit: 'Modifier votre avis',
-  placeholder: 'Un blocage vous masque cet avis. Ses étoiles comptent toujours.',
+  placeholder: 'Cet avis ne vous est pas accessible. Ses étoiles comptent toujours.',
   empty: {
     title: 'Pas encore d’avis',
-    member: 'Vous y êtes allé ? Racontez votre expérience.',
+    member: 'Vous connaissez cette entreprise ? Racontez votre expérience.',
     owner: 'Partagez votre fiche avec vos clients pour recevoir le premier.',
   },
   form: {

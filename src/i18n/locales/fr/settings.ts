@@ -6,9 +6,9 @@ export const settings: Translation<'settings'> = {
   appearance: { title: 'Apparence', system: 'Auto', light: 'Claire', dark: 'Sombre' },
   privacy: {
     title: 'Vie privée',
-    chatVisible: 'Visibilité',
+    chatVisible: 'Visibilité en ligne',
     chatVisibleDescription:
-      'Apparaître parmi les membres actifs à proximité et montrer quand vous êtes en ligne.',
+      'Apparaître dans « Actifs près de chez vous » et montrer quand vous êtes en ligne.',
     blockedUsers: 'Membres bloqués',
   },
   account: { title: 'Compte', emailConfirmed: 'E-mail confirmé' },

@@ -15,7 +15,7 @@ export const verification: Translation<'verification'> = {
     addFileHint: 'Un PDF ou une image',
     photo: 'Photo du document',
     tooLarge:
-      'Ce fichier est trop lourd. Choisissez-en un de moins de {{limit}} Mo, ou prenez une photo.',
+      'Ce fichier est trop lourd. Choisissez-en un de moins de {{limit}} Mo, ou prenez une photo.',
     unreadable: 'Impossible d’ouvrir ce fichier. Choisissez un PDF ou une image.',
   },
   note: 'Note pour le modérateur',

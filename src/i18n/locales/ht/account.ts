@@ -24,7 +24,7 @@ export const account: Translation<'account'> = {
   },
   confirmEmail: {
     title: 'Konfime imèl ou',
-    subtitle: 'Mete kòd nou te voye nan {{email}} an.',
+    subtitle: 'Nou voye yon kòd nan {{email}}. Mete l isit la.',
     submit: 'Konfime',
     saved: 'Adrès imèl ou konfime.',
   },

@@ -16,7 +16,7 @@ export const chat: Translation<'chat'> = {
     draft: 'Bouyon: {{text}}',
     unreadCount_one: '{{count}} mesaj ou poko li',
     unreadCount_other: '{{count}} mesaj ou poko li',
-    markRead: 'Make mwen li l deja',
+    markRead: 'Make l kòm deja li',
     showAll: 'Montre tout',
     empty: {
       all: {
@@ -84,15 +84,15 @@ export const chat: Translation<'chat'> = {
     label: 'Mesaj',
     attach: 'Ajoute foto',
     photoLimit: 'Yon mesaj pa ka gen plis pase {{count}} foto.',
-    tooLong_one: 'Mesaj sa a gen {{count}} karaktè an twòp.',
-    tooLong_other: 'Mesaj sa a gen {{count}} karaktè an twòp.',
+    tooLong_one: 'Mesaj sa a twò long. Retire {{count}} karaktè.',
+    tooLong_other: 'Mesaj sa a twò long. Retire {{count}} karaktè.',
     replyingTo: 'W ap reponn {{name}}',
     cancelReply: 'Anile repons lan',
     editing: 'W ap modifye mesaj ou',
     cancelEdit: 'Anile chanjman an',
     removePreview: 'Retire apèsi lyen an',
-    mentionList: 'Manm ou ka site',
-    mention: 'Site {{name}}',
+    mentionList: 'Manm ou ka mansyone',
+    mention: 'Mansyone {{name}}',
     owner: 'Mèt biznis',
   },
   forward: {

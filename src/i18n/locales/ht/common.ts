@@ -29,7 +29,7 @@ export const common: Translation<'common'> = {
     yesterday: 'Yè',
     justNow: 'kounye a',
     minutesAgo: 'sa gen {{count}} min',
-    hoursAgo: 'sa gen {{count}} è',
+    hoursAgo: 'sa gen {{count}} èdtan',
     daysAgo_one: 'yè',
     daysAgo_other: 'sa gen {{count}} jou',
   },

@@ -22,7 +22,7 @@ export const forum: Translation<'forum'> = {
     title: 'Diskisyon',
     options: 'Opsyon pou diskisyon an',
     gone: 'Diskisyon sa a pa disponib ankò',
-    deleteTitle: 'Efase diskisyon sa a?',
+    deleteTitle: 'Ou vle efase diskisyon sa a?',
     deleteMessage: 'L ap efase nèt, ansanm ak tout kòmantè li yo.',
   },
   comment: {
@@ -30,8 +30,8 @@ export const forum: Translation<'forum'> = {
     options: 'Opsyon pou kòmantè a',
     postedAtEnd: 'Kòmantè ou pibliye nan fen diskisyon an.',
     emptyTitle: 'Poko gen kòmantè',
-    emptyMessage: 'Se pou ou premye moun ki reponn.',
-    deleteTitle: 'Efase kòmantè sa a?',
+    emptyMessage: 'Ou ka premye moun ki reponn.',
+    deleteTitle: 'Ou vle efase kòmantè sa a?',
     deleteMessage: 'L ap efase nèt.',
   },
 };

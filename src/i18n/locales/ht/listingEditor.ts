@@ -24,11 +24,11 @@ export const listingEditor: Translation<'listingEditor'> = {
     name: 'Non biznis la',
     category: 'Kategori',
     categoryRequired: 'Chwazi yon kategori.',
-    affiliation: 'Rapò ak kominote a',
+    affiliation: 'Lyen ak kominote a',
     affiliationRequired: 'Chwazi youn nan de yo.',
     affiliationHints: {
       haitian_owned: 'Mèt biznis la se Ayisyen oswa li gen rasin ayisyen.',
-      haitian_serving: 'Li ofri pwodui ayisyen oswa sèvis an kreyòl.',
+      haitian_serving: 'Li ofri pwodwi ayisyen oswa sèvis an kreyòl.',
     },
     descriptionLabel: 'Deskripsyon',
     descriptionPlaceholder: 'Sa ou ofri, ak sa ki fè moun konnen w',
@@ -64,7 +64,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   },
   contact: {
     title: 'Kontak ak lyen',
-    description: 'Chak ap vin yon bouton sou paj ou.',
+    description: 'Yo chak ap vin yon bouton sou paj biznis ou.',
     phone: {
       label: 'Telefòn',
       placeholder: 'Nimewo lokal oswa entènasyonal',
@@ -89,7 +89,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   warnings: {
     title: 'Ou vle anrejistre chanjman sa yo?',
     returnsToReview:
-      'Si ou chanje non an oswa rapò ak kominote a, biznis ou ap soti nan anyè a jiskaske yon moderatè apwouve l ankò.',
+      'Si ou chanje non an oswa lyen ak kominote a, biznis ou ap soti nan anyè a jiskaske yon moderatè apwouve l ankò.',
     losesVerification: 'Yon nouvo non ap retire badj Verifye a. Ou ka mande l ankò.',
   },
   myListings: {

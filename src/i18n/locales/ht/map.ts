@@ -7,10 +7,10 @@ export const map: Translation<'map'> = {
   zoomOut: 'Elwaye kat la',
   cluster: 'Gwoup {{total}} biznis',
   picker: {
-    title: 'Deplase makè a',
-    hint: 'Glise kat la jiskaske makè a sou pòt antre ou.',
+    title: 'Deplase pwen an',
+    hint: 'Glise kat la jiskaske pwen an sou pòt antre ou.',
     confirm: 'Chwazi kote sa a',
-    failureMessage: 'Ou ka anrejistre biznis ou kounye a epi deplase makè a pita.',
+    failureMessage: 'Ou ka anrejistre biznis ou kounye a epi deplase pwen an pita.',
     moveNorth: 'Deplase nan nò',
     moveSouth: 'Deplase nan sid',
     moveEast: 'Deplase nan lès',

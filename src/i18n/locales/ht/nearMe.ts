@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/types';
 
 export const nearMe: Translation<'nearMe'> = {
   label: 'Toupre m',
-  locating: 'N ap chèche kote ou ye. Pozisyon ou pa janm kite telefòn sa a.',
+  locating: 'N ap chèche kote ou ye. Pozisyon egzak ou pa janm kite telefòn sa a.',
   resultCount_one: '{{count}} biznis toupre ou',
   resultCount_other: '{{count}} biznis toupre ou',
   closestToHome: 'Sa ki pi pre {{city}}',
@@ -11,9 +11,9 @@ export const nearMe: Translation<'nearMe'> = {
   kilometers: '{{value}} km',
   miles: '{{value}} mi',
   denied: {
-    title: 'Nou pa gen aksè a pozisyon ou',
+    title: 'Nou pa gen aksè ak pozisyon ou',
     message:
-      '“Toupre m” li pozisyon ou sèlman lè ou peze l, epi pozisyon an pa janm kite telefòn sa a. Ou ka bay aksè a nan paramèt yo.',
+      '“Toupre m” li pozisyon ou sèlman lè ou peze l, epi pozisyon egzak ou pa janm kite telefòn sa a. Ou ka bay pèmisyon an nan paramèt yo.',
   },
   disabled: {
     title: 'Lokalizasyon an etenn',

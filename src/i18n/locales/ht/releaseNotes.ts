@@ -10,5 +10,5 @@ Chèche an kreyòl, an franse oswa an angle, sou kat la oswa ak **Toupre m**. Fa
 Ekri yon mèt biznis, kreye yon gwoup oswa mande nan fowòm nan. Mesaj ou yo ap tann koneksyon an tounen.
 
 ### Se ou ki deside kiyès ki wè ou
-**Pèsonn** pa wè lè ou konekte toutotan ou pa dakò, epi yon kòd envitasyon anpeche enkoni ekri ou.`,
+Vizibilite anliy ou rete **dezaktive** toutotan ou pa aktive l, epi yon kòd envitasyon anpeche enkoni ekri ou.`,
 };

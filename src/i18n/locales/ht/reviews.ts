@@ -9,11 +9,11 @@ export const reviews: Translation<'reviews'> = {
   options: 'Opsyon pou evalyasyon an',
   write: 'Ekri yon evalyasyon',
   edit: 'Modifye evalyasyon ou',
-  placeholder: 'Yon blokaj kache evalyasyon sa a pou ou. Zetwal li yo konte toujou.',
+  placeholder: 'Evalyasyon sa a pa disponib pou ou. Zetwal li yo konte toujou.',
   empty: {
     title: 'Poko gen evalyasyon',
     member: 'Ou te ale la deja? Di kominote a kijan sa te pase.',
-    owner: 'Pataje fich ou ak kliyan ou yo pou w jwenn premye a.',
+    owner: 'Pataje paj biznis ou ak kliyan ou yo pou w jwenn premye a.',
   },
   form: {
     starsQuestion: 'Kijan sa te ye?',
@@ -34,7 +34,7 @@ export const reviews: Translation<'reviews'> = {
   },
   delete: {
     action: 'Efase evalyasyon an',
-    title: 'Efase evalyasyon ou?',
+    title: 'Ou vle efase evalyasyon ou?',
     message: 'Tèks ou ak zetwal ou yo ap efase nèt.',
   },
   reply: {
@@ -42,7 +42,7 @@ export const reviews: Translation<'reviews'> = {
     add: 'Reponn',
     edit: 'Modifye repons lan',
     delete: 'Efase repons lan',
-    deleteTitle: 'Efase repons ou?',
+    deleteTitle: 'Ou vle efase repons ou?',
     deleteMessage: 'Manm yo p ap wè l anba evalyasyon sa a ankò.',
     text: 'Repons ou',
     hint: 'Tout manm ka li l.',

@@ -6,8 +6,8 @@ export const settings: Translation<'settings'> = {
   appearance: { title: 'Aparans', system: 'Otomatik', light: 'Klè', dark: 'Fonse' },
   privacy: {
     title: 'Vi prive',
-    chatVisible: 'Kite moun wè m',
-    chatVisibleDescription: 'Parèt pami manm ki aktif toupre yo, epi kite yo wè lè ou konekte.',
+    chatVisible: 'Vizibilite anliy',
+    chatVisibleDescription: 'Parèt nan “Aktif nan zòn ou”, epi kite manm yo wè lè ou anliy.',
     blockedUsers: 'Manm ou bloke',
   },
   account: { title: 'Kont', emailConfirmed: 'Imèl konfime' },
@@ -27,6 +27,6 @@ export const settings: Translation<'settings'> = {
     terms: 'Kondisyon itilizasyon',
     privacy: 'Règleman sou vi prive',
     'community-standards': 'Règ kominote a',
-    'account-deletion': 'Kijan yon kont efase',
+    'account-deletion': 'Kijan pou efase yon kont',
   },
 };

@@ -15,7 +15,7 @@ export const tutorial: Translation<'tutorial'> = {
         'Peze kenbe yon mesaj pou transfere l oswa kopye l. Ou ka modifye oswa efase pa w yo.',
     },
     mention: {
-      title: 'Site non yon moun',
+      title: 'Mansyone yon moun',
       message: 'Nan yon gwoup, tape @ epi chwazi yon manm.',
     },
     offline: {

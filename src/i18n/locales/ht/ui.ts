@@ -12,7 +12,7 @@ export const ui: Translation<'ui'> = {
   moreOptions: 'Plis opsyon',
   nextPhoto: 'Foto apre a',
   offlineMessage: 'Men sa ki te sere yo.',
-  offlineTitle: 'San koneksyon.',
+  offlineTitle: 'San entènèt.',
   online: 'Anliy',
   openProfile: 'Pwofil {{name}}',
   optional: 'Si ou vle',
