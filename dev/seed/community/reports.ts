@@ -1,6 +1,5 @@
 import type { components } from '@/api/schema';
 
-import { readBody } from '../apiClient';
 import { type ApiUser, createUser, type SeedUsers } from '../users';
 import { createComment, createThread } from './threads';
 

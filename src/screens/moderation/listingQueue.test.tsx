@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
+import { VerificationList } from '@/features/moderation';
 import {
   buildCurrentUser,
   buildPage,
@@ -9,9 +10,9 @@ import {
   renderComponent,
   renderScreen,
 } from '@/testing';
-import { VerificationList } from '@/features/moderation';
 import { buildListing } from '@/testing/builders/listings';
 import { buildPendingVerification } from '@/testing/builders/moderation';
+import { pressButton } from '@/testing/pressButton';
 
 import { ModerationListingScreen } from './ModerationListingScreen';
 
@@ -37,10 +38,6 @@ async function renderPdfRequest() {
   mockApi.post('/moderation/verification-requests/{id}/approve', request);
   await renderComponent(<VerificationList />, { currentUser });
   return file;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an approval names the version on screen', async () => {

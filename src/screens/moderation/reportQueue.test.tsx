@@ -17,6 +17,7 @@ import {
   buildReportGroup,
   buildSnapshot,
 } from '@/testing/builders/moderation';
+import { pressButton } from '@/testing/pressButton';
 
 import { ModerationLogScreen } from './ModerationLogScreen';
 import { ModerationQueueScreen } from './ModerationQueueScreen';
@@ -54,10 +55,6 @@ async function renderHistory(sectionName: string) {
 
 function mockBulkDismissal() {
   return mockApi.post('/moderation/reports/dismiss', ({ body }) => ({ dismissedIds: body.ids }));
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('each version of the reported content is shown once', async () => {

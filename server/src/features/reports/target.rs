@@ -65,7 +65,14 @@ impl Target {
     }
 
     pub fn get_uuid(self) -> Option<Uuid> {
-        self.format_id().parse().ok()
+        match self {
+            Self::Listing(_) => None,
+            Self::User(id)
+            | Self::Review(id)
+            | Self::Message(id)
+            | Self::Thread(id)
+            | Self::Comment(id) => Some(id),
+        }
     }
 
     pub fn get_listing_id(self) -> Option<i32> {

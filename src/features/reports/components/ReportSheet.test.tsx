@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { mockApi, refuseRequest, renderComponent } from '@/testing';
+import { pressButton } from '@/testing/pressButton';
 
 import { openReportSheet } from '../store/reportSheetStore';
 import { ReportSheetHost } from './ReportSheet';
@@ -21,10 +22,6 @@ async function renderSheet() {
 async function fillForm() {
   await userEvent.press(screen.getByRole('radio', { name: 'Spam or scam' }));
   await userEvent.paste(screen.getByLabelText(/Details/), ' It closed in May. ');
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a report needs a reason', async () => {
