@@ -1,7 +1,7 @@
 import { act, screen, waitFor, type userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
-import { api } from '@/api';
+import { api, clearSession } from '@/api';
 import {
   buildAuthSession,
   buildCurrentUser,
@@ -12,7 +12,10 @@ import {
 } from '@/testing';
 import { buildListing } from '@/testing/builders/listings';
 import { createFakeAppleSignIn } from '@/testing/fakeAppleSignIn';
+import { createFakeFileStore } from '@/testing/fakeFileStore';
 import { renderApp } from '@/testing/renderApp';
+
+import { createFakePushService } from '../dev/fakes/push';
 
 jest.mock('expo-linking', () => ({
   getInitialURL: jest.fn(async () => null),
@@ -249,4 +252,16 @@ describe('deep links', () => {
 
     expect(await screen.findByRole('heading', { name: 'Listing 7' })).toBeVisible();
   });
+});
+
+test('ending the session erases the saved files and the notifications', async () => {
+  const services = { fileStore: createFakeFileStore(), push: createFakePushService() };
+  await services.fileStore.saveFile('file:///cache/photo.jpg');
+  services.push.emitNotification({ conversationId: 'chat', title: '', body: '', hasSound: false });
+  await renderApp({ services });
+  await screen.findByRole('tab', { name: 'Directory' });
+
+  await act(clearSession);
+
+  expect([...services.fileStore.fileNames, ...services.push.notifications]).toEqual([]);
 });

@@ -1,0 +1,29 @@
+import { File, Paths } from 'expo-file-system';
+
+import { documentFileStore } from './fileStore';
+
+let source: File;
+let fileName: string;
+
+function getSavedFile(): File {
+  return new File(documentFileStore.getFileUri(fileName));
+}
+
+beforeEach(async () => {
+  source = new File(Paths.cache, 'photo.jpg');
+  await source.write('content');
+  fileName = await documentFileStore.saveFile(source.uri);
+});
+
+test('a saved file survives the eviction of its source from the cache', async () => {
+  source.delete();
+
+  expect(await getSavedFile().text()).toBe('content');
+});
+
+test.each(['deleteFile', 'deleteAllFiles'] as const)('%s is idempotent', (method) => {
+  documentFileStore[method](fileName);
+  documentFileStore[method](fileName);
+
+  expect(getSavedFile().exists).toBe(false);
+});
