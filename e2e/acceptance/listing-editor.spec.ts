@@ -9,6 +9,7 @@ import {
   openMyListings,
   openNewListingEditor,
 } from '../support/listingEditor';
+import { openQueue, pressFirstButton, selectSection } from '../support/moderation';
 import { choosePhotos } from '../support/uploads';
 
 const BUSINESS = { name: BUSINESS_NAME, address: BUSINESS_ADDRESS };
@@ -28,8 +29,14 @@ test('a new listing reaches other members only after approval, with the owner ic
   const member = await openDevice({ user: await backend.createUser() });
   await expect(member.page.getByText(t('directory:empty.title'))).toBeVisible();
 
-  const { items } = await readBody(owner.api.GET('/me/listings'));
-  await approveListing(await backend.createModerator(), items[0]!);
+  const { page: moderatorPage } = await openDevice({ user: await backend.createModerator() });
+  await openQueue(moderatorPage, t);
+  await selectSection(moderatorPage, t, 'listings');
+  await pressFirstButton(moderatorPage, t('moderation:preview.openNamed', { name: BUSINESS_NAME }));
+  await pressFirstButton(moderatorPage, t('moderation:actions.approve'));
+  await expect(moderatorPage.getByRole('status')).toContainText(
+    t('moderation:outcomes.approve_listing'),
+  );
 
   await searchDirectory(member.page, t, 'new york');
   await getListingButton(member.page, BUSINESS_NAME).click();
