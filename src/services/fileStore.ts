@@ -5,5 +5,6 @@ export interface FileStore {
   /** A URI is valid for this run only: iOS moves the app's directories at each update. */
   getFileUri: (fileName: string) => string;
   deleteFile: (fileName: string) => void;
+  /** Also deletes the cached copies of the photos and documents that the user picked. */
   deleteAllFiles: () => void;
 }

@@ -27,3 +27,12 @@ test.each(['deleteFile', 'deleteAllFiles'] as const)('%s is idempotent', (method
 
   expect(getSavedFile().exists).toBe(false);
 });
+
+test('deleteAllFiles deletes the cached copy of a picked photo', () => {
+  const pickedPhoto = new File(Paths.cache, 'ImagePicker', 'photo.heic');
+  pickedPhoto.create({ intermediates: true });
+
+  documentFileStore.deleteAllFiles();
+
+  expect(pickedPhoto.exists).toBe(false);
+});

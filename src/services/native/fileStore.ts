@@ -3,6 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../fileStore';
 
+// Expo's camera, pickers and image manipulator leave their copies in these cache directories.
+const PICKER_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'files');
 }
@@ -21,5 +24,8 @@ export const documentFileStore: FileStore = {
   },
   getFileUri: (fileName) => new File(getDirectory(), fileName).uri,
   deleteFile: (fileName) => deleteIfPresent(new File(getDirectory(), fileName)),
-  deleteAllFiles: () => deleteIfPresent(getDirectory()),
+  deleteAllFiles() {
+    deleteIfPresent(getDirectory());
+    for (const name of PICKER_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+  },
 };

@@ -14,7 +14,7 @@ import { registerDevice } from '../api/registerDevice';
 import type { ChatClient } from '../client/ChatClient';
 import { summarizeMessage } from '../client/history';
 import { formatMessagePreview, formatUserName } from '../lib/messageText';
-import { useChatClient } from '../store/chatClientStore';
+import { getChatClient, useChatClient } from '../store/chatClientStore';
 import type { Message } from '../types';
 
 async function findGroupName(conversationId: string): Promise<string | null> {
@@ -36,6 +36,8 @@ async function notifyUser(message: Message, client: ChatClient, push: PushServic
     return;
   }
   const groupName = await findGroupName(conversationId);
+  // The user may have signed out during the request.
+  if (getChatClient() !== client) return;
   await push.showNotification({
     conversationId,
     title: groupName ?? name,
