@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
 
 import { queryClient, startQueryPersistence } from '@/api';
 import { ListingCover, type ListingSummary } from '@/features/listings';
@@ -26,6 +27,7 @@ jest.mock('@/features/listings/components/ListingCover', () => ({
   ListingCover: jest.fn(() => null),
 }));
 
+const [DEVICE_LOCALE] = getLocales();
 const POSITION = { lat: 40.6512, lng: -73.9587 };
 const kitchen = buildListingSummary({ id: 1, name: 'Ti Chodyè Kitchen', lat: 40.7 });
 const salon = buildListingSummary({
@@ -73,6 +75,7 @@ async function typeSearchText(text: string): Promise<void> {
 }
 
 beforeEach(() => {
+  jest.mocked(getLocales).mockReturnValue([DEVICE_LOCALE]);
   mockApi.get('/favorites', buildPage([]));
   mockApi.get('/listings/pins', { items: LISTINGS, clusters: [] });
   mockApi.get('/listings', ({ query: { ids } }) =>
@@ -232,6 +235,28 @@ describe('Near me', () => {
       ([{ query }]) => query,
     );
     expect(queries).toEqual([{ cells: '40:-75,40:-74' }, {}, { ids: '1,2' }]);
+  });
+
+  test.each([
+    ['US', 'No businesses within 16 mi yet'],
+    ['HT', 'No businesses within 25 km yet'],
+  ])('in the region %s, a distance reads "%s"', async (regionCode, expectedText) => {
+    jest.mocked(getLocales).mockReturnValue([{ ...DEVICE_LOCALE, regionCode }]);
+
+    await startNearMe({ status: 'located', position: { lat: 48.85, lng: 2.35 } });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a denied read without a home city offers the city picker', async () => {
+    await startNearMe(
+      { status: 'denied' },
+      { currentUser: buildCurrentUser({ homeLocalityId: null, homeCity: null }) },
+    );
+
+    await pressButton('Choose your city');
+
+    expect(await screen.findByLabelText('Search for a city or town')).toBeOnTheScreen();
   });
 
   test('offline, the cached listings within 25 km are shown', async () => {

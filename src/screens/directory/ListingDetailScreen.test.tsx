@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
 import { queryClient } from '@/api';
 import { listingKeys, type Listing } from '@/features/listings';
+import { useReportSheetStore } from '@/features/reports/store/reportSheetStore';
 import {
   buildCurrentUser,
   buildPage,
@@ -14,6 +15,7 @@ import {
   renderScreen,
   setOnline,
 } from '@/testing';
+import { buildDirectChat } from '@/testing/builders/chat';
 import { buildListing, buildListingSummary } from '@/testing/builders/listings';
 import { selectMenuItem } from '@/testing/selectMenuItem';
 
@@ -109,6 +111,29 @@ test('Share sends the listing’s deep link', async () => {
   await selectMenuItem('More options', 'Share');
 
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('kotenou://listings/1') });
+});
+
+test('Message owner opens the chat with the owner', async () => {
+  const conversation = buildDirectChat();
+  const startChat = mockApi.post('/conversations/direct', conversation);
+  const { user, getCurrentRoute } = await renderListing();
+
+  await user.press(screen.getByRole('button', { name: 'Message owner' }));
+
+  await waitFor(() =>
+    expect(getCurrentRoute().params).toEqual({ conversationId: conversation.id }),
+  );
+  expect(startChat).toHaveBeenCalledWith(
+    expect.objectContaining({ body: { userId: buildListing().owner.id } }),
+  );
+});
+
+test('Report in the menu targets the listing', async () => {
+  await renderListing();
+
+  await selectMenuItem('More options', 'Report');
+
+  expect(useReportSheetStore.getState().target).toEqual({ targetType: 'listing', targetId: 1 });
 });
 
 test('the owner can edit the listing and cannot review it', async () => {
