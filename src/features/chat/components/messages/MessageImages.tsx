@@ -74,7 +74,14 @@ function UploadOverlay({ image, label }: { image: OutboxImage; label: string }):
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    // In a wrapping row, Yoga ignores the aspect ratio of a stretched child.
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    rowGap: 2,
+  },
   tile: { alignItems: 'center', justifyContent: 'center', width: '49.6%', aspectRatio: 1 },
   overlay: { justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.backdrop },
 }));
