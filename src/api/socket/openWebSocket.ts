@@ -22,6 +22,10 @@ export function openWebSocket(
     sendFrame(frame) {
       if (socket.readyState === WebSocketClass.OPEN) socket.send(JSON.stringify(frame));
     },
-    close: () => socket.close(),
+    close() {
+      // Android ignores a close during the handshake, and the connection would then stay open.
+      socket.onopen = () => socket.close();
+      socket.close();
+    },
   };
 }
