@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { i18n } from '@/i18n';
 import { buildAuthSession, buildCurrentUser } from '@/testing/builders/common';
 import { failRequest, mockApi, refuseRequest, TEST_API_URL } from '@/testing/mockApi';
@@ -50,6 +52,15 @@ test.each([
   mockApi.get('/me', failure);
 
   expect(await api.get('/me').catch(getErrorMessage)).toContain(expectedText);
+});
+
+test('a network error that carries the timeout message of Android is a timeout', async () => {
+  const request = { responseText: 'timeout' };
+  mockApi.get('/me', () => {
+    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, undefined, request);
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({ kind: 'timeout' });
 });
 
 test.each([

@@ -35,12 +35,15 @@ function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 
+/** React Native on Android reports a timeout as a network error that carries OkHttp's message. */
+function isTimeout({ code, request }: AxiosError): boolean {
+  return code === AxiosError.ETIMEDOUT || request?.responseText === 'timeout';
+}
+
 export function convertToApiError(error: unknown): ApiError {
   if (isCancel(error)) return new ApiError('canceled');
   if (!isAxiosError(error)) throw error;
-  if (!error.response) {
-    return new ApiError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
-  }
+  if (!error.response) return new ApiError(isTimeout(error) ? 'timeout' : 'network');
   // A 4xx without our error body comes from a proxy or a captive portal, so it is no refusal.
   const { status, data } = error.response;
   return status < 500 && isErrorBody(data)
