@@ -32,10 +32,11 @@ export async function getAuthorizationHeaders(): Promise<{ Authorization: string
 export function usePrivateFileResolver(): (path: string) => FileSource {
   const accessToken = useSessionStore((state) => state.tokens?.accessToken);
 
+  // An image request cannot refresh on 401, and any render may start one: a recycled row or an
+  // opened viewer. Offline, the refresh fails and the disk cache serves.
   useEffect(() => {
-    // An image request cannot refresh on 401. Offline, the refresh fails and the disk cache serves.
     getValidAccessToken().catch(() => undefined);
-  }, []);
+  });
 
   return useCallback(
     (path) =>
