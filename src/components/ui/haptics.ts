@@ -1,13 +1,28 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const hapticEffects = {
-  selection: (): Promise<void> => Haptics.selectionAsync(),
-  impact: (): Promise<void> => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  success: (): Promise<void> => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  error: (): Promise<void> => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+type HapticEffect = 'selection' | 'impact' | 'success' | 'error';
+
+const iosEffects: Record<HapticEffect, () => Promise<void>> = {
+  selection: () => Haptics.selectionAsync(),
+  impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export function triggerHaptic(effect: keyof typeof hapticEffects): void {
-  // The call rejects on a device without a vibration motor, which needs no handling.
-  hapticEffects[effect]().catch(() => undefined);
+// On Android, the calls above run the motor even when the user has turned touch feedback off.
+const androidEffects: Record<HapticEffect, Haptics.AndroidHaptics> = {
+  selection: Haptics.AndroidHaptics.Clock_Tick,
+  impact: Haptics.AndroidHaptics.Long_Press,
+  success: Haptics.AndroidHaptics.Confirm,
+  error: Haptics.AndroidHaptics.Reject,
+};
+
+export function triggerHaptic(effect: HapticEffect): void {
+  const feedback =
+    Platform.OS === 'android'
+      ? Haptics.performAndroidHapticsAsync(androidEffects[effect])
+      : iosEffects[effect]();
+  // The call rejects on a device that lacks the effect, which needs no handling.
+  feedback.catch(() => undefined);
 }
