@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Menu, MenuOptions, MenuTrigger, renderers } from 'react-native-popup-menu';
 
 import { createThemedStyles, radii, spacing, useReducedMotion } from '@/theme';
@@ -25,6 +25,8 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
   useOverlayRegistration(isOpen);
 
   function openMenu(): void {
+    // The menu is positioned within the window, including the part that the keyboard covers.
+    Keyboard.dismiss();
     setIsOpen(true);
     void menuRef.current?.open();
   }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,11 +7,11 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing, useReducedMotion } from '@/theme';
+import { spacing } from '@/theme';
 
 import { BottomBar, useBottomBarInset } from './BottomBar';
 import { Screen, type ScreenProps } from './Screen';
-import { ScrollIntoViewContext } from './scrollIntoView';
+import { ScrollIntoViewContext, useScrollIntoView } from './scrollIntoView';
 import { useRefreshControl } from './useRefreshControl';
 
 // Keeps the error or hint under the focused input visible too.
@@ -31,22 +31,11 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomBarInset = useBottomBarInset();
-  const isMotionReduced = useReducedMotion();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-
-  const scrollIntoView = useCallback(
-    (view: ViewInstance | null) => {
-      if (!view || !contentRef.current) return;
-      view.measureLayout(contentRef.current, (_left, top) => {
-        const y = Math.max(top - spacing.lg, 0);
-        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
-      });
-    },
-    [isMotionReduced],
-  );
+  const scrollIntoView = useScrollIntoView(scrollViewRef, contentRef, spacing.lg);
 
   return (
     <Screen {...screenProps}>

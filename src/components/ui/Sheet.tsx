@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +11,7 @@ import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 import { BottomBar, useBottomBarInset } from './BottomBar';
 import { IconButton } from './IconButton';
 import { Overlay, OVERLAY_TRANSITION_MS } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const FULL_SNAP_POINTS = ['100%'];
@@ -89,14 +87,9 @@ function OpenSheet({
               backgroundComponent={SheetBackground}
             >
               {scrollable ? (
-                <BottomSheetScrollView
-                  keyboardShouldPersistTaps="handled"
-                  stickyHeaderIndices={[0]}
-                  contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
-                >
-                  {header}
-                  <View style={styles.content}>{children}</View>
-                </BottomSheetScrollView>
+                <SheetScrollView header={header} bottomInset={footer ? 0 : insets.bottom}>
+                  {children}
+                </SheetScrollView>
               ) : (
                 <View style={styles.fill}>
                   {header}
@@ -167,5 +160,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.sm,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
 }));

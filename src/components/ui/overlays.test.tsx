@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, ScrollView, TextInput, type HostInstance } from 'react-native';
 
 import { renderComponent } from '@/testing';
 import { selectMenuItem } from '@/testing/selectMenuItem';
@@ -56,6 +56,20 @@ describe('Sheet', () => {
     await user.type(screen.getByLabelText('Text'), 'Mèsi');
 
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Mèsi');
+  });
+
+  test('scrolls to the focused input when the keyboard shrinks it', async () => {
+    const input: Pick<HostInstance, 'measureLayout'> = {
+      measureLayout: (_content, onSuccess) => onSuccess(0, 300, 200, 54),
+    };
+    await renderComponent(<NoteSheet />);
+    const scrollView = screen.getByTestId('sheet-scroll-view');
+    await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 600 } } });
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input as HostInstance);
+
+    await fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: 280 } } });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 268, animated: true });
   });
 });
 
