@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useUnreadTotal } from '@/features/chat';
 import type { TabParamList } from '@/lib/routes';
@@ -10,6 +10,8 @@ import { AddButton } from './AddButton';
 import { TabButton } from './TabButton';
 
 const ADD_BUTTON_INDEX = 2;
+// iOS has no trait for "tablist" or "tab". VoiceOver announces the children of a "tabbar" as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -42,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View role="tablist" style={[styles.bar, safeAreaPadding]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, safeAreaPadding]}>
       {tabButtons.slice(0, ADD_BUTTON_INDEX)}
       <AddButton />
       {tabButtons.slice(ADD_BUTTON_INDEX)}

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePrivateFileResolver } from '@/api';
 import { Icon, ImageViewer, PressableScale } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useReducedMotion } from '@/theme';
+
+const FADE_DURATION_MS = 150;
 
 interface PrivateImagesProps {
   images: { url: string; thumbnailUrl: string; label: string }[];
@@ -14,6 +16,7 @@ interface PrivateImagesProps {
 /** Images that only moderators may see. They are never written to the device's disk cache. */
 export function PrivateImages({ images, layout = 'thumbnail' }: PrivateImagesProps): ReactElement {
   const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
   const resolveFile = usePrivateFileResolver();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
 
@@ -31,7 +34,7 @@ export function PrivateImages({ images, layout = 'thumbnail' }: PrivateImagesPro
             source={resolveFile(thumbnailUrl)}
             cachePolicy="memory"
             contentPosition="top"
-            transition={150}
+            transition={isMotionReduced ? 0 : FADE_DURATION_MS}
             style={StyleSheet.absoluteFill}
           />
           {layout === 'wide' && (
