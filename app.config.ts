@@ -41,11 +41,14 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ['android.permission.POST_NOTIFICATIONS'],
-    // Expo's template requests these. The system's photo and document pickers need none of them.
     blockedPermissions: [
+      // Expo's template requests these. The system's photo and document pickers need none of them.
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // Notifee declares these, to override Do Not Disturb and to schedule notifications.
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
   plugins: [

@@ -12,6 +12,8 @@ const config = JSON.parse(
   execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], { encoding: 'utf8' }),
 );
 const { ios, android } = config._internal.modResults;
+const permissionElements: { $: Record<string, string> }[] =
+  android.manifest.manifest['uses-permission'];
 
 test('iOS declares only the permissions that the app uses', () => {
   const permissions = Object.keys(ios.infoPlist)
@@ -33,9 +35,7 @@ for (const language of ['en', 'fr', 'ht']) {
 }
 
 test('the Android manifest declares only the permissions that the app uses', () => {
-  const elements: { $: Record<string, string> }[] = android.manifest.manifest['uses-permission'];
-
-  const permissions = elements
+  const permissions = permissionElements
     .filter((element) => element.$['tools:node'] !== 'remove')
     .map((element) => element.$['android:name']);
 
@@ -48,4 +48,13 @@ test('the Android manifest declares only the permissions that the app uses', () 
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.VIBRATE',
   ]);
+});
+
+test('the Android manifest removes the unused permissions that libraries declare', () => {
+  const permissions = permissionElements
+    .filter((element) => element.$['tools:node'] === 'remove')
+    .map((element) => element.$['android:name']);
+
+  assert.ok(permissions.includes('android.permission.ACCESS_NOTIFICATION_POLICY'));
+  assert.ok(permissions.includes('android.permission.SCHEDULE_EXACT_ALARM'));
 });
