@@ -1,3 +1,6 @@
+/** A moderator's downloaded proof. One fixed name keeps at most one in the cache directory. */
+export const PROOF_PDF_FILE_NAME = 'proof-document.pdf';
+
 /** Durable files, which the system does not evict as it does the cache directory. */
 export interface FileStore {
   /** Copies the file at `sourceUri` and resolves to the copy's name. */

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
+import { PROOF_PDF_FILE_NAME } from '../fileStore';
 import { documentFileStore } from './fileStore';
 
 let source: File;
@@ -35,4 +36,13 @@ test('deleteAllFiles deletes the cached copy of a picked photo', () => {
   documentFileStore.deleteAllFiles();
 
   expect(pickedPhoto.exists).toBe(false);
+});
+
+test('deleteAllFiles deletes a proof PDF that an earlier run downloaded', () => {
+  const proof = new File(Paths.cache, PROOF_PDF_FILE_NAME);
+  proof.create();
+
+  documentFileStore.deleteAllFiles();
+
+  expect(proof.exists).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from '../fileStore';
+import { PROOF_PDF_FILE_NAME, type FileStore } from '../fileStore';
 
 // Expo's camera, pickers and image manipulator leave their copies in these cache directories.
 const PICKER_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
@@ -26,6 +26,7 @@ export const documentFileStore: FileStore = {
   deleteFile: (fileName) => deleteIfPresent(new File(getDirectory(), fileName)),
   deleteAllFiles() {
     deleteIfPresent(getDirectory());
+    deleteIfPresent(new File(Paths.cache, PROOF_PDF_FILE_NAME));
     for (const name of PICKER_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 };

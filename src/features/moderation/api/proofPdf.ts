@@ -1,10 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
 import { getAuthorizationHeaders, resolveFileUrl } from '@/api';
-import { registerUserDataReset } from '@/lib/userData';
-
-// One fixed name, so that the device holds at most one proof at a time.
-const FILE_NAME = 'proof-document.pdf';
+import { PROOF_PDF_FILE_NAME } from '@/services/fileStore';
 
 let downloadedFile: File | null = null;
 
@@ -12,7 +9,7 @@ let downloadedFile: File | null = null;
 export async function openProofPdf(path: string): Promise<void> {
   downloadedFile = await File.downloadFileAsync(
     resolveFileUrl(path),
-    new File(Paths.cache, FILE_NAME),
+    new File(Paths.cache, PROOF_PDF_FILE_NAME),
     {
       headers: await getAuthorizationHeaders(),
       idempotent: true,
@@ -25,5 +22,3 @@ export function deleteProofPdf(): void {
   if (downloadedFile?.exists) downloadedFile.delete();
   downloadedFile = null;
 }
-
-registerUserDataReset(deleteProofPdf);
