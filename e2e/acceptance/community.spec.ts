@@ -1,7 +1,8 @@
 import { expect, readBody, test } from '../support';
-import { openTab, pressButton } from '../support/community';
+import { pressButton } from '../support/account';
+import { openTab } from '../support/community';
 
-test('acceptance 10: a member appears in Active nearby only after turning visibility on', async ({
+test('check 10: a member appears in Active nearby only after turning visibility on', async ({
   backend,
   openDevice,
   t,

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { approveListing, createListing } from '../../dev/seed/directory';
 import { expect, test, type TestBackend } from '../support';
-import { fillReview, pressButton } from '../support/community';
+import { pressButton } from '../support/account';
+import { fillReview } from '../support/community';
 
 const NAME = 'Ti Chodyè Kitchen';
 const REVIEW_TEXT = 'Griyo a te bon anpil.';
@@ -19,11 +20,7 @@ async function openReviewForm(page: Page) {
   await pressButton(page, 'Write review');
 }
 
-test('acceptance 6: a 4-star and a 2-star review show 3.0 (2)', async ({
-  backend,
-  openDevice,
-  t,
-}) => {
+test('check 6: a 4-star and a 2-star review show 3.0 (2)', async ({ backend, openDevice, t }) => {
   await createActiveListing(backend);
 
   for (const [stars, expectedRating] of [

@@ -1,5 +1,6 @@
 import { captureScreen, expect, test } from '../support';
-import { openTab, pressButton } from '../support/community';
+import { pressButton } from '../support/account';
+import { openTab } from '../support/community';
 
 test.describe('with content', () => {
   test.use({ seeded: true });

@@ -1,5 +1,6 @@
 import { captureScreen, expect, test } from '../support';
-import { fillReview, openTab, pressButton } from '../support/community';
+import { pressButton } from '../support/account';
+import { fillReview, openTab } from '../support/community';
 
 test.use({ seeded: true });
 

@@ -6,10 +6,6 @@ export async function openTab(page: Page, t: Translate, tabName: string): Promis
   await page.getByRole('tab', { name: t(`navigation:tabs.${tabName}`) }).click();
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function fillReview(
   page: Page,
   t: Translate,
