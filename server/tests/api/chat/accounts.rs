@@ -133,7 +133,7 @@ async fn purge_keeps_the_text_of_messages_and_removes_their_images() {
     rose.send_text("Bonjou").await;
     rose.send_image().await;
 
-    purge_user(&app, &rose).await;
+    app.purge_user(&rose).await;
 
     assert_eq!(jude.list_texts().await, ["Bonjou", ""]);
     assert_eq!(jude.get_last_message().await["state"], "deleted");
@@ -143,7 +143,7 @@ async fn purge_keeps_the_text_of_messages_and_removes_their_images() {
 async fn purged_user_cannot_be_messaged() {
     let (app, rose, mut jude) = start_direct_chat().await;
 
-    purge_user(&app, &rose).await;
+    app.purge_user(&rose).await;
 
     assert_refused(
         &jude.try_send_message(json!({ "text": "Alo" })).await,

@@ -4,7 +4,7 @@ use super::support::*;
 async fn neither_user_can_send_in_their_direct_conversation() {
     let (_app, mut rose, mut jude) = start_direct_chat().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     for sender in [&mut rose, &mut jude] {
         let answer = sender.try_send_message(json!({ "text": "Alo" })).await;
@@ -16,7 +16,7 @@ async fn neither_user_can_send_in_their_direct_conversation() {
 async fn blocked_user_cannot_start_a_conversation() {
     let (_app, rose, jude) = start_with_two_users().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     post_direct_conversation(&jude, &rose, None)
         .await
@@ -27,7 +27,7 @@ async fn blocked_user_cannot_start_a_conversation() {
 async fn direct_conversation_is_hidden_for_the_blocker_only() {
     let (_app, rose, jude) = start_direct_chat().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     assert_eq!(rose.get_conversation().await["hidden"], true);
     assert_eq!(jude.get_conversation().await["hidden"], false);
@@ -38,7 +38,7 @@ async fn blocked_user_sees_an_unavailable_conversation_with_only_the_peer_id() {
     let (_app, mut rose, jude) = start_direct_chat().await;
     rose.send_text("Bonjou").await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     let conversation = jude.get_conversation().await;
     assert_eq!(conversation["isAvailable"], false);
@@ -49,7 +49,7 @@ async fn blocked_user_sees_an_unavailable_conversation_with_only_the_peer_id() {
 #[actix_web::test]
 async fn group_message_reaches_everyone_but_the_blocked_user() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     rose.send_text("Bonjou").await;
 
@@ -66,7 +66,7 @@ async fn history_omits_the_other_user_in_both_directions() {
     rose.send_text("From Rose").await;
     jude.send_text("From Jude").await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     assert_eq!(rose.list_texts().await, ["From Rose"]);
     assert_eq!(jude.list_texts().await, ["From Jude"]);
@@ -75,7 +75,7 @@ async fn history_omits_the_other_user_in_both_directions() {
 #[actix_web::test]
 async fn quote_of_a_blocked_user_has_no_content() {
     let (_app, mut rose, mut jude, mut wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
     let original = jude.send_text("Bonjou").await;
 
     wilner
@@ -93,7 +93,7 @@ async fn quote_of_a_blocked_user_has_no_content() {
 #[actix_web::test]
 async fn message_of_a_blocked_user_changes_neither_unread_count_nor_preview() {
     let (_app, rose, mut jude, mut wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
     wilner.send_text("From Wilner").await;
 
     jude.send_text("From Jude").await;
@@ -107,7 +107,7 @@ async fn message_of_a_blocked_user_changes_neither_unread_count_nor_preview() {
 async fn typing_and_read_receipts_do_not_cross_a_block() {
     let (_app, mut rose, mut jude, _wilner) = start_group_chat().await;
     rose.send_text("Bonjou").await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     jude.send_typing().await;
     jude.mark_read(1).await;
@@ -121,7 +121,7 @@ async fn typing_and_read_receipts_do_not_cross_a_block() {
 async fn participant_list_omits_a_blocked_user() {
     let (_app, rose, jude, _wilner) = start_group_chat().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     let users = jude.get_participants().await.collect_field("user");
     let names: Vec<&Value> = users.iter().map(|user| &user["displayName"]).collect();
@@ -133,7 +133,7 @@ async fn block_invalidates_the_cached_history_of_the_two_users_only() {
     let (_app, mut rose, mut jude, wilner) = start_group_chat().await;
     let newest_version = wilner.get_history_version().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     for participant in [&mut rose, &mut jude] {
         participant
@@ -148,7 +148,7 @@ async fn block_invalidates_the_cached_history_of_the_two_users_only() {
 #[actix_web::test]
 async fn unblock_restores_the_messages_under_a_new_history_version() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
     jude.send_text("Bonjou").await;
     let old_version = rose.get_history_version().await;
 

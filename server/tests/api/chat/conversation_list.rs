@@ -67,7 +67,7 @@ async fn search_matches_names_without_case_accents_or_word_order() {
 async fn search_does_not_match_the_name_of_a_blocker() {
     let (_app, rose, jude) = start_direct_chat().await;
 
-    block_user(&jude, &rose).await;
+    jude.block_user(&rose).await.expect_success();
 
     assert!(list_types(&rose, "q=jude").await.is_empty());
 }

@@ -81,7 +81,7 @@ async fn gate_leaves_an_existing_conversation_open() {
 #[actix_web::test]
 async fn follow_that_predates_the_gate_needs_no_code() {
     let (_app, rose, jude) = start_with_two_users().await;
-    follow_user(&rose, &jude).await;
+    rose.follow_user(&jude).await.expect_success();
     enable_invite_gate(&jude).await;
 
     assert_eq!(
@@ -94,7 +94,7 @@ async fn follow_that_predates_the_gate_needs_no_code() {
 async fn follow_after_the_gate_needs_a_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     enable_invite_gate(&jude).await;
-    follow_user(&rose, &jude).await;
+    rose.follow_user(&jude).await.expect_success();
 
     post_direct_conversation(&rose, &jude, None)
         .await
@@ -105,8 +105,8 @@ async fn follow_after_the_gate_needs_a_code() {
 async fn mutual_follow_needs_no_code() {
     let (_app, rose, jude) = start_with_two_users().await;
     enable_invite_gate(&jude).await;
-    follow_user(&rose, &jude).await;
-    follow_user(&jude, &rose).await;
+    rose.follow_user(&jude).await.expect_success();
+    jude.follow_user(&rose).await.expect_success();
 
     assert_eq!(
         post_direct_conversation(&rose, &jude, None).await.status,

@@ -49,7 +49,7 @@ async fn message_of_a_foreign_conversation_cannot_be_forwarded() {
 async fn forward_into_a_group_with_a_blocked_user_is_refused() {
     let (_app, mut rose, jude, mut wilner) = start_group_chat().await;
     let original = wilner.send_text("Bonjou").await;
-    block_user(&jude, &rose).await;
+    jude.block_user(&rose).await.expect_success();
 
     let answer = rose
         .try_send_message(json!({ "forwardedFromId": original["id"] }))

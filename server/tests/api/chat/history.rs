@@ -61,7 +61,7 @@ async fn catch_up_over_several_pages_returns_every_message_in_order() {
 #[actix_web::test]
 async fn through_revision_covers_messages_that_the_viewer_may_not_read() {
     let (_app, rose, mut jude, _wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
     jude.send_text("Bonjou").await;
 
     let page = rose.get_messages("after=0").await.expect_success();

@@ -58,7 +58,7 @@ async fn typing_reaches_a_socket_on_another_instance() {
 async fn block_applies_on_another_instance() {
     let (app, mut rose, mut jude, mut wilner) = start_group_chat().await;
     let _instance = move_to_second_instance(&app, &mut jude).await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     rose.send_text("From Rose").await;
     wilner.send_text("From Wilner").await;

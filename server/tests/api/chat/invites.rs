@@ -84,7 +84,7 @@ async fn inviting_a_participant_again_keeps_their_history() {
 async fn block_in_either_direction_refuses_an_invite() {
     let (_app, rose, jude) = start_with_two_users().await;
 
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     post_group(&rose, json!({ "userIds": [jude.id] }))
         .await
@@ -112,7 +112,7 @@ async fn gated_user_is_added_only_by_someone_they_follow() {
     let (app, rose, jude, _wilner) = start_group_chat().await;
     let invitee = app.create_user().await;
     enable_invite_gate(&invitee).await;
-    follow_user(&invitee, &jude).await;
+    invitee.follow_user(&jude).await.expect_success();
 
     rose.invite_user(&invitee.id)
         .await
@@ -123,7 +123,7 @@ async fn gated_user_is_added_only_by_someone_they_follow() {
 #[actix_web::test]
 async fn user_who_left_is_added_only_by_someone_they_follow() {
     let (_app, rose, jude, wilner) = start_group_chat().await;
-    follow_user(&wilner, &jude).await;
+    wilner.follow_user(&jude).await.expect_success();
 
     wilner.leave_group().await;
 
@@ -136,7 +136,7 @@ async fn user_who_left_is_added_only_by_someone_they_follow() {
 #[actix_web::test]
 async fn removed_user_is_added_only_by_an_admin() {
     let (_app, rose, jude, wilner) = start_group_chat().await;
-    follow_user(&wilner, &jude).await;
+    wilner.follow_user(&jude).await.expect_success();
 
     rose.remove_user(&wilner.id).await.expect_success();
 

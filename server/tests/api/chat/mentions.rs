@@ -41,7 +41,7 @@ async fn non_participant_is_not_mentioned() {
 #[actix_web::test]
 async fn blocked_participant_is_not_mentioned() {
     let (_app, mut rose, jude, wilner) = start_group_chat().await;
-    block_user(&jude, &rose).await;
+    jude.block_user(&rose).await.expect_success();
 
     rose.send_message(json!({ "text": "@Jude", "mentions": [jude.id] }))
         .await;
@@ -52,7 +52,7 @@ async fn blocked_participant_is_not_mentioned() {
 #[actix_web::test]
 async fn mention_has_no_name_for_a_reader_who_blocks_that_user() {
     let (_app, mut rose, jude, mut wilner) = start_group_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     wilner
         .send_message(json!({ "text": "Mèsi @Jude", "mentions": [jude.id] }))

@@ -67,7 +67,7 @@ async fn last_direct_messages_ignore_a_block() {
     let (app, rose, mut jude) = start_direct_chat().await;
     insert_messages(&app, &rose, 3).await;
     jude.send_text("Sispann").await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
     let (viewer_id, sender_id) = (jude.id.parse().unwrap(), rose.id.parse().unwrap());
 
     let result =

@@ -54,7 +54,7 @@ async fn turning_visibility_off_withdraws_the_presence() {
 #[actix_web::test]
 async fn blocked_user_receives_no_presence() {
     let (_app, rose, mut jude) = start_direct_chat().await;
-    block_user(&rose, &jude).await;
+    rose.block_user(&jude).await.expect_success();
 
     rose.update_settings(json!({ "chatVisible": true })).await;
     jude.mark_read(0).await;

@@ -152,7 +152,11 @@ async fn requests_over_the_rate_limit_are_refused() {
     let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 0.001).await;
     let user = app.create_user().await;
     let body = json!({ "url": "not a link" });
-    user.post("/link-preview", body.clone()).await.expect_success();
+    user.post("/link-preview", body.clone())
+        .await
+        .expect_success();
 
-    user.post("/link-preview", body).await.assert_error(429, "rate_limited");
+    user.post("/link-preview", body)
+        .await
+        .assert_error(429, "rate_limited");
 }

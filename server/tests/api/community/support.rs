@@ -4,26 +4,9 @@ impl TestApp {
     pub async fn create_user_pair(&self) -> (TestUser, TestUser) {
         (self.create_user().await, self.create_user().await)
     }
-
-    pub async fn purge_user(&self, user: &TestUser) {
-        let id = &user.id;
-        self.execute_sql(&format!(
-            "UPDATE users SET deleted_at = now() - interval '31 days' WHERE id = '{id}'"
-        ))
-        .await;
-        self.run_jobs("purge_deleted_users").await;
-    }
 }
 
 impl TestUser {
-    pub async fn follow_user(&self, user: &TestUser) -> ApiResponse {
-        self.put(&format!("/follows/{}", user.id), json!({})).await
-    }
-
-    pub async fn block_user(&self, user: &TestUser) -> ApiResponse {
-        self.put(&format!("/blocks/{}", user.id), json!({})).await
-    }
-
     pub async fn get_profile(&self, user: &TestUser) -> ApiResponse {
         self.get(&format!("/users/{}", user.id)).await
     }

@@ -87,9 +87,26 @@ impl TestApp {
         ))
         .await;
     }
+
+    pub async fn purge_user(&self, user: &TestUser) {
+        let id = &user.id;
+        self.execute_sql(&format!(
+            "UPDATE users SET deleted_at = now() - interval '31 days' WHERE id = '{id}'"
+        ))
+        .await;
+        self.run_jobs("purge_deleted_users").await;
+    }
 }
 
 impl TestUser {
+    pub async fn follow_user(&self, user: &TestUser) -> ApiResponse {
+        self.put(&format!("/follows/{}", user.id), json!({})).await
+    }
+
+    pub async fn block_user(&self, user: &TestUser) -> ApiResponse {
+        self.put(&format!("/blocks/{}", user.id), json!({})).await
+    }
+
     pub async fn update_settings(&self, fields: Value) -> Value {
         self.patch("/me", fields).await.expect_success()
     }

@@ -55,20 +55,6 @@ pub fn get_id(response: ApiResponse) -> String {
     response.expect_success()["id"].as_str().unwrap().to_owned()
 }
 
-pub async fn follow_user(follower: &TestUser, followee: &TestUser) {
-    follower
-        .put(&format!("/follows/{}", followee.id), json!({}))
-        .await
-        .expect_success();
-}
-
-pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
-    blocker
-        .put(&format!("/blocks/{}", blocked.id), json!({}))
-        .await
-        .expect_success();
-}
-
 /// Returns the user's invite code.
 pub async fn enable_invite_gate(user: &TestUser) -> String {
     let settings = user.update_settings(json!({ "inviteGateOn": true })).await;
@@ -118,11 +104,4 @@ pub async fn suspend_user(app: &TestApp, user: &TestUser) {
 pub async fn publish_event(app: &TestApp, event: Event) {
     app.execute_sql(&format!("NOTIFY kotenou_events, 'test\n{}'", json!(event)))
         .await;
-}
-
-pub async fn purge_user(app: &TestApp, user: &TestUser) {
-    user.delete("/me").await.expect_success();
-    app.execute_sql("UPDATE users SET deleted_at = deleted_at - interval '31 days'")
-        .await;
-    app.run_jobs("purge_deleted_users").await;
 }
