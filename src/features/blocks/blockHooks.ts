@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { api, queryClient, useCursorQuery, type CursorQuery, type ResponseBody } from '@/api';
-import { showToast } from '@/components/ui';
-import { confirmAndRun } from '@/components/ui/confirmAndRun';
+import { confirmAndRun, showToast } from '@/components/ui';
 
 interface BlockTarget {
   id: string;

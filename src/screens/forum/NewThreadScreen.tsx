@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormTextField, ScrollScreen, StackHeader } from '@/components/ui';
-import { FormSubmit } from '@/components/ui/FormSubmit';
+import { Banner, FormSubmit, FormTextField, ScrollScreen, StackHeader } from '@/components/ui';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, useThreadForm } from '@/features/forum';
 import type { ScreenProps } from '@/lib/routes';
 

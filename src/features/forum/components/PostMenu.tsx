@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentUser, type Schemas } from '@/api';
-import { PopupMenu, type MenuAction } from '@/components/ui';
-import { confirmAndRun } from '@/components/ui/confirmAndRun';
+import { confirmAndRun, PopupMenu, type MenuAction } from '@/components/ui';
 import { openReportSheet } from '@/features/reports';
 
 interface PostMenuProps {

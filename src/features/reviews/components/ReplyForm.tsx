@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormSubmit, type Schemas } from '@/api';
-import { FormTextField, Text } from '@/components/ui';
-import { FormSubmit } from '@/components/ui/FormSubmit';
+import { FormSubmit, FormTextField, Text } from '@/components/ui';
 import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
 import { createTextSchema } from '@/lib/validation';
 

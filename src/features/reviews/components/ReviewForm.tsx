@@ -11,13 +11,13 @@ import {
   Button,
   Card,
   FormField,
+  FormSubmit,
   FormTextField,
   ScrollScreen,
   showToast,
   StarInput,
   Text,
 } from '@/components/ui';
-import { FormSubmit } from '@/components/ui/FormSubmit';
 import { i18n } from '@/i18n';
 import { getDraft, useFormDraft } from '@/lib/drafts';
 import { createTextSchema } from '@/lib/validation';

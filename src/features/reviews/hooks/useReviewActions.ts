@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
-import { type MenuAction } from '@/components/ui';
-import { confirmAndRun } from '@/components/ui/confirmAndRun';
+import { confirmAndRun, type MenuAction } from '@/components/ui';
 import { openReportSheet } from '@/features/reports';
 
 import { deleteReply, deleteReview } from '../api/reviewRequests';
