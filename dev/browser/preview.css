@@ -37,3 +37,9 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
 textarea {
   field-sizing: content;
 }
+
+/* A phone keeps a covered screen laid out, so its lists keep their scroll position. */
+div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -23,18 +23,18 @@ async function waitForFrame<Type extends ServerFrame['type']>(
 }
 
 /**
- * Opens a socket, sends `frame`, and resolves to the first frame of `answerType` after closing
+ * Opens a socket, sends `frames`, and resolves to the first frame of `answerType` after closing
  * the socket. An `error` frame rejects.
  */
 export async function sendFrameOnce<Type extends ServerFrame['type']>(
   { apiUrl, accessToken }: ApiUser,
   answerType: Type,
-  frame: ClientFrame,
+  ...frames: ClientFrame[]
 ): Promise<FrameOfType<Type>> {
   const socket = new WebSocket(`${apiUrl}/ws`, ['bearer', accessToken]);
   try {
     await waitForFrame(socket, 'ready');
-    socket.send(JSON.stringify(frame));
+    for (const frame of frames) socket.send(JSON.stringify(frame));
     return await waitForFrame(socket, answerType);
   } finally {
     socket.close();

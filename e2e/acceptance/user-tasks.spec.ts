@@ -1,4 +1,5 @@
-import { expect, test } from '../support';
+import { approveListing } from '../../dev/seed/directory';
+import { expect, readBody, test } from '../support';
 import { fillField, pressButton } from '../support/account';
 import { ChatPage } from '../support/ChatPage';
 import {
@@ -8,22 +9,18 @@ import {
   searchDirectory,
 } from '../support/directory';
 import { BUSINESS_NAME, fillRequiredFields, openNewListingEditor } from '../support/listingEditor';
-import { openQueue, pressFirstButton, selectSection } from '../support/moderation';
 
 test('a home business is listed without its street address', async ({ backend, openDevice, t }) => {
-  const owner = await openDevice({ user: await backend.createUser() });
+  const user = await backend.createUser();
+  const owner = await openDevice({ user });
   await openNewListingEditor(owner.page, t);
   await fillRequiredFields(owner.page, t);
   await owner.page.getByRole('switch', { name: t('listingEditor:location.hideAddress') }).click();
   await pressButton(owner.page, t('listingEditor:submit'));
   await expect(owner.page.getByText(t('listingEditor:statuses.pending'))).toBeVisible();
 
-  const moderator = await openDevice({ user: await backend.createModerator() });
-  await openQueue(moderator.page, t);
-  await selectSection(moderator.page, t, 'listings');
-  const approval = moderator.page.waitForResponse('**/approve');
-  await pressFirstButton(moderator.page, t('moderation:actions.approve'));
-  await approval;
+  const { items } = await readBody(user.api.GET('/me/listings'));
+  await approveListing(await backend.createModerator(), items[0]!);
 
   const { page } = await openDevice({ user: await backend.createUser() });
   await openListing(page, t, BUSINESS_NAME);

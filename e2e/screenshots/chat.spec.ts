@@ -1,3 +1,4 @@
+import { sendFrameOnce } from '../../dev/seed/chatSocket';
 import { captureScreen, expect, readBody, test } from '../support';
 import { ChatPage } from '../support/ChatPage';
 import { createDirectChat, createGroup, postMessage } from '../support/conversations';
@@ -254,4 +255,35 @@ test('chat settings and hidden chats', async ({ backend, openDevice, t }) => {
   await restoreButton.click();
   await expect(page.getByText(t('chat:hidden.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'hidden-empty');
+});
+
+test('typing, a draft link preview and reconnecting', async ({ backend, openDevice, t }) => {
+  const user = await backend.signInMember('member');
+  const wilner = await backend.signInMember('wilner');
+  const conversationId = await createDirectChat(wilner, user);
+  const device = await openDevice({ user });
+  const { page } = device;
+  const chat = new ChatPage(page, t);
+  await chat.openChat(wilner.displayName);
+
+  // The server previews public sites only, and the suite contacts none.
+  const url = 'https://tichodye.example/menu';
+  await page.route('**/link-preview', (route) =>
+    route.fulfill({
+      json: { preview: { url, title: 'Catering menu', image: null }, token: 'unused' },
+    }),
+  );
+  await chat.composer.fill(url);
+  await expect(page.getByText('Catering menu')).toBeVisible();
+  await captureScreen(page, 'composer-link-preview');
+
+  await sendFrameOnce(wilner, 'pong', { type: 'typing', conversationId }, { type: 'ping' });
+  await expect(page.getByText(t('chat:status.typing')).filter({ visible: true })).toBeVisible();
+  await captureScreen(page, 'chat-typing');
+
+  await page.routeWebSocket(/\/ws\b/, (socket) => socket.close());
+  await device.restart();
+  await chat.openMessages();
+  await expect(page.getByText(t('chat:status.connecting'))).toBeVisible();
+  await captureScreen(page, 'messages-connecting');
 });

@@ -249,3 +249,17 @@ test('verification', async ({ backend, openDevice, t }) => {
     await captureScreen(page, `verification-${status}`);
   }
 });
+
+test('my businesses offline', async ({ backend, openDevice, t }) => {
+  const owner = await backend.createUser();
+  await createListing(owner, { name: BUSINESS_NAME, address: BUSINESS_ADDRESS });
+  const device = await openDevice({ user: owner });
+  await openMyListings(device.page, t);
+  await expect(device.page.getByText(BUSINESS_NAME)).toBeVisible();
+
+  await device.setOffline(true);
+  await expect(
+    device.page.getByText(t('ui:offlineTitle')).filter({ visible: true }).last(),
+  ).toBeVisible();
+  await captureScreen(device.page, 'my-businesses-offline');
+});
