@@ -2,7 +2,7 @@ use std::{io::IsTerminal, process::ExitCode};
 
 use clap::{Args, Parser};
 use kotenou_server::{
-    features::{access::UserRole, account},
+    features::{access::UserRole, account, account_deletion},
     infrastructure::{config::Config, database},
     openapi, start_server,
 };
@@ -24,6 +24,8 @@ enum Command {
     GrantModerator(UserArgs),
     /// Make a moderator an ordinary member.
     RevokeModerator(UserArgs),
+    /// Delete an account at its user's request. It is erased after 30 days.
+    DeleteAccount(UserArgs),
     /// Write the OpenAPI document to standard output.
     PrintOpenapi,
 }
@@ -65,6 +67,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::Migrate(args) => database::run_migrations(&args.database_url).await,
         Command::GrantModerator(args) => assign_role(args, UserRole::Moderator).await,
         Command::RevokeModerator(args) => assign_role(args, UserRole::Member).await,
+        Command::DeleteAccount(args) => delete_account(args).await,
         Command::PrintOpenapi => {
             println!("{}", openapi::build_document().to_pretty_json()?);
             Ok(())
@@ -86,7 +89,17 @@ async fn serve_until_signal(config: Config) -> anyhow::Result<()> {
 
 async fn assign_role(args: UserArgs, role: UserRole) -> anyhow::Result<()> {
     let mut connection = database::open_connection(&args.database.database_url).await?;
-    account::set_user_role(&mut connection, &args.email, role).await?;
+    let user_id = account::find_user_id(&mut connection, &args.email).await?;
+    account::set_user_role(&mut connection, user_id, role).await?;
     println!("{} now has the role {role:?}", args.email);
+    Ok(())
+}
+
+async fn delete_account(args: UserArgs) -> anyhow::Result<()> {
+    let mut connection = database::open_connection(&args.database.database_url).await?;
+    let user_id = account::find_user_id(&mut connection, &args.email).await?;
+    // This process has no event bus. Open sockets close at their next session check.
+    account_deletion::delete_account(&mut connection, user_id).await?;
+    println!("{} is deleted", args.email);
     Ok(())
 }

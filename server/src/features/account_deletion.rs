@@ -40,7 +40,20 @@ async fn delete_current_user(
 ) -> ApiResult<HttpResponse> {
     let user_id = viewer.user_id;
     let mut connection = state.database.get_connection().await?;
-    let sessions_event = connection
+    let sessions_event = delete_account(&mut connection, user_id).await?;
+    state.event_bus.publish_event(sessions_event);
+    state
+        .event_bus
+        .publish_event(AccountEvent::StatusChanged { user_id });
+    Ok(HttpResponse::NoContent().finish())
+}
+
+/// Returns the event that closes the user's sockets.
+pub async fn delete_account(
+    connection: &mut DatabaseConnection,
+    user_id: Uuid,
+) -> ApiResult<AccountEvent> {
+    connection
         .transaction(async |connection| {
             diesel::update(users::table.find(user_id))
                 .set(users::deleted_at.eq(Utc::now()))
@@ -50,12 +63,7 @@ async fn delete_current_user(
             enqueue_mail(connection, user_id, Mail::DeletionScheduled).await?;
             ApiResult::Ok(end_user_sessions(connection, user_id, None).await?)
         })
-        .await?;
-    state.event_bus.publish_event(sessions_event);
-    state
-        .event_bus
-        .publish_event(AccountEvent::StatusChanged { user_id });
-    Ok(HttpResponse::NoContent().finish())
+        .await
 }
 
 #[derive(Serialize, Deserialize)]

@@ -201,3 +201,16 @@ async fn attached_upload_does_not_expire() {
 
     assert_eq!(download_file(&app, &upload).await.status, 200);
 }
+
+#[actix_web::test]
+async fn photo_of_a_suspended_user_is_not_served() {
+    let app = TestApp::start().await;
+    let upload = app.create_user().await.upload_image("avatar").await;
+
+    app.execute_sql("UPDATE users SET suspended_at = now()")
+        .await;
+
+    download_file(&app, &upload)
+        .await
+        .assert_error(404, "not_found");
+}

@@ -9,7 +9,7 @@ mod service;
 pub use email::{Email, check_email};
 pub use invite_code::normalize_invite_code;
 pub use models::{CurrentUser, check_display_name};
-pub use service::{load_current_user, set_user_role};
+pub use service::{find_user_id, load_current_user, set_user_role};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

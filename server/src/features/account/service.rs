@@ -1,3 +1,4 @@
+use anyhow::Context;
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
@@ -121,16 +122,27 @@ fn resolve_home(locality_id: Option<i32>, language: Language) -> ApiResult<HomeC
     })
 }
 
-pub async fn set_user_role(
+pub async fn find_user_id(
     connection: &mut DatabaseConnection,
     email: &str,
-    role: UserRole,
-) -> anyhow::Result<()> {
+) -> anyhow::Result<Uuid> {
     let email = Email::from(Text::try_from(email.to_owned()).map_err(anyhow::Error::msg)?);
-    let row_count = diesel::update(users::table.filter(users::email.eq(email.as_str())))
+    users::table
+        .filter(users::email.eq(email.as_str()))
+        .select(users::id)
+        .get_result(connection)
+        .await
+        .optional()?
+        .with_context(|| format!("no user has the email {}", email.as_str()))
+}
+
+pub async fn set_user_role(
+    connection: &mut DatabaseConnection,
+    user_id: Uuid,
+    role: UserRole,
+) -> QueryResult<usize> {
+    diesel::update(users::table.find(user_id))
         .set(users::role.eq(role))
         .execute(connection)
-        .await?;
-    anyhow::ensure!(row_count == 1, "no user has the email {}", email.as_str());
-    Ok(())
+        .await
 }

@@ -1,5 +1,6 @@
 //! Decides whether a user may report a target, and what the report carries.
 
+use chrono::{DateTime, Utc};
 use diesel::{dsl::exists, prelude::*};
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
@@ -38,7 +39,10 @@ pub async fn collect_evidence(
             messages = load_messages_across_block(connection, viewer, id).await?;
         }
         Target::User(id) => require_visible_user(connection, viewer, id).await?,
-        Target::Listing(id) => _ = find_visible_listing_owner(connection, viewer, id).await?,
+        Target::Listing(id) => {
+            find_visible_listing_owner(connection, viewer, id).await?;
+            messages = load_owner_replies(connection, id).await?;
+        }
         Target::Review(id) => require_visible_review(connection, viewer, id).await?,
         Target::Message(id) => _ = find_visible_message(connection, viewer, id).await?,
         Target::Thread(id) => _ = require_visible_thread(connection, viewer, id).await?,
@@ -81,6 +85,37 @@ async fn load_messages_across_block(
             created_at: message.created_at,
         });
     Ok(messages.collect())
+}
+
+/// A reply to a review is not a target of its own, so a report of the listing carries it.
+async fn load_owner_replies(
+    connection: &mut DatabaseConnection,
+    listing_id: i32,
+) -> QueryResult<Vec<SnapshotMessage>> {
+    let rows: Vec<(Uuid, String, DateTime<Utc>)> = reviews::table
+        .filter(
+            reviews::listing_id
+                .eq(listing_id)
+                .and(reviews::reply_text.is_not_null()),
+        )
+        .order(reviews::replied_at.desc())
+        .limit(ATTACHED_MESSAGE_COUNT)
+        .select((
+            reviews::id,
+            reviews::reply_text.assume_not_null(),
+            reviews::replied_at.assume_not_null(),
+        ))
+        .load(connection)
+        .await?;
+    let replies = rows
+        .into_iter()
+        .map(|(id, text, created_at)| SnapshotMessage {
+            id,
+            text,
+            image_ids: Vec::new(),
+            created_at,
+        });
+    Ok(replies.collect())
 }
 
 async fn require_visible_review(

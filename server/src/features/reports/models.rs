@@ -89,7 +89,7 @@ pub struct ContentSnapshot {
     /// Served by `GET /moderation/reports/{id}/images/{imageId}/{variant}`.
     pub image_ids: Vec<Uuid>,
     /// A reported user's last messages to the reporter, when a block keeps the reporter from
-    /// reporting them one by one.
+    /// reporting them one by one. For a listing: the owner's last replies to reviews.
     pub messages: Vec<SnapshotMessage>,
 }
 

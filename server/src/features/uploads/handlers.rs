@@ -66,7 +66,8 @@ pub async fn get_public_image(
 ) -> ApiResult<HttpResponse> {
     let (id, variant) = path.into_inner();
     let upload = find_upload(&state, id, |upload| upload.purpose.is_public()).await?;
-    let cache_control = "public, max-age=604800, immutable";
+    // A shared cache would keep serving the photo of a deleted account.
+    let cache_control = "private, max-age=604800, immutable";
     respond_with_file(&state, id, variant, &upload.content_type, cache_control).await
 }
 
@@ -98,7 +99,7 @@ async fn find_upload(
     uploads::table
         .find(upload_id)
         .inner_join(users::table)
-        .filter(users::status.ne(UserStatus::Deleted))
+        .filter(users::status.eq(UserStatus::Active))
         .select(Upload::as_select())
         .get_result(&mut state.database.get_generic_plan_connection().await?)
         .await

@@ -123,3 +123,15 @@ async fn log_has_route_patterns_and_no_request_values() {
         assert!(!log.contains(value), "log contains {value}");
     }
 }
+
+#[actix_web::test]
+async fn delete_account_starts_the_restoration_period() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+
+    create_command(&app, &["delete-account", &user.email])
+        .output()
+        .unwrap();
+
+    assert_eq!(app.query_value("SELECT status FROM users").await, "deleted");
+}

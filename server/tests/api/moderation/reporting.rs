@@ -165,3 +165,32 @@ async fn reports_are_rate_limited_across_instances() {
         .await
         .assert_error(429, "rate_limited");
 }
+
+#[actix_web::test]
+async fn report_of_a_listing_carries_the_owner_replies() {
+    let fixture = ListingFixture::create().await;
+    let review = fixture
+        .post_review(&fixture.member, 1)
+        .await
+        .expect_success();
+    let reply_path = format!("/reviews/{}/reply", review["id"].as_str().unwrap());
+    fixture
+        .owner
+        .put(&reply_path, json!({ "text": "M konnen kote ou rete" }))
+        .await;
+
+    fixture
+        .member
+        .report_target("listing", &fixture.listing_id.to_string())
+        .await;
+
+    let queue = fixture
+        .app
+        .create_moderator()
+        .await
+        .get("/moderation/reports")
+        .await
+        .body;
+    let snapshot = &queue["items"][0]["reports"][0]["snapshot"];
+    assert_eq!(snapshot["messages"][0]["text"], "M konnen kote ou rete");
+}
