@@ -64,7 +64,7 @@ test('after a double tap on a thread, one Back returns to the same scroll positi
   await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
 });
 
-test('a blocked member leaves search and is listed for unblocking', async ({
+test('a blocked member leaves search and can be unblocked in Settings', async ({
   backend,
   openDevice,
   t,
@@ -88,9 +88,9 @@ test('a blocked member leaves search and is listed for unblocking', async ({
   await openTab(page, t, 'Profile');
   await pressButton(page, t('settings:title'));
   await pressButton(page, t('community:blocks.title'));
-  await expect(
-    page.getByRole('button', { name: t('community:blocks.unblockUser', { name }) }),
-  ).toBeVisible();
+  await pressButton(page, t('community:blocks.unblockUser', { name }));
+  await pressButton(page, t('community:blocks.unblock'));
+  await expect(page.getByText(t('community:blocks.emptyTitle'))).toBeVisible();
 });
 
 test('an author deletes a comment', async ({ backend, openDevice, t }) => {

@@ -29,7 +29,11 @@ export function useBlockUser(): (user: BlockTarget) => Promise<boolean> {
       },
       async () => {
         await api.put('/blocks/{userId}', { path: { userId: id } });
-        // A block changes the result of every read.
+        // A block changes every read. Inactive results are dropped, or they would show offline.
+        void queryClient.resetQueries({
+          type: 'inactive',
+          predicate: ({ meta }) => meta?.persist !== 'pinned',
+        });
         void queryClient.invalidateQueries();
         showToast({ tone: 'success', message: t('blocks.blocked') });
       },

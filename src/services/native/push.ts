@@ -10,6 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
+import { userStorage } from '@/lib/userStorage';
 
 import type { NotificationHandler, PushNotification, PushService } from '../push';
 
@@ -47,9 +48,10 @@ async function takeLaunchConversationId(): Promise<string | undefined> {
   return (await notifee.getInitialNotification())?.notification.id ?? pressId;
 }
 
+// Erased at sign-out, so that the server cannot link two accounts that share a phone.
 async function getInstallationToken(): Promise<string> {
-  const token = (await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) ?? randomUUID();
-  await AsyncStorage.setItem(TOKEN_STORAGE_KEY, token);
+  const token = (await userStorage.getItem(TOKEN_STORAGE_KEY)) ?? randomUUID();
+  await userStorage.setItem(TOKEN_STORAGE_KEY, token);
   return token;
 }
 
