@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useCurrentUser, type Schemas } from '@/api';
 import { UserRow } from '@/features/users';
@@ -16,7 +17,9 @@ export function FollowableUserRow({ user, subtitle }: FollowableUserRowProps): R
     <UserRow
       user={user}
       subtitle={subtitle}
-      trailing={!isSelf && <FollowButton user={user} size="compact" />}
+      trailing={!isSelf && <FollowButton user={user} size="compact" style={styles.button} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { minWidth: 104 } });

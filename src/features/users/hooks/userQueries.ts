@@ -16,9 +16,11 @@ import { userKeys } from '../userKeys';
 const SEARCH_DEBOUNCE_MS = 250;
 
 export function useUserProfile(userId: string): UseQueryResult<Schemas['UserProfile']> {
+  const isCurrentUser = useCurrentUser().id === userId;
   return useQuery({
     queryKey: userKeys.profile(userId),
     queryFn: ({ signal }) => api.get('/users/{id}', { path: { id: userId }, signal }),
+    meta: isCurrentUser ? { persist: 'cache' } : undefined,
   });
 }
 
