@@ -1,5 +1,5 @@
 use diesel::{
-    dsl::{self, And, Eq, NeAny},
+    dsl::{And, Eq, NeAny},
     prelude::*,
     sql_types::{self, Bool},
 };
@@ -60,18 +60,4 @@ pub async fn load_blocked_user_ids(
         .select(select_blocked_user_ids!())
         .get_result(connection)
         .await
-}
-
-pub async fn are_users_blocked(
-    connection: &mut DatabaseConnection,
-    first_user_id: Uuid,
-    second_user_id: Uuid,
-) -> QueryResult<bool> {
-    diesel::select(
-        dsl::exists(blocks::table.find((first_user_id, second_user_id))).or(dsl::exists(
-            blocks::table.find((second_user_id, first_user_id)),
-        )),
-    )
-    .get_result(connection)
-    .await
 }

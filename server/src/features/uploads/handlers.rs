@@ -17,6 +17,7 @@ use uuid::Uuid;
 
 use super::{
     FileVariant, Upload, UploadPurpose,
+    buffer::{MEMORY_BUDGET, UploadBuffer},
     models::{UploadForm, UploadResponse},
     service::{respond_with_file, store_upload},
 };
@@ -131,15 +132,11 @@ async fn read_form(mut multipart: Multipart) -> ApiResult<UploadForm> {
 
 // `Field::bytes` reads an oversized field to its end before it refuses.
 async fn read_field(mut field: Field, max_bytes: usize) -> ApiResult<Bytes> {
-    let mut content = Vec::new();
+    let mut buffer = UploadBuffer::new(&MEMORY_BUDGET, max_bytes)?;
     while let Some(chunk) = field.try_next().await.map_err(create_form_error)? {
-        content.extend_from_slice(&chunk);
-        if content.len() > max_bytes {
-            let detail = format!("field must have at most {max_bytes} bytes");
-            return Err(ApiError::new(ErrorCode::FileTooLarge, detail));
-        }
+        buffer.append_chunk(&chunk)?;
     }
-    Ok(content.into())
+    Ok(buffer.into_bytes())
 }
 
 fn create_form_error(cause: impl std::fmt::Display) -> ApiError {

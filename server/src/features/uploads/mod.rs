@@ -1,5 +1,6 @@
 //! Stored files: receiving, re-encoding, serving, and deleting the unused ones.
 
+mod buffer;
 mod handlers;
 mod images;
 mod models;
