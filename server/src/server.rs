@@ -7,7 +7,7 @@ use actix_web::{
     App, HttpResponse, HttpServer,
     dev::ServerHandle,
     http::header,
-    middleware::{Compress, DefaultHeaders, from_fn},
+    middleware::{DefaultHeaders, from_fn},
     web,
 };
 use anyhow::Context;
@@ -21,6 +21,7 @@ use crate::{
         gazetteer::get_gazetteer,
     },
     infrastructure::{
+        compression::compress_response,
         config::Config,
         database::run_migrations,
         error::{ApiError, ApiResult},
@@ -70,7 +71,7 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
             .default_service(web::to(refuse_unknown_route))
             .wrap(from_fn(finalize_response))
             .wrap(create_default_headers())
-            .wrap(Compress::default())
+            .wrap(from_fn(compress_response))
     })
     .workers(state.config.worker_count.get())
     .keep_alive(KEEP_ALIVE_TIMEOUT)

@@ -2,6 +2,7 @@
 
 pub mod blocking_pool;
 pub mod client_address;
+pub mod compression;
 pub mod config;
 pub mod database;
 pub mod error;

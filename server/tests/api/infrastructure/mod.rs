@@ -1,4 +1,5 @@
 mod command_line;
+mod compression;
 mod contract;
 mod jobs;
 mod migrations;
