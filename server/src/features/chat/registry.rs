@@ -1,6 +1,9 @@
 //! The open sockets of this instance, and their outbound queues.
 
-use std::{collections::HashMap, sync::Arc};
+use std::{
+    collections::HashMap,
+    sync::{Arc, Weak},
+};
 
 use actix_ws::CloseCode;
 use bytes::Bytes;
@@ -40,6 +43,7 @@ pub struct SocketHandle {
     queue: Mutex<OutboundQueue>,
     queue_signal: Notify,
     close_code: SetOnce<CloseCode>,
+    committer_index: Mutex<Weak<usize>>,
 }
 
 impl SocketHandle {
@@ -51,7 +55,19 @@ impl SocketHandle {
             queue: Mutex::default(),
             queue_signal: Notify::new(),
             close_code: SetOnce::new(),
+            committer_index: Mutex::default(),
         }
+    }
+
+    /// Returns the index that an unanswered write still holds, or else `preferred_index`, so that
+    /// the socket's writes commit in the order sent.
+    pub fn select_committer(&self, preferred_index: usize) -> Arc<usize> {
+        let mut held_index = self.committer_index.lock();
+        let index = held_index
+            .upgrade()
+            .unwrap_or_else(|| Arc::new(preferred_index));
+        *held_index = Arc::downgrade(&index);
+        index
     }
 
     /// Closes a socket whose client does not keep up. The client catches up after reconnecting.
@@ -164,6 +180,22 @@ mod tests {
             socket.wait_for_close().now_or_never(),
             Some(CloseCode::Again)
         );
+    }
+
+    #[test]
+    fn write_follows_an_unanswered_write_to_its_committer() {
+        let socket = SocketHandle::new(Uuid::nil(), Uuid::nil(), Language::En);
+        let held_index = socket.select_committer(0);
+
+        assert_eq!(socket.select_committer(1), held_index);
+    }
+
+    #[test]
+    fn write_uses_its_preferred_committer_once_earlier_writes_are_answered() {
+        let socket = SocketHandle::new(Uuid::nil(), Uuid::nil(), Language::En);
+        drop(socket.select_committer(0));
+
+        assert_eq!(*socket.select_committer(1), 1);
     }
 
     #[tokio::test]

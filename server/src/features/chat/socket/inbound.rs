@@ -11,7 +11,7 @@ use crate::{
     features::chat::{
         frames::{ClientFrame, FrameIds, ServerFrame, parse_client_frame},
         registry::{Outbound, SocketHandle},
-        writes::{Write, WriteRequest},
+        writes::Write,
     },
     infrastructure::{error::ApiResult, state::AppState},
 };
@@ -53,10 +53,7 @@ async fn handle_frame(
     json: &str,
 ) -> ApiResult<()> {
     server.count_frame(socket.user_id)?;
-    let enqueue_write = |write| {
-        let socket = socket.clone();
-        server.enqueue_write(WriteRequest { socket, write })
-    };
+    let enqueue_write = |write| server.enqueue_write(socket.clone(), write);
     match parse_client_frame(json, socket.language)? {
         ClientFrame::Send(frame) => enqueue_write(Write::Send(frame)).await,
         ClientFrame::Edit(frame) => enqueue_write(Write::Edit(frame)).await,

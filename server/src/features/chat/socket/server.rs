@@ -7,8 +7,8 @@ use uuid::Uuid;
 use crate::{
     features::chat::{
         dispatcher::Dispatcher,
-        registry::SocketRegistry,
-        writes::{WriteRequest, start_committer},
+        registry::{SocketHandle, SocketRegistry},
+        writes::{Write, WriteRequest, start_committer},
     },
     infrastructure::{
         error::{ApiError, ApiResult},
@@ -23,7 +23,8 @@ const LIMITER_CLEANUP_INTERVAL: Duration = Duration::from_mins(5);
 /// What the sockets of one instance share.
 pub struct ChatServer {
     pub(super) registry: Arc<SocketRegistry>,
-    write_sender: mpsc::Sender<WriteRequest>,
+    /// One queue per committer.
+    write_senders: Vec<mpsc::Sender<WriteRequest>>,
     /// Keyed by user, so that reconnecting or opening more sockets gains nothing.
     frame_limiter: DefaultKeyedRateLimiter<Uuid>,
 }
@@ -40,8 +41,12 @@ impl ChatServer {
             .tasks
             .spawn(dispatcher.run(state.event_bus.subscribe()));
 
+        // A committer keeps at most one core of the database busy.
+        let committer_count = state.config.worker_count.get().div_ceil(2);
         let server = Arc::new(Self {
-            write_sender: start_committer(state, registry.clone()),
+            write_senders: (0..committer_count)
+                .map(|_| start_committer(state, registry.clone()))
+                .collect(),
             registry,
             frame_limiter: RateLimiter::keyed(create_quota(state.config.rate_limit_multiplier)),
         });
@@ -57,9 +62,24 @@ impl ChatServer {
     }
 
     /// Waits while the committer's queue is full, which stops the socket from being read.
-    pub(super) async fn enqueue_write(&self, request: WriteRequest) -> ApiResult<()> {
-        let permit = self.write_sender.reserve().await;
-        permit.map_err(ApiError::unavailable)?.send(request);
+    pub(super) async fn enqueue_write(
+        &self,
+        socket: Arc<SocketHandle>,
+        write: Write,
+    ) -> ApiResult<()> {
+        // The sends to one conversation share a batch instead of waiting for each other's lock.
+        let routing_key = match &write {
+            Write::Send(frame) => frame.conversation_id,
+            Write::Edit(_) | Write::Delete(_) => socket.user_id,
+        };
+        let committer_index =
+            socket.select_committer(routing_key.as_u128() as usize % self.write_senders.len());
+        let permit = self.write_senders[*committer_index].reserve().await;
+        permit.map_err(ApiError::unavailable)?.send(WriteRequest {
+            socket,
+            write,
+            _committer_index: committer_index,
+        });
         Ok(())
     }
 

@@ -167,7 +167,7 @@ async fn apply_writes(
 ) -> ApiResult<(Batch, Vec<ApiResult<AcceptedWrite>>)> {
     let mut batch = Batch::load(connection, requests).await?;
     let mut results = Vec::with_capacity(requests.len());
-    for WriteRequest { socket, write } in requests {
+    for WriteRequest { socket, write, .. } in requests {
         let result = match write {
             Write::Send(frame) => send_message(connection, &mut batch, keys, socket, frame).await,
             Write::Edit(frame) => edit_message(connection, &mut batch, keys, socket, frame).await,

@@ -18,6 +18,8 @@ pub struct WriteRequest {
     /// The author's socket, which receives the `ack` or `error`.
     pub socket: Arc<SocketHandle>,
     pub write: Write,
+    /// Keeps the socket's later writes on the same committer until this one is answered.
+    pub _committer_index: Arc<usize>,
 }
 
 /// The result of a write that was not refused.
