@@ -28,17 +28,21 @@ CREATE INDEX listings_search_terms_idx ON listings USING gin (search_terms)
 CREATE INDEX listings_pins_idx ON listings (lat, lng)
     INCLUDE (id, owner_id, category, country, region, city) WHERE listed;
 
--- A point on the Earth in meters, where straight-line order equals great-circle order. The fourth
--- coordinate gives listings at one position distinct distances, which keyset paging requires.
+-- A point on the Earth in meters, where straight-line order equals great-circle order. A height
+-- derived from the id gives listings at one position distinct distances, which keyset paging
+-- requires. As a fourth coordinate, it would make the index group listings by id instead of area.
 CREATE FUNCTION to_earth_point(lat double precision, lng double precision, id integer)
 RETURNS cube LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN cube(ARRAY[
-    6371009 * cosd(lat) * cosd(lng),
-    6371009 * cosd(lat) * sind(lng),
-    6371009 * sind(lat),
-    sqrt(id::double precision / 10)
+    (6371009 + sqrt(id) / 10) * cosd(lat) * cosd(lng),
+    (6371009 + sqrt(id) / 10) * cosd(lat) * sind(lng),
+    (6371009 + sqrt(id) / 10) * sind(lat)
 ]);
-CREATE INDEX listings_distance_idx ON listings USING gist (to_earth_point(lat, lng, id))
+
+-- The second column lets a nearest-first scan skip the areas that lack a word. Only a query that
+-- names strip(search_terms) can use it, so every other match stays on the GIN index.
+CREATE INDEX listings_distance_idx ON listings
+    USING gist (to_earth_point(lat, lng, id), strip(search_terms) tsvector_ops (siglen = 512))
     WHERE listed;
 
 -- Unlike to_tsquery, a cast keeps each lexeme exactly as written.

@@ -1,11 +1,13 @@
 //! Builds `tsquery` text together with an upper bound on the listings that it matches.
 
 const UNKNOWN_MATCH_COUNT: i64 = i64::MAX;
+const MAX_INDEXED_CONDITION_COUNT: usize = 5;
 
 #[derive(Clone, Debug)]
 pub(super) struct Condition {
     pub tsquery: String,
-    /// `tsquery` without its negations, which cost less to check on the rows than in the index.
+    /// `tsquery` without its negations and the most common words of a long search, which cost less
+    /// to check on the rows than in the index.
     pub index_tsquery: String,
     pub max_match_count: i64,
 }
@@ -48,9 +50,23 @@ impl Condition {
 
     /// Returns `None` when `conditions` is empty.
     pub fn match_all(conditions: impl IntoIterator<Item = Self>) -> Option<Self> {
-        conditions
-            .into_iter()
-            .reduce(|left, right| left.and(&right))
+        let mut conditions = Vec::from_iter(conditions);
+        conditions.sort_by_key(|condition| condition.max_match_count);
+        let rarest = conditions.iter().take(MAX_INDEXED_CONDITION_COUNT).cloned();
+        Some(Self {
+            index_tsquery: rarest.reduce(|left, right| left.and(&right))?.index_tsquery,
+            ..conditions
+                .into_iter()
+                .reduce(|left, right| left.and(&right))?
+        })
+    }
+
+    pub fn is_conjunction(&self) -> bool {
+        self.tsquery.contains(" & ")
+    }
+
+    pub fn has_prefix(&self) -> bool {
+        self.tsquery.contains("':*")
     }
 
     pub fn is_satisfiable(&self) -> bool {
@@ -100,6 +116,18 @@ mod tests {
             Condition::match_lexeme(r"L'Asile\", 1).tsquery,
             r"'L''Asile\\'"
         );
+    }
+
+    #[test]
+    fn long_search_checks_its_most_common_word_on_the_rows_only() {
+        let words = (1..=6)
+            .rev()
+            .map(|count| Condition::match_lexeme(&format!("word{count}"), count));
+
+        let condition = Condition::match_all(words).unwrap();
+
+        assert!(condition.tsquery.contains("word6"));
+        assert!(!condition.index_tsquery.contains("word6"));
     }
 
     #[test]

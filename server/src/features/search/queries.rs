@@ -6,7 +6,7 @@ use diesel::{
     sql_types::{BigInt, Nullable},
 };
 use diesel_async::RunQueryDsl;
-use diesel_full_text_search::TsVectorExtensions;
+use diesel_full_text_search::{TsVectorExtensions, strip};
 
 use super::{
     conditions::Condition,
@@ -19,11 +19,11 @@ use crate::{
 };
 
 /// The GIN index finds every match before they are sorted, which is slow for a common condition.
-/// One that may match more listings than this is first tried on the next rows in order.
+/// One that may match more listings than this is tried on an ordered index first.
 const MAX_RARE_MATCH_COUNT: i64 = 1_000;
 /// The small window is a sample: without a match there, the large one would not fill a page.
 const RATING_WINDOW_SIZES: [i64; 2] = [200, 1_500];
-const DISTANCE_WINDOW_SIZE: i64 = 500;
+const DISTANCE_SAMPLE_SIZE: i64 = 300;
 
 diesel::alias!(listings as window_listings: WindowListings);
 define_sql_function!(fn coalesce(value: Nullable<BigInt>, fallback: BigInt) -> BigInt);
@@ -32,6 +32,14 @@ define_sql_function!(fn coalesce(value: Nullable<BigInt>, fallback: BigInt) -> B
 pub(super) type RatedCard = (ListingCard, i64);
 /// A card with its straight-line distance in meters.
 pub(super) type NearbyCard = (ListingCard, f64);
+
+/// The listings that a search by distance must consider.
+enum Candidates {
+    /// Few enough to sort.
+    Few(ListingPredicate),
+    /// Enough that the distance index soon fills a page.
+    Many(ListingPredicate),
+}
 
 pub(super) async fn load_cards_by_id(
     connection: &mut DatabaseConnection,
@@ -116,41 +124,52 @@ pub(super) async fn load_nearest(
             .limit(limit)
             .select((ListingCard::as_select(), distance))
     };
-    let Some(condition) = condition else {
-        return select_cards(is_listed_for_viewer(viewer))
-            .order(distance)
-            .load(connection)
-            .await;
+    let candidates = match condition {
+        Some(condition) => find_candidates(connection, viewer, condition).await?,
+        None => Candidates::Many(is_listed_for_viewer(viewer)),
     };
-
-    // As with `sort_key`, an expression keeps the planner off the distance index.
-    let unindexed_distance = abs(distance);
-    if condition.max_match_count > MAX_RARE_MATCH_COUNT {
-        let (lat, lng, id) = window_listings.fields((listings::lat, listings::lng, listings::id));
-        let window_distance = CubeDistance::new(to_earth_point(lat, lng, id), origin);
-        let window_ids = window_listings
-            .filter(
-                window_listings
-                    .field(listings::listed)
-                    .and(window_distance.gt(after_distance)),
-            )
-            .order(window_distance)
-            .limit(DISTANCE_WINDOW_SIZE)
-            .select(id);
-        let predicate =
-            is_match_without_index(viewer, condition).and(listings::id.eq_any(window_ids));
-        let cards = select_cards(Box::new(predicate))
-            .order(unindexed_distance)
-            .load(connection)
-            .await?;
-        if cards.len() as i64 == limit {
-            return Ok(cards);
+    match candidates {
+        Candidates::Many(predicate) => {
+            select_cards(predicate)
+                .order(distance)
+                .load(connection)
+                .await
+        }
+        // As with `sort_key`, an expression keeps the planner off the distance index.
+        Candidates::Few(predicate) => {
+            select_cards(predicate)
+                .order(abs(distance))
+                .load(connection)
+                .await
         }
     }
-    select_cards(is_match(viewer, condition))
-        .order(unindexed_distance)
-        .load(connection)
-        .await
+}
+
+async fn find_candidates(
+    connection: &mut DatabaseConnection,
+    viewer: &Viewer,
+    condition: &Condition,
+) -> QueryResult<Candidates> {
+    // The distance index holds hashes of whole lexemes, so it cannot look up a prefix.
+    if condition.max_match_count <= MAX_RARE_MATCH_COUNT || condition.has_prefix() {
+        return Ok(Candidates::Few(is_match(viewer, condition)));
+    }
+    // Common words may still be rare together.
+    if condition.is_conjunction() {
+        let ids: Vec<i32> = listings::table
+            .filter(is_match(viewer, condition))
+            .limit(DISTANCE_SAMPLE_SIZE)
+            .select(listings::id)
+            .load(connection)
+            .await?;
+        if (ids.len() as i64) < DISTANCE_SAMPLE_SIZE {
+            return Ok(Candidates::Few(Box::new(listings::id.eq_any(ids))));
+        }
+    }
+    let is_match = strip(listings::search_terms).matches(bind_tsquery(&condition.tsquery));
+    Ok(Candidates::Many(Box::new(
+        is_listed_for_viewer(viewer).and(is_match),
+    )))
 }
 
 /// The listing is among the next `window_size` below `before_key`.

@@ -80,6 +80,23 @@ async fn distance_sort_pages_through_filtered_listings_at_one_position() {
 }
 
 #[tokio::test]
+async fn distance_sort_finds_common_words_that_are_rare_together() {
+    let directory = TestDirectory::start_empty().await;
+    directory.set_home_city("Paris").await;
+    for name in ["Lakou Mapou", "Kafe Zanmi"] {
+        let listing_id = directory.add_listing(json!({ "name": name })).await;
+        directory.copy_listing(listing_id, COMMON_COPY_COUNT).await;
+    }
+    directory
+        .add_listing(json!({ "name": "Mapou Zanmi" }))
+        .await;
+
+    let names = directory.list_names("sort=distance&q=mapou+zanmi").await;
+
+    assert_eq!(names, ["Mapou Zanmi"]);
+}
+
+#[tokio::test]
 async fn distance_sort_requires_a_home_city() {
     let directory = TestDirectory::start_empty().await;
 
