@@ -70,6 +70,7 @@ CREATE TABLE favorites (
     PRIMARY KEY (user_id, listing_id)
 );
 CREATE INDEX favorites_listing_id_idx ON favorites (listing_id);
+CREATE INDEX favorites_user_id_idx ON favorites (user_id, created_at, listing_id);
 
 CREATE TABLE reviews (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -87,6 +88,7 @@ CREATE TABLE reviews (
     CHECK ((reply_text IS NULL) = (replied_at IS NULL))
 );
 CREATE INDEX reviews_listing_id_idx ON reviews (listing_id, created_at, id);
+CREATE INDEX reviews_author_id_idx ON reviews (author_id, created_at, id);
 
 CREATE TABLE review_star_counts (
     listing_id integer NOT NULL REFERENCES listings ON DELETE CASCADE,

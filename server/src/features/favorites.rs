@@ -41,7 +41,7 @@ async fn list_favorites(
     page_query: Query<PageQuery>,
 ) -> ApiResult<Json<Page<Listing>>> {
     let bound = page_query.get_upper_bound::<i32>()?;
-    let mut connection = state.database.get_connection().await?;
+    let mut connection = state.database.get_generic_plan_connection().await?;
     let sort_keys: Vec<(DateTime<Utc>, i32)> = favorites::table
         .inner_join(listings::table)
         .filter(

@@ -131,7 +131,7 @@ pub async fn list_own_reviews(
         .order((reviews::created_at.desc(), reviews::id.desc()))
         .limit(page_query.get_row_limit())
         .select((ReviewRow::as_select(), Option::<ListingCard>::as_select()))
-        .load(&mut state.database.get_connection().await?)
+        .load(&mut state.database.get_generic_plan_connection().await?)
         .await?;
     let page = page_query.build_page(rows, |(row, _)| (row.created_at, row.id));
     Ok(Json(page.map_items(|(row, listing)| {

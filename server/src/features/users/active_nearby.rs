@@ -70,6 +70,10 @@ pub async fn list_active_nearby(
         rows = followed_users.load(&mut connection).await?;
         bound = PageQuery::default().get_upper_bound()?;
     }
+    drop(connection);
+
+    // A custom plan underestimates the active users, and sorts them all instead of reading the index.
+    let mut connection = state.database.get_generic_plan_connection().await?;
     let other_users = build_query(bound).filter(not(is_followed));
     rows.extend(other_users.load::<ActiveUser>(&mut connection).await?);
 
