@@ -8,7 +8,6 @@ import { z } from 'zod';
 
 import { useFormSubmit, type Schemas } from '@/api';
 import {
-  Button,
   Card,
   FormField,
   FormSubmit,
