@@ -9,6 +9,4 @@ pub use models::{ContentStatus, UserRole, UserStatus};
 pub use user_summary::{UserSummary, load_user_summaries};
 pub use viewer::{AnyStatusViewer, Moderator, Viewer, load_viewer, record_activity};
 pub(crate) use visibility::select_blocked_user_ids;
-pub use visibility::{
-    are_users_blocked, is_user_visible, is_visible_to_viewer, load_blocked_user_ids,
-};
+pub use visibility::{is_user_visible, is_visible_to_viewer, load_blocked_user_ids};
