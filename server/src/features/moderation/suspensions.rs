@@ -63,7 +63,7 @@ pub async fn list_suspended_users(
         .order((users::suspended_at.desc(), users::id.desc()))
         .limit(page_query.get_row_limit())
         .select(SuspendedUser::as_select())
-        .load(&mut state.database.get_connection().await?)
+        .load(&mut state.database.get_generic_plan_connection().await?)
         .await?;
     let page = page_query.build_page(rows, |user| (user.suspended_at, user.summary.id));
     Ok(Json(page))

@@ -37,7 +37,7 @@ pub async fn list_active_nearby(
 ) -> ApiResult<Json<Page<ActiveUser>>> {
     let (bound_time, (bound_id, is_past_followed)) =
         page_query.get_upper_bound::<(Uuid, bool)>()?;
-    let mut connection = state.database.get_connection().await?;
+    let mut connection = state.database.get_generic_plan_connection().await?;
     let home_area_id: Option<i32> = users::table
         .find(viewer.user_id)
         .select(users::home_area_id)
@@ -47,7 +47,6 @@ pub async fn list_active_nearby(
     let last_active_at = users::last_active_at.assume_not_null();
     let build_query = |bound: (DateTime<Utc>, Uuid)| {
         users::table
-            .filter(users::home_area_id.eq(home_area_id))
             .filter(users::chat_visible.and(last_active_at.gt(Utc::now() - ACTIVITY_WINDOW)))
             .filter(is_user_visible(&viewer))
             .filter(users::hidden.eq(false).and(users::id.ne(viewer.user_id)))
@@ -65,16 +64,16 @@ pub async fn list_active_nearby(
     // One query that sorted by the follow would read every active member of the area.
     let mut rows: Vec<ActiveUser> = Vec::new();
     let mut bound = (bound_time, bound_id);
-    if !is_past_followed {
-        let followed_users = build_query(bound).filter(is_followed);
+    if !is_past_followed && home_area_id.is_some() {
+        // Unlike `=`, this operator uses no index, so the plan starts from the viewer's follows.
+        let is_in_area = users::home_area_id.is_not_distinct_from(home_area_id);
+        let followed_users = build_query(bound).filter(is_in_area).filter(is_followed);
         rows = followed_users.load(&mut connection).await?;
         bound = PageQuery::default().get_upper_bound()?;
     }
-    drop(connection);
-
-    // A custom plan underestimates the active users, and sorts them all instead of reading the index.
-    let mut connection = state.database.get_generic_plan_connection().await?;
-    let other_users = build_query(bound).filter(not(is_followed));
+    let other_users = build_query(bound)
+        .filter(users::home_area_id.eq(home_area_id))
+        .filter(not(is_followed));
     rows.extend(other_users.load::<ActiveUser>(&mut connection).await?);
 
     Ok(Json(page_query.build_page(rows, |user| {

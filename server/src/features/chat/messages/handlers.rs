@@ -96,8 +96,10 @@ async fn load_page_rows(
         .clamp(1, MAX_PAGE_SIZE) as usize;
     let readable_messages = select_readable_messages(membership).limit(page_size as i64 + 1);
     let page_query = match query.after {
+        // Without an upper bound, a generic plan may read the sequence index and sort the history.
         Some(revision) => readable_messages
             .filter(messages::revision.gt(revision))
+            .filter(messages::revision.lt(i64::MAX))
             .order(messages::revision),
         None => readable_messages
             .filter(messages::sequence.lt(query.before.unwrap_or(i64::MAX)))
