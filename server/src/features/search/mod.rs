@@ -1,6 +1,7 @@
 //! Finding listings: browsing, text search, filter counts and map pins.
 
 mod conditions;
+mod distance;
 mod facets;
 mod filters;
 mod handlers;

@@ -28,6 +28,10 @@ impl SearchPlan {
         Condition::match_all(terms.chain(&self.filters).cloned())
     }
 
+    pub fn count_terms(&self) -> usize {
+        self.terms.len()
+    }
+
     /// Partitions the matches, best first: every term is in the name, some are, none is.
     pub fn build_relevance_tiers(&self) -> Vec<Condition> {
         let Some(condition) = self.build_condition() else {

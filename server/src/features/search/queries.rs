@@ -6,40 +6,31 @@ use diesel::{
     sql_types::{BigInt, Nullable},
 };
 use diesel_async::RunQueryDsl;
-use diesel_full_text_search::{TsVectorExtensions, strip};
+use diesel_full_text_search::TsVectorExtensions;
 
 use super::{
     conditions::Condition,
     filters::is_listed_for_viewer,
-    sql::{CubeDistance, ListingPredicate, abs, bind_tsquery, to_earth_point, ts_match_vq},
+    sql::{ListingPredicate, bind_tsquery, ts_match_vq},
 };
 use crate::{
-    features::{access::Viewer, gazetteer::Locality, listings::ListingCard},
+    features::{access::Viewer, listings::ListingCard},
     infrastructure::{database::DatabaseConnection, schema::listings},
 };
 
 /// The GIN index finds every match before they are sorted, which is slow for a common condition.
 /// One that may match more listings than this is tried on an ordered index first.
-const MAX_RARE_MATCH_COUNT: i64 = 1_000;
-/// The small window is a sample: without a match there, the large one would not fill a page.
-const RATING_WINDOW_SIZES: [i64; 2] = [200, 1_500];
-const DISTANCE_SAMPLE_SIZE: i64 = 300;
+pub(super) const MAX_RARE_MATCH_COUNT: i64 = 1_000;
+const SAMPLE_SIZE: i64 = 200;
+const COMMON_SAMPLE_MATCH_COUNT: i64 = 2;
+/// Each window's size, and the share of the page that it must fill for the next to be worth a scan.
+const RATING_WINDOWS: [(i64, f64); 3] = [(SAMPLE_SIZE, 0.0), (1_500, 0.4), (5_000, 1.0)];
 
 diesel::alias!(listings as window_listings: WindowListings);
 define_sql_function!(fn coalesce(value: Nullable<BigInt>, fallback: BigInt) -> BigInt);
 
 /// A card with its `sort_key`.
 pub(super) type RatedCard = (ListingCard, i64);
-/// A card with its straight-line distance in meters.
-pub(super) type NearbyCard = (ListingCard, f64);
-
-/// The listings that a search by distance must consider.
-enum Candidates {
-    /// Few enough to sort.
-    Few(ListingPredicate),
-    /// Enough that the distance index soon fills a page.
-    Many(ListingPredicate),
-}
 
 pub(super) async fn load_cards_by_id(
     connection: &mut DatabaseConnection,
@@ -80,22 +71,37 @@ pub(super) async fn load_top_rated_matches(
     limit: i64,
 ) -> QueryResult<Vec<RatedCard>> {
     if condition.max_match_count > MAX_RARE_MATCH_COUNT {
-        for window_size in RATING_WINDOW_SIZES {
+        let mut cards: Vec<RatedCard> = Vec::new();
+        for (window_size, min_page_share) in RATING_WINDOWS {
             let predicate = is_match_without_index(viewer, condition)
                 .and(is_in_rating_window(before_key, window_size));
-            let cards = load_top_rated(connection, Box::new(predicate), before_key, limit).await?;
+            let start_key = cards.last().map_or(before_key, |(_, sort_key)| *sort_key);
+            let missing_count = limit - cards.len() as i64;
+            cards.extend(
+                load_top_rated(connection, Box::new(predicate), start_key, missing_count).await?,
+            );
             if cards.len() as i64 == limit {
                 return Ok(cards);
             }
-            if cards.is_empty() {
+            if cards.len() as f64 <= min_page_share * limit as f64 {
                 break;
             }
         }
     }
+    sort_by_rating(connection, is_match(viewer, condition), before_key, limit).await
+}
+
+/// Finds every listing that passes `predicate`, then sorts them.
+pub(super) async fn sort_by_rating(
+    connection: &mut DatabaseConnection,
+    predicate: ListingPredicate,
+    before_key: i64,
+    limit: i64,
+) -> QueryResult<Vec<RatedCard>> {
     // An expression has no index, which keeps the planner from reading the whole table in order.
     let unindexed_key = listings::sort_key + 0;
     listings::table
-        .filter(is_match(viewer, condition))
+        .filter(predicate)
         .filter(unindexed_key.lt(before_key))
         .order(unindexed_key.desc())
         .limit(limit)
@@ -104,72 +110,40 @@ pub(super) async fn load_top_rated_matches(
         .await
 }
 
-/// Loads the listings nearest to `origin` that are further than `after_distance`.
-pub(super) async fn load_nearest(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-    condition: Option<&Condition>,
-    origin: &Locality,
-    after_distance: f64,
-    limit: i64,
-) -> QueryResult<Vec<NearbyCard>> {
-    let origin = to_earth_point(origin.lat, origin.lng, 0);
-    let distance = CubeDistance::new(
-        to_earth_point(listings::lat, listings::lng, listings::id),
-        origin,
-    );
-    let select_cards = |predicate: ListingPredicate| {
-        listings::table
-            .filter(predicate.and(distance.gt(after_distance)))
-            .limit(limit)
-            .select((ListingCard::as_select(), distance))
-    };
-    let candidates = match condition {
-        Some(condition) => find_candidates(connection, viewer, condition).await?,
-        None => Candidates::Many(is_listed_for_viewer(viewer)),
-    };
-    match candidates {
-        Candidates::Many(predicate) => {
-            select_cards(predicate)
-                .order(distance)
-                .load(connection)
-                .await
-        }
-        // As with `sort_key`, an expression keeps the planner off the distance index.
-        Candidates::Few(predicate) => {
-            select_cards(predicate)
-                .order(abs(distance))
-                .load(connection)
-                .await
-        }
-    }
-}
-
-async fn find_candidates(
+/// Estimates from the best rated listings whether a condition matches about 1% of all, or more.
+pub(super) async fn is_common_in_sample(
     connection: &mut DatabaseConnection,
     viewer: &Viewer,
     condition: &Condition,
-) -> QueryResult<Candidates> {
-    // The distance index holds hashes of whole lexemes, so it cannot look up a prefix.
-    if condition.max_match_count <= MAX_RARE_MATCH_COUNT || condition.has_prefix() {
-        return Ok(Candidates::Few(is_match(viewer, condition)));
+) -> QueryResult<bool> {
+    let predicate =
+        is_match_without_index(viewer, condition).and(is_in_rating_window(i64::MAX, SAMPLE_SIZE));
+    let cards = load_top_rated(
+        connection,
+        Box::new(predicate),
+        i64::MAX,
+        COMMON_SAMPLE_MATCH_COUNT,
+    )
+    .await?;
+    Ok(cards.len() as i64 == COMMON_SAMPLE_MATCH_COUNT)
+}
+
+/// Returns the ids of all matches, or `None` when they are many.
+pub(super) async fn find_rare_match_ids(
+    connection: &mut DatabaseConnection,
+    viewer: &Viewer,
+    condition: &Condition,
+) -> QueryResult<Option<Vec<i32>>> {
+    if is_common_in_sample(connection, viewer, condition).await? {
+        return Ok(None);
     }
-    // Common words may still be rare together.
-    if condition.is_conjunction() {
-        let ids: Vec<i32> = listings::table
-            .filter(is_match(viewer, condition))
-            .limit(DISTANCE_SAMPLE_SIZE)
-            .select(listings::id)
-            .load(connection)
-            .await?;
-        if (ids.len() as i64) < DISTANCE_SAMPLE_SIZE {
-            return Ok(Candidates::Few(Box::new(listings::id.eq_any(ids))));
-        }
-    }
-    let is_match = strip(listings::search_terms).matches(bind_tsquery(&condition.tsquery));
-    Ok(Candidates::Many(Box::new(
-        is_listed_for_viewer(viewer).and(is_match),
-    )))
+    let ids: Vec<i32> = listings::table
+        .filter(is_match(viewer, condition))
+        .limit(MAX_RARE_MATCH_COUNT + 1)
+        .select(listings::id)
+        .load(connection)
+        .await?;
+    Ok((ids.len() as i64 <= MAX_RARE_MATCH_COUNT).then_some(ids))
 }
 
 /// The listing is among the next `window_size` below `before_key`.

@@ -6,11 +6,12 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::{
+    distance::load_nearest,
     filters::{ListingFilters, is_listed_for_viewer},
     plan::SearchPlan,
     queries::{
-        is_match_without_index, load_cards_by_id, load_nearest, load_top_rated,
-        load_top_rated_matches,
+        find_rare_match_ids, is_match_without_index, load_cards_by_id, load_top_rated,
+        load_top_rated_matches, sort_by_rating,
     },
 };
 use crate::{
@@ -23,9 +24,12 @@ use crate::{
         database::DatabaseConnection,
         error::{ApiError, ApiResult, ErrorCode},
         pagination::{Page, PageQuery},
-        schema::users,
+        schema::{listings, users},
     },
 };
+
+/// From this many terms a GIN scan is slow, so the relevance tiers of a rare search share one.
+const LONG_SEARCH_TERM_COUNT: usize = 3;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -76,6 +80,14 @@ pub(super) async fn search_by_relevance(
     page: &PageQuery,
 ) -> ApiResult<Page<ListingCard>> {
     let (first_tier_index, cursor_key) = page.decode_cursor()?.unwrap_or((0_usize, i64::MAX));
+    let match_ids = match plan.build_condition() {
+        Some(condition)
+            if plan.count_terms() >= LONG_SEARCH_TERM_COUNT && condition.is_satisfiable() =>
+        {
+            find_rare_match_ids(connection, viewer, &condition).await?
+        }
+        _ => None,
+    };
     let mut rows = Vec::new();
     for (tier_index, tier) in plan
         .build_relevance_tiers()
@@ -90,8 +102,19 @@ pub(super) async fn search_by_relevance(
             } else {
                 i64::MAX
             };
-            let cards =
-                load_top_rated_matches(connection, viewer, tier, before_key, missing_count).await?;
+            let cards = match &match_ids {
+                Some(ids) => {
+                    let predicate = listings::id
+                        .eq_any(ids.clone())
+                        .and(is_match_without_index(viewer, tier));
+                    sort_by_rating(connection, Box::new(predicate), before_key, missing_count)
+                        .await?
+                }
+                None => {
+                    load_top_rated_matches(connection, viewer, tier, before_key, missing_count)
+                        .await?
+                }
+            };
             rows.extend(
                 cards
                     .into_iter()

@@ -46,17 +46,30 @@ impl Scope {
         let may_have_more = completions.len() == MAX_COMPLETION_COUNT;
         if may_have_more && condition.max_match_count <= MAX_PREFIX_MATCH_COUNT {
             Condition::match_prefix(&self.build_lexeme(prefix))
+        } else if may_have_more {
+            self.match_entries(&remove_synonyms(completions))
         } else {
             condition
         }
     }
 }
 
-#[derive(Debug, Queryable)]
+#[derive(Clone, Debug, Queryable)]
 pub(super) struct VocabularyEntry {
     pub term: String,
     pub listing_count: i64,
     name_count: i64,
+}
+
+/// Synonyms are indexed together, so common words with equal counts name the same listings.
+fn remove_synonyms(sorted_entries: &[VocabularyEntry]) -> Vec<VocabularyEntry> {
+    let mut entries = sorted_entries.to_vec();
+    entries.dedup_by(|entry, previous| {
+        entry.listing_count > MAX_PREFIX_MATCH_COUNT
+            && entry.listing_count == previous.listing_count
+            && entry.name_count == previous.name_count
+    });
+    entries
 }
 
 /// The query for `VocabularyEntry`, which sums the rows of each term.

@@ -46,6 +46,22 @@ async fn search_pages_from_full_to_partial_to_no_name_match() {
 }
 
 #[tokio::test]
+async fn long_search_ranks_name_matches_first() {
+    let directory = TestDirectory::start_empty().await;
+    let expected_names = ["Lakou Mapou Zanmi", "Kay Mapou", "Chez Rose"];
+    for name in expected_names {
+        let fields = json!({ "name": name, "description": "lakou mapou zanmi" });
+        directory.add_listing(fields).await;
+    }
+    let other_id = directory.add_listing(json!({ "name": "Bon Gou" })).await;
+    directory.copy_listing(other_id, 200).await;
+
+    let names = directory.list_names("q=lakou+mapou+zanmi&limit=1").await;
+
+    assert_eq!(names, expected_names);
+}
+
+#[tokio::test]
 async fn search_for_a_common_word_returns_each_match_once() {
     let directory = TestDirectory::start().await;
     directory.copy_listing(1, COMMON_COPY_COUNT).await;
