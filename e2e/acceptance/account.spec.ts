@@ -1,11 +1,10 @@
 import { NEW_APPLE_IDENTITY } from '../../dev/fakes/appleIdentities';
 import { approveListing, createListing } from '../../dev/seed/directory';
-import { expect, readBody, test, type ApiUser, type TestBackend } from '../support';
+import { expect, openTab, readBody, test, type ApiUser, type TestBackend } from '../support';
 import {
   deleteAccount,
   fillCredentials,
   fillField,
-  openProfileTab,
   openSettings,
   pressButton,
   readMailedCode,
@@ -41,8 +40,8 @@ test('check 11: choosing Kreyòl relabels open screens without a restart', async
   t,
 }) => {
   const { page } = await openDevice({ user: await backend.createUser() });
-  await page.getByRole('tab', { name: 'Community' }).click();
-  await page.getByRole('tab', { name: 'Messages' }).click();
+  await openTab(page, t, 'Community');
+  await openTab(page, t, 'Messages');
   await openSettings(page, t);
 
   await page.getByRole('radio', { name: 'Kreyòl' }).click();
@@ -124,7 +123,7 @@ test('a mailed code resets the password, and the other phone is signed out', asy
 test('a mailed code confirms the address', async ({ backend, openDevice, t }) => {
   const user = await backend.createUser();
   const { page } = await openDevice({ user });
-  await openProfileTab(page, t);
+  await openTab(page, t, 'Profile');
 
   await pressButton(page, t('profile:confirmEmail.action'));
   await fillField(
@@ -169,7 +168,7 @@ test('the next user of a phone finds nothing of the previous one', async ({
     .getByRole('button', { name: t('auth:signOut.action') })
     .click();
   await submitSignIn(page, t, nextUser);
-  await openProfileTab(page, t);
+  await openTab(page, t, 'Profile');
   await pressButton(page, t('profile:favorites'));
 
   await expect(page.getByText(t('favorites:emptyTitle'))).toBeVisible();

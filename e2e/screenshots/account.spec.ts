@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { NEW_APPLE_IDENTITY } from '../../dev/fakes/appleIdentities';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, openTab, test } from '../support';
 import {
   fillCredentials,
   fillField,
-  openProfileTab,
   openSettings,
   pressButton,
   signInWithApple,
@@ -113,7 +112,7 @@ test.describe('with the seed', () => {
     for (const memberKey of ['owner', 'moderator'] as const) {
       const user = await backend.signInMember(memberKey);
       const device = await openDevice({ user });
-      await openProfileTab(device.page, t);
+      await openTab(device.page, t, 'Profile');
       await captureWithHeading(device.page, user.displayName, `profile-${memberKey}`);
     }
   });
@@ -141,7 +140,7 @@ test.describe('with the seed', () => {
     await captureWithHeading(page, t('auth:signOut.title'), 'sign-out-confirmation');
 
     await device.restart({ offline: true });
-    await openProfileTab(page, t);
+    await openTab(page, t, 'Profile');
     await captureWithHeading(page, t('profile:title'), 'profile-offline');
   });
 });

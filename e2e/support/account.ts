@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './openTab';
 import type { TestBackend } from './TestBackend';
 import type { Translate } from './translator';
 
@@ -44,11 +45,11 @@ export async function signInWithApple(page: Page, identity: { sub: string }): Pr
 }
 
 export async function openProfileTab(page: Page, t: Translate): Promise<void> {
-  await page.getByRole('tab', { name: t('navigation:tabs.Profile') }).click();
+  await openTab(page, t, 'Profile');
 }
 
 export async function openSettings(page: Page, t: Translate): Promise<void> {
-  await openProfileTab(page, t);
+  await openTab(page, t, 'Profile');
   await pressButton(page, t('settings:title'));
 }
 

@@ -5,5 +5,6 @@ export type { ApiUser } from '../../dev/seed/users';
 export { captureScreen } from './captureScreen';
 export type { Device } from './Device';
 export { type OpenDevice, test } from './fixtures';
+export { openTab } from './openTab';
 export type { TestBackend } from './TestBackend';
 export type { Translate } from './translator';
