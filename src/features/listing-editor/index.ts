@@ -1,5 +1,5 @@
 export { ListingEditor } from './components/ListingEditor';
 export { ListingStatusNotice } from './components/ListingStatusNotice';
 export { OwnListingCard } from './components/OwnListingCard';
-export { useDeleteListing } from './hooks/useDeleteListing';
+export { OwnListingMenu } from './components/OwnListingMenu';
 export { useOwnListings } from './hooks/useOwnListings';

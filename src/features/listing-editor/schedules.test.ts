@@ -1,13 +1,8 @@
 import fc from 'fast-check';
 
-import {
-  addRange,
-  addSchedule,
-  expandSchedules,
-  groupIntervals,
-  toggleDay,
-  WEEKDAYS,
-} from './schedules';
+import { ISO_WEEKDAYS } from '@/features/listings';
+
+import { addRange, addSchedule, expandSchedules, groupIntervals, toggleDay } from './schedules';
 
 const DAYTIME = { opens: '09:00', closes: '17:00' };
 const NIGHT = { opens: '18:00', closes: '02:00' };
@@ -27,7 +22,7 @@ test('days with the same intervals share one schedule', () => {
 });
 
 test('grouping and expanding preserves every interval', () => {
-  const allIntervals = WEEKDAYS.flatMap((day) =>
+  const allIntervals = ISO_WEEKDAYS.flatMap((day) =>
     [DAYTIME, NIGHT].map((range) => ({ day, ...range })),
   );
 

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/api';
+import { ISO_WEEKDAYS } from '@/features/listings';
 
 type OpeningInterval = Schemas['OpeningInterval'];
 
@@ -10,7 +11,6 @@ export interface Schedule {
   ranges: TimeRange[];
 }
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MAX_RANGES_PER_DAY = 4;
 
 const WORKDAYS = [1, 2, 3, 4, 5];
@@ -19,7 +19,7 @@ const ALL_DAY_RANGE: TimeRange = { opens: '00:00', closes: '00:00' };
 
 export function groupIntervals(intervals: OpeningInterval[]): Schedule[] {
   const schedulesByRanges = new Map<string, Schedule>();
-  for (const day of WEEKDAYS) {
+  for (const day of ISO_WEEKDAYS) {
     const ranges = intervals
       .filter((interval) => interval.day === day)
       .map(({ opens, closes }) => ({ opens, closes }))
@@ -33,14 +33,14 @@ export function groupIntervals(intervals: OpeningInterval[]): Schedule[] {
 }
 
 export function expandSchedules(schedules: Schedule[]): OpeningInterval[] {
-  return WEEKDAYS.flatMap((day) => {
+  return ISO_WEEKDAYS.flatMap((day) => {
     const ranges = schedules.find((schedule) => schedule.days.includes(day))?.ranges ?? [];
     return ranges.map((range) => ({ day, ...range }));
   });
 }
 
 export function getClosedDays(schedules: Schedule[]): number[] {
-  return WEEKDAYS.filter((day) => schedules.every((schedule) => !schedule.days.includes(day)));
+  return ISO_WEEKDAYS.filter((day) => schedules.every((schedule) => !schedule.days.includes(day)));
 }
 
 /** The first schedule covers Monday to Friday, and each later one the first closed day. */

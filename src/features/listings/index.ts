@@ -4,14 +4,17 @@ export { CATEGORIES, CATEGORY_ICONS, getPinAppearance } from './categories';
 export { ListingDetailSkeleton, MissingDetails } from './components/detail/DetailPlaceholders';
 export { ListingDetailContent } from './components/detail/ListingDetailContent';
 export { ListingDetailFrame } from './components/detail/ListingDetailFrame';
+export { FormSkeleton } from './components/FormSkeleton';
 export { ListingCard, ListingCardSkeletons } from './components/ListingCard';
 export { ListingCover } from './components/ListingCover';
-export { ListingRow } from './components/ListingRow';
+export { ListingGoneState } from './components/ListingGoneState';
+export { ListingRow, ListingRowSkeletons } from './components/ListingRow';
 export { StaleDataBanner } from './components/StaleDataBanner';
 export { shareListing } from './externalLinks';
 export { formatListingLocality } from './formatListingLocality';
 export { useListing } from './hooks/useListing';
-export { parseMinuteOfDay } from './hours/weekTime';
+export { useShareAction } from './hooks/useShareAction';
+export { ISO_WEEKDAYS, parseMinuteOfDay } from './hours/weekTime';
 export {
   isWholeListing,
   type Category,

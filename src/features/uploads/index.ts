@@ -5,4 +5,4 @@ export { UploadThumbnail } from './components/UploadThumbnail';
 export { useImageUploads, type ImageUpload, type ImageUploads } from './hooks/useImageUploads';
 export { pickImages } from './pickImages';
 export { resizeImage } from './resizeImage';
-export type { LocalFile, LocalImage, Upload } from './types';
+export type { LocalFile, LocalImage, StoredImage, Upload } from './types';

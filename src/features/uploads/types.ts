@@ -9,6 +9,15 @@ export interface LocalFile {
   mimeType: string;
 }
 
+/** An image that the server holds. */
+export interface StoredImage {
+  id: string;
+  url: string;
+  thumbnailUrl: string | null;
+  /** When the server deletes the upload. Absent once it is attached to something. */
+  expiresAtMs?: number;
+}
+
 export interface LocalImage extends LocalFile {
   width: number;
   height: number;

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
@@ -9,6 +9,7 @@ import { useReportSheetStore } from '@/features/reports/store/reportSheetStore';
 import {
   buildCurrentUser,
   buildPage,
+  createDeferred,
   failRequest,
   mockApi,
   refuseRequest,
@@ -141,6 +142,20 @@ test('the owner can edit the listing and cannot review it', async () => {
 
   expect(screen.getByRole('button', { name: 'Edit business' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Write review' })).toBeNull();
+});
+
+test('a slow deletion does not close the screen that the owner opened meanwhile', async () => {
+  const deletion = createDeferred();
+  mockApi.delete('/listings/{id}', () => deletion.promise);
+  const { user, getCurrentRoute } = await renderListing({ ownerId: buildCurrentUser().id });
+  await selectMenuItem('More options for Ti Chodyè Kitchen', 'Delete');
+  await user.press(screen.getByRole('button', { name: 'Delete business' }));
+  await user.press(screen.getByRole('button', { name: /Wilner Pierre/ }));
+
+  await act(async () => deletion.resolve(undefined));
+
+  await screen.findByText('The business is deleted.');
+  expect(getCurrentRoute()?.name).toBe('MemberProfile');
 });
 
 test('a listing that was removed is gone even though it is cached', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLoadError, isNotFoundError, queryClient, useCurrentUser } from '@/api';
-import { ErrorState, GoneState, ScrollScreen, StackHeader } from '@/components/ui';
+import { ErrorState, ScrollScreen, StackHeader } from '@/components/ui';
 import { FavoriteButton } from '@/features/favorites';
 import { ListingStatusNotice } from '@/features/listing-editor';
 import {
@@ -10,6 +10,7 @@ import {
   ListingDetailContent,
   ListingDetailFrame,
   ListingDetailSkeleton,
+  ListingGoneState,
   MissingDetails,
   StaleDataBanner,
   useListing,
@@ -33,11 +34,7 @@ export function ListingDetailScreen({ route }: ScreenProps<'ListingDetail'>): Re
   if (isGone || (loadError && !listing)) {
     return (
       <ScrollScreen header={<StackHeader title={t('detail.title')} />}>
-        {isGone ? (
-          <GoneState title={t('detail.goneTitle')} message={t('detail.goneMessage')} />
-        ) : (
-          <ErrorState error={loadError} onRetry={query.refetch} />
-        )}
+        {isGone ? <ListingGoneState /> : <ErrorState error={loadError} onRetry={query.refetch} />}
       </ScrollScreen>
     );
   }

@@ -1,70 +1,22 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Listing } from '@/features/listings';
-import type { Upload } from '@/features/uploads';
-import {
-  buildPage,
-  createDeferred,
-  failRequest,
-  mockApi,
-  refuseRequest,
-  renderScreen,
-} from '@/testing';
+import { queryClient } from '@/api';
+import { listingKeys } from '@/features/listings';
+import { restoreDrafts } from '@/lib/drafts';
+import { buildPage, failRequest, mockApi, refuseRequest, renderScreen } from '@/testing';
 import { buildListing } from '@/testing/builders/listings';
-import { buildLocality } from '@/testing/builders/localities';
-import { buildUpload, mockPickedImages } from '@/testing/builders/uploads';
+import {
+  DELMAS,
+  fillField,
+  getRequestBody,
+  pressControl,
+  renderExistingListing,
+  renderFilledForm,
+} from '@/testing/listingEditor';
 import { selectOption } from '@/testing/selectOption';
 
 import { ListingEditorScreen } from './ListingEditorScreen';
-
-const DELMAS = buildLocality({
-  localityId: 7,
-  label: 'Delmas, Haiti',
-  title: 'Delmas',
-  lat: 18.54,
-  lng: -72.3,
-});
-
-async function pressControl(name: string, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-async function addPhotos(photoCount: number) {
-  mockPickedImages(photoCount);
-  await pressControl('Add photos');
-  await pressControl('Choose from your photos');
-}
-
-async function getRequestBody(request: jest.Mock) {
-  await waitFor(() => expect(request).toHaveBeenCalled());
-  return request.mock.lastCall[0].body;
-}
-
-/** Renders the editor for a new listing and fills in the required fields. */
-async function renderFilledForm() {
-  mockApi.get('/geocode', buildPage([DELMAS]));
-  const createListing = mockApi.post('/listings', buildListing({ status: 'pending' }));
-  const result = await renderScreen(ListingEditorScreen);
-  await fillField('Business name', '  Kay Manman ');
-  await pressControl('Restaurant', 'radio');
-  await pressControl('Haitian-owned', 'radio');
-  await fillField('Address', 'Delmas 33, #12');
-  await pressControl('Delmas, Haiti');
-  return { ...result, createListing };
-}
-
-async function renderExistingListing(overrides: Partial<Listing> = {}) {
-  const listing = buildListing({ status: 'active', affiliation: 'haitian_owned', ...overrides });
-  mockApi.get('/listings/{id}', listing);
-  const updateListing = mockApi.patch('/listings/{id}', listing);
-  const result = await renderScreen(ListingEditorScreen, { params: { listingId: listing.id } });
-  await screen.findByLabelText('Business name');
-  return { ...result, updateListing };
-}
 
 describe('a new listing', () => {
   test('an empty form shows an error for each required field', async () => {
@@ -130,6 +82,7 @@ describe('a new listing', () => {
     await renderScreen(ListingEditorScreen);
 
     expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Kay Manman');
+    expect(screen.getByText(/We kept your draft/)).toBeOnTheScreen();
   });
 
   test('a saved listing leaves no draft', async () => {
@@ -150,6 +103,47 @@ describe('a new listing', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('a stored draft without a photo entry opens whole', async () => {
+    const fields = {
+      requestId: '00000000-0000-4000-8000-00000000000a',
+      name: 'Kay Manman',
+      category: 'restaurant',
+      affiliation: 'haitian_owned',
+      description: 'Fritay.',
+      address: 'Delmas 33',
+      addressHidden: true,
+      localityId: 7,
+      lat: 18.54,
+      lng: -72.3,
+      phone: '3412 3456',
+      whatsapp: '',
+      bookingUrl: '',
+      orderUrl: '',
+      inquiryUrl: '',
+    };
+    const value = {
+      ...fields,
+      localityLabel: { title: 'Delmas', subtitle: 'Haiti' },
+      hours: [],
+      byAppointment: true,
+    };
+    await AsyncStorage.setItem(
+      'user:drafts',
+      JSON.stringify({ state: { drafts: [{ key: 'listing:new', value }] }, version: 0 }),
+    );
+    await restoreDrafts();
+    const createListing = mockApi.post('/listings', buildListing());
+    await renderScreen(ListingEditorScreen);
+
+    await pressControl('Send for review');
+
+    expect(await getRequestBody(createListing)).toEqual({
+      ...fields,
+      hours: { byAppointment: true, intervals: [] },
+      photoIds: [],
+    });
   });
 });
 
@@ -202,6 +196,24 @@ describe('an existing listing', () => {
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('MyListings'));
   });
+
+  test('saving a rejected listing says that a moderator will review it', async () => {
+    await renderExistingListing({ status: 'rejected' });
+    mockApi.patch('/listings/{id}', buildListing({ status: 'pending' }));
+
+    await pressControl('Send for review again');
+
+    expect(await screen.findByText(/A moderator will review it/)).toBeOnTheScreen();
+  });
+
+  test('a deleted listing cannot be edited from the cache', async () => {
+    queryClient.setQueryData(listingKeys.detail(1), buildListing(), { updatedAt: 0 });
+    mockApi.get('/listings/{id}', refuseRequest(404, { code: 'not_found' }));
+
+    await renderScreen(ListingEditorScreen, { params: { listingId: 1 } });
+
+    expect(await screen.findByText('This business isn’t available')).toBeOnTheScreen();
+  });
 });
 
 describe('hours', () => {
@@ -240,68 +252,5 @@ describe('hours', () => {
 
     const { hours } = await getRequestBody(updateListing);
     expect(hours.intervals).toEqual([{ day: 5, opens: '00:00', closes: '00:00' }]);
-  });
-});
-
-describe('photos', () => {
-  function buildPhotos(photoCount: number): Listing['photos'] {
-    return Array.from({ length: photoCount }, (_, index) => ({
-      id: `photo-${index + 1}`,
-      url: `/files/photo-${index + 1}/full`,
-      thumbnailUrl: `/files/photo-${index + 1}/thumbnail`,
-    }));
-  }
-
-  test('the chosen cover is sent first', async () => {
-    const { updateListing } = await renderExistingListing({ photos: buildPhotos(3) });
-
-    await pressControl('Photo 3');
-    await pressControl('Make it the cover');
-    await pressControl('Save');
-
-    expect(await getRequestBody(updateListing)).toEqual({
-      photoIds: ['photo-3', 'photo-1', 'photo-2'],
-    });
-  });
-
-  test('a ninth photo cannot be added', async () => {
-    await renderExistingListing({ photos: buildPhotos(8) });
-
-    expect(screen.queryByRole('button', { name: /Add photos/ })).toBeNull();
-  });
-
-  test('saving is unavailable while a photo is being sent', async () => {
-    await renderExistingListing({ photos: [] });
-    mockApi.post('/uploads', () => createDeferred<Upload>().promise);
-
-    await addPhotos(1);
-
-    expect(await screen.findByRole('progressbar', { name: 'Sending Photo 1' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Sending photos…' })).toBeDisabled();
-  });
-
-  test('a failed photo is never dropped silently', async () => {
-    const { updateListing } = await renderExistingListing({ photos: [] });
-    mockApi.post('/uploads', failRequest('network'));
-    await addPhotos(1);
-    await screen.findByRole('button', { name: 'Photo 1 was not sent. Retry' });
-
-    await pressControl('Save');
-
-    expect(await screen.findByText(/Retry it or remove it/)).toBeOnTheScreen();
-    expect(updateListing).not.toHaveBeenCalled();
-  });
-
-  test('a failed photo can be retried', async () => {
-    const { updateListing } = await renderExistingListing({ photos: [] });
-    mockApi
-      .post('/uploads', buildUpload({ id: 'retried' }))
-      .mockReturnValueOnce(failRequest('network'));
-    await addPhotos(1);
-
-    await pressControl('Photo 1 was not sent. Retry');
-    await pressControl('Save');
-
-    expect(await getRequestBody(updateListing)).toEqual({ photoIds: ['retried'] });
   });
 });

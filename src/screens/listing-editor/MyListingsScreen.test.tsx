@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/api';
+import { listingKeys } from '@/features/listings';
 import { buildPage, failRequest, mockApi, renderScreen } from '@/testing';
 import { buildListing } from '@/testing/builders/listings';
 import { selectMenuItem } from '@/testing/selectMenuItem';
@@ -46,6 +48,18 @@ test('Retry loads the list after an error', async () => {
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('Kay Manman')).toBeOnTheScreen();
+});
+
+test('a cached list says so when its refresh fails', async () => {
+  queryClient.setQueryData(listingKeys.own, {
+    pages: [buildPage([buildListing()])],
+    pageParams: [null],
+  });
+  mockApi.get('/me/listings', failRequest('network'));
+
+  await renderScreen(MyListingsScreen);
+
+  expect(await screen.findByText(/Showing what was saved/)).toBeOnTheScreen();
 });
 
 test('a deleted listing leaves the list even when the refresh fails', async () => {

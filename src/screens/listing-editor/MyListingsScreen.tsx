@@ -2,16 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  EmptyState,
-  IconButton,
-  OfflineBanner,
-  PagedList,
-  Screen,
-  StackHeader,
-} from '@/components/ui';
+import { EmptyState, IconButton, PagedList, Screen, StackHeader } from '@/components/ui';
 import { OwnListingCard, useOwnListings } from '@/features/listing-editor';
-import { ListingCardSkeletons } from '@/features/listings';
+import { ListingCardSkeletons, StaleDataBanner } from '@/features/listings';
 import type { ScreenProps } from '@/lib/routes';
 import { spacing } from '@/theme';
 
@@ -38,7 +31,9 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>): Rea
         gap={spacing.lg}
         keyExtractor={(listing) => String(listing.id)}
         renderItem={({ item }) => <OwnListingCard listing={item} />}
-        ListHeaderComponent={<OfflineBanner style={styles.banner} />}
+        ListHeaderComponent={
+          items.length > 0 ? <StaleDataBanner query={query} style={styles.banner} /> : null
+        }
         contentContainerStyle={styles.list}
         skeleton={<ListingCardSkeletons />}
         empty={

@@ -1,10 +1,18 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Schemas } from '@/api';
-import { buildPage, failRequest, mockApi, renderScreen } from '@/testing';
+import {
+  buildPage,
+  createDeferred,
+  failRequest,
+  mockApi,
+  refuseRequest,
+  renderScreen,
+} from '@/testing';
 import { buildListing } from '@/testing/builders/listings';
 import { buildUpload } from '@/testing/builders/uploads';
+import { pressButton } from '@/testing/pressButton';
 
 import { VerificationRequestScreen } from './VerificationRequestScreen';
 
@@ -85,6 +93,34 @@ test('a retry does not upload the proof again', async () => {
 
   await screen.findByText('Your request is in review');
   expect(uploadFile).toHaveBeenCalledTimes(1);
+});
+
+test('a retry uploads an expired proof again', async () => {
+  const { uploadFile, createRequest } = await renderRequests();
+  createRequest.mockReturnValueOnce(refuseRequest(422, { code: 'upload_not_found' }));
+  await choosePdf();
+  await submitForm();
+  await screen.findByRole('alert');
+
+  await submitForm();
+
+  await screen.findByText('Your request is in review');
+  expect(uploadFile).toHaveBeenCalledTimes(2);
+});
+
+test('a proof that is discarded during its upload creates no request', async () => {
+  const { uploadFile, createRequest } = await renderRequests();
+  const upload = createDeferred<Schemas['UploadResponse']>();
+  uploadFile.mockReturnValueOnce(upload.promise);
+  await choosePdf();
+  await submitForm();
+  await screen.findByRole('progressbar');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+  await act(async () => upload.resolve(buildUpload()));
+
+  expect(createRequest).not.toHaveBeenCalled();
 });
 
 test('a file of 10 MB is refused when it is chosen', async () => {

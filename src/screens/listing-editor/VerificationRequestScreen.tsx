@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSkeletons, QueryFallback, ScrollScreen, StackHeader } from '@/components/ui';
-import { useListing } from '@/features/listings';
+import { isNotFoundError } from '@/api';
+import { QueryFallback, ScrollScreen, StackHeader } from '@/components/ui';
+import { FormSkeleton, ListingGoneState, useListing } from '@/features/listings';
 import {
   useLatestVerificationRequest,
   VerificationForm,
@@ -20,6 +21,13 @@ export function VerificationRequestScreen({
   const request = requestQuery.data;
   const header = <StackHeader title={t('title')} subtitle={listing?.name} />;
 
+  if (isNotFoundError(requestQuery.error)) {
+    return (
+      <ScrollScreen header={header}>
+        <ListingGoneState />
+      </ScrollScreen>
+    );
+  }
   if (request === null || request?.status === 'rejected') {
     return (
       <VerificationForm
@@ -34,7 +42,7 @@ export function VerificationRequestScreen({
       {request ? (
         <VerificationStatus request={request} />
       ) : (
-        <QueryFallback query={requestQuery} skeleton={<CardSkeletons count={2} />} />
+        <QueryFallback query={requestQuery} skeleton={<FormSkeleton />} />
       )}
     </ScrollScreen>
   );

@@ -1,7 +1,6 @@
 import { api, isNotFoundError, queryClient, reloadCurrentUser, updateCursorItems } from '@/api';
 import { listingKeys, type Listing } from '@/features/listings';
 
-import { OWN_LISTINGS_KEY } from '../hooks/useOwnListings';
 import { createListingPatch } from '../listingChanges';
 import type { ListingInput } from '../listingForm';
 
@@ -15,7 +14,7 @@ function refreshDependentData(): void {
 export async function saveListing(
   listing: Listing | undefined,
   input: ListingInput,
-): Promise<void> {
+): Promise<Listing> {
   const savedListing = listing
     ? await api.patch('/listings/{id}', {
         path: { id: listing.id },
@@ -24,12 +23,13 @@ export async function saveListing(
     : await api.post('/listings', { body: input });
 
   queryClient.setQueryData(listingKeys.detail(savedListing.id), savedListing);
-  updateCursorItems<Listing>(OWN_LISTINGS_KEY, (items, pageIndex) => {
+  updateCursorItems<Listing>(listingKeys.own, (items, pageIndex) => {
     if (listing) return items.map((item) => (item.id === listing.id ? savedListing : item));
     const otherItems = items.filter((item) => item.id !== savedListing.id);
     return pageIndex === 0 ? [savedListing, ...otherItems] : otherItems;
   });
   refreshDependentData();
+  return savedListing;
 }
 
 export async function deleteListing(listingId: number): Promise<void> {
@@ -39,7 +39,7 @@ export async function deleteListing(listingId: number): Promise<void> {
     // A retry after a lost response finds the listing already deleted.
     if (!isNotFoundError(error)) throw error;
   }
-  updateCursorItems<Listing>(OWN_LISTINGS_KEY, (items) =>
+  updateCursorItems<Listing>(listingKeys.own, (items) =>
     items.filter((item) => item.id !== listingId),
   );
   refreshDependentData();

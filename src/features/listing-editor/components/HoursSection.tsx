@@ -3,18 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, RowGroup, SwitchRow, Text } from '@/components/ui';
+import { ISO_WEEKDAYS } from '@/features/listings';
 import { useFormatters } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { ListingSectionProps } from '../listingForm';
-import {
-  addSchedule,
-  getClosedDays,
-  replaceItem,
-  toggleDay,
-  WEEKDAYS,
-  type Schedule,
-} from '../schedules';
+import { addSchedule, getClosedDays, replaceItem, toggleDay, type Schedule } from '../schedules';
 import { FormSection } from './FormSection';
 import { ScheduleCard } from './ScheduleCard';
 
@@ -67,7 +61,7 @@ function ScheduleList({ schedules, onChange }: ScheduleListProps): ReactElement 
           {t('hours.closedDays', { days: closedDayNames.join(', ') })}
         </Text>
       )}
-      {schedules.length < WEEKDAYS.length && (
+      {schedules.length < ISO_WEEKDAYS.length && (
         <Button
           variant="tonal"
           icon="add"

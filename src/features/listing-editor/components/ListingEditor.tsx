@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Divider, FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
+import { Banner, Button, Divider, FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 
 import { useDeleteListing } from '../hooks/useDeleteListing';
@@ -21,7 +21,7 @@ interface ListingEditorProps {
 export function ListingEditor({ initialListing }: ListingEditorProps): ReactElement {
   const { t } = useTranslation(['listingEditor', 'common']);
   const [listing] = useState(initialListing);
-  const { form, photos, submit, exitToOwnListings } = useListingEditor(listing);
+  const { form, photos, isDraftRestored, submit, exitToOwnListings } = useListingEditor(listing);
 
   function getSubmitLabel(): string {
     if (photos.isUploading) return t('sendingPhotos');
@@ -42,6 +42,7 @@ export function ListingEditor({ initialListing }: ListingEditorProps): ReactElem
       }
     >
       {listing && <ListingStatusNotice listing={listing} />}
+      {isDraftRestored && <Banner icon="document-text-outline" message={t('draftRestored')} />}
       <PhotosSection form={form} photos={photos} listingId={listing?.id} />
       <AboutSection form={form} listing={listing} />
       <Divider />

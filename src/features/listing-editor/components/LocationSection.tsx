@@ -28,7 +28,6 @@ export function LocationSection({ form }: ListingSectionProps): ReactElement {
         returnKeyType="done"
       />
       <LocalityField form={form} />
-      <PinField form={form} />
       <FormField
         control={form.control}
         name="addressHidden"
@@ -43,13 +42,17 @@ export function LocationSection({ form }: ListingSectionProps): ReactElement {
           </RowGroup>
         )}
       />
+      <PinField form={form} />
     </FormSection>
   );
 }
 
 function PinField({ form: { control, setValue } }: ListingSectionProps): ReactElement | null {
   const { t } = useTranslation('listingEditor');
-  const [localityId, lng] = useWatch({ control, name: ['localityId', 'lng'] });
+  const [localityId, lng, addressHidden] = useWatch({
+    control,
+    name: ['localityId', 'lng', 'addressHidden'],
+  });
   if (localityId === null) return null;
 
   return (
@@ -57,6 +60,7 @@ function PinField({ form: { control, setValue } }: ListingSectionProps): ReactEl
       control={control}
       name="lat"
       label={t('location.pin')}
+      hint={addressHidden ? t('location.hiddenPinHint') : undefined}
       render={({ value: lat, onChange }) => (
         <PinPicker
           key={localityId}

@@ -3,27 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Badge,
-  Button,
-  Card,
-  PopupMenu,
-  PressableScale,
-  Text,
-  type IconName,
-  type MenuAction,
-} from '@/components/ui';
-import {
-  formatListingLocality,
-  ListingCover,
-  shareListing,
-  type Listing,
-} from '@/features/listings';
+import { Badge, Button, Card, PressableScale, Text, type IconName } from '@/components/ui';
+import { formatListingLocality, ListingCover, type Listing } from '@/features/listings';
 import { canRequestVerification } from '@/features/verification';
 import { spacing, type Tone } from '@/theme';
 
-import { useDeleteListing } from '../hooks/useDeleteListing';
 import { ListingStatusNotice } from './ListingStatusNotice';
+import { OwnListingMenu } from './OwnListingMenu';
 
 const STATUS_BADGES: Record<Listing['status'], { tone: Tone; icon: IconName }> = {
   pending: { tone: 'highlight', icon: 'time' },
@@ -35,19 +21,7 @@ const STATUS_BADGES: Record<Listing['status'], { tone: Tone; icon: IconName }> =
 export function OwnListingCard({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation(['listingEditor', 'listings', 'common']);
   const navigation = useNavigation();
-  const { confirmDeletion, isDeleting } = useDeleteListing(listing);
   const { id: listingId, name, status, verified } = listing;
-  const shareAction: MenuAction = {
-    label: t('common:actions.share'),
-    icon: 'share-outline',
-    onPress: () => shareListing(listing),
-  };
-  const deleteAction: MenuAction = {
-    label: t('common:actions.delete'),
-    icon: 'trash-outline',
-    destructive: true,
-    onPress: confirmDeletion,
-  };
 
   return (
     <Card padded={false}>
@@ -92,11 +66,7 @@ export function OwnListingCard({ listing }: { listing: Listing }): ReactElement 
         </View>
       </View>
       <View style={styles.menu}>
-        <PopupMenu
-          label={t('myListings.options', { name })}
-          actions={status === 'active' ? [shareAction, deleteAction] : [deleteAction]}
-          loading={isDeleting}
-        />
+        <OwnListingMenu listing={listing} />
       </View>
     </Card>
   );

@@ -79,7 +79,7 @@ export function PhotoGrid({ photos, isPicking, onAdd }: PhotoGridProps): ReactEl
         </View>
       )}
       <ImageViewer
-        sources={photos.images.map(({ uri }) => ({ uri }))}
+        sources={photos.images.map(({ fullSizeUri }) => ({ uri: fullSizeUri }))}
         index={viewerIndex}
         onClose={() => setViewerIndex(null)}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, Checkbox, IconButton, PressableScale, Text } from '@/components/ui';
+import { ISO_WEEKDAYS } from '@/features/listings';
 import { useFormatters } from '@/i18n';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
@@ -12,7 +13,6 @@ import {
   MAX_RANGES_PER_DAY,
   replaceItem,
   setOpenAllDay,
-  WEEKDAYS,
   type Schedule,
   type TimeRange,
 } from '../schedules';
@@ -43,7 +43,7 @@ export function ScheduleCard({
   return (
     <Card style={styles.card}>
       <View style={styles.days}>
-        {WEEKDAYS.map((day) => (
+        {ISO_WEEKDAYS.map((day) => (
           <DayToggle key={day} day={day} checked={days.includes(day)} onToggle={onToggleDay} />
         ))}
       </View>

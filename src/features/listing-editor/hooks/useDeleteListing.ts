@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api';
-import { requestConfirmation, showToast } from '@/components/ui';
+import { confirmAndRun, showToast } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 
 import { deleteListing } from '../api/listingMutations';
@@ -14,23 +13,21 @@ interface ListingDeletion {
 
 export function useDeleteListing(listing: Listing, onDeleted?: () => void): ListingDeletion {
   const { t } = useTranslation('listingEditor');
-  const { mutate, isPending } = useMutation({
-    mutationFn: deleteListing,
-    onSuccess: () => {
-      showToast({ tone: 'success', message: t('deletion.done') });
-      onDeleted?.();
-    },
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
-  });
+  const { mutateAsync, isPending } = useMutation({ mutationFn: deleteListing });
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('deletion.title', { name: listing.name }),
-      message: t('deletion.message'),
-      confirmLabel: t('deletion.confirm'),
-      destructive: true,
-    });
-    if (isConfirmed) mutate(listing.id);
+    const isDeleted = await confirmAndRun(
+      {
+        title: t('deletion.title'),
+        message: t('deletion.message', { name: listing.name }),
+        confirmLabel: t('deletion.confirm'),
+        destructive: true,
+      },
+      () => mutateAsync(listing.id),
+    );
+    if (!isDeleted) return;
+    showToast({ tone: 'success', message: t('deletion.done') });
+    onDeleted?.();
   }
 
   return { confirmDeletion, isDeleting: isPending };

@@ -9,10 +9,9 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '@/api';
+import { hasErrorCode, useFormSubmit } from '@/api';
 import { requestConfirmation, showToast, useDiscardConfirmation } from '@/components/ui';
 import type { Listing } from '@/features/listings';
-import { useImageUploads, type ImageUploads } from '@/features/uploads';
 import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
 
 import { saveListing } from '../api/listingMutations';
@@ -24,10 +23,12 @@ import {
   type ListingFormValues,
   type ListingInput,
 } from '../listingForm';
+import { useListingPhotos, type ListingPhotos } from './useListingPhotos';
 
 interface ListingEditorState {
   form: ListingForm;
-  photos: ImageUploads;
+  photos: ListingPhotos;
+  isDraftRestored: boolean;
   submit: () => Promise<void>;
   exitToOwnListings: () => void;
 }
@@ -47,16 +48,24 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
   });
   useFormDraft(draftKey, form);
 
-  const photos = useImageUploads({
-    purpose: 'listing_photo',
-    initialImages: listing?.photos,
-  });
+  const photoDraftKey = `${draftKey}:photos`;
+  const photos = useListingPhotos(photoDraftKey, listing?.photos ?? []);
+  const [isDraftRestored] = useState(
+    () =>
+      photos.isDirty ||
+      JSON.stringify({ ...defaultValues, ...draft }) !== JSON.stringify(defaultValues),
+  );
+
+  function clearDrafts(): void {
+    clearDraft(draftKey);
+    clearDraft(photoDraftKey);
+  }
 
   const hasUnsavedChanges = form.formState.isDirty || photos.isDirty;
-  const allowLeaving = useDiscardConfirmation(hasUnsavedChanges, () => clearDraft(draftKey));
+  const allowLeaving = useDiscardConfirmation(hasUnsavedChanges, clearDrafts);
 
   function exitEditor(action: NavigationAction): void {
-    clearDraft(draftKey);
+    clearDrafts();
     allowLeaving();
     // The user may have left during a slow request.
     if (navigation.isFocused()) navigation.dispatch(action);
@@ -83,12 +92,19 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
       return;
     }
     if (!(await confirmWarnings(input))) return;
-    await saveListing(listing, { ...input, photoIds: photos.uploadIds });
-    showToast({ tone: 'success', message: listing ? t('saved') : t('submitted') });
+    try {
+      const photoIds = photos.storedImages.map(({ id }) => id);
+      const { status } = await saveListing(listing, { ...input, photoIds });
+      const isSubmitted = status === 'pending' && listing?.status !== 'pending';
+      showToast({ tone: 'success', message: t(isSubmitted ? 'submitted' : 'saved') });
+    } catch (error) {
+      if (hasErrorCode(error, 'upload_not_found')) photos.removeExpiredImages();
+      throw error;
+    }
     if (listing) exitEditor(CommonActions.goBack());
     else exitToOwnListings();
   }
 
   const submit = useFormSubmit(form, submitInput);
-  return { form, photos, submit, exitToOwnListings };
+  return { form, photos, isDraftRestored, submit, exitToOwnListings };
 }

@@ -4,11 +4,9 @@ import { useCallback } from 'react';
 import { api, useCursorQuery, type CursorPage, type CursorQuery } from '@/api';
 import { listingKeys, type Listing } from '@/features/listings';
 
-export const OWN_LISTINGS_KEY = [...listingKeys.all, 'own'];
-
 export function useOwnListings(): CursorQuery<CursorPage<Listing>> {
   const listings = useCursorQuery({
-    queryKey: OWN_LISTINGS_KEY,
+    queryKey: listingKeys.own,
     fetchPage: ({ cursor, signal }) => api.get('/me/listings', { query: { cursor }, signal }),
     meta: { persist: 'cache' },
   });

@@ -3,5 +3,6 @@ export const listingKeys = {
   all: ['listings'] as const,
   /** The prefix of every paged query whose items are listing summaries. */
   lists: ['listings', 'list'] as const,
+  own: ['listings', 'own'] as const,
   detail: (listingId: number) => ['listings', 'detail', listingId] as const,
 };

@@ -3,13 +3,23 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, PressableScale, Text, type IconName } from '@/components/ui';
+import {
+  Card,
+  Icon,
+  PressableScale,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { radii, spacing, useIsLargeText, type ColorName } from '@/theme';
 
 import { useListingTexts } from '../hooks/useListingTexts';
 import type { ListingSummary } from '../types';
 import { ListingCover } from './ListingCover';
 import { OpeningText } from './OpeningText';
+
+const SKELETON_COUNT = 4;
 
 interface ListingRowProps {
   listing: ListingSummary;
@@ -64,6 +74,25 @@ export function ListingRow({
   );
 }
 
+export function ListingRowSkeletons(): ReactElement {
+  return (
+    <SkeletonGroup style={styles.skeletons}>
+      {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+        <Card key={index} padded={false} style={styles.container}>
+          <View style={styles.row}>
+            <Skeleton style={styles.cover} />
+            <View style={[styles.texts, styles.skeletons]}>
+              <Skeleton width="60%" height={14} />
+              <Skeleton width="85%" height={12} />
+              <Skeleton width="45%" height={12} />
+            </View>
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 function Figure({
   icon,
   color,
@@ -94,5 +123,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  skeletons: { gap: spacing.md },
   trailing: { marginLeft: -spacing.md, padding: spacing.xs },
 });

@@ -1,5 +1,6 @@
 export const MINUTES_PER_DAY = 24 * 60;
 export const MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY;
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const WEEKDAY_ABBREVIATIONS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 

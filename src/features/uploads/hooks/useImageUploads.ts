@@ -1,17 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { getErrorMessage, resolveFileUrl } from '@/api';
 
 import { uploadFile } from '../api/uploadFile';
-import type { LocalImage, UploadPurpose } from '../types';
+import type { LocalImage, StoredImage, UploadPurpose } from '../types';
+
+const UNATTACHED_UPLOAD_LIFETIME_MS = 24 * 60 * 60_000;
 
 export interface ImageUpload {
   key: string;
+  /** The thumbnail, or the local file. */
   uri: string;
+  fullSizeUri: string;
   status: 'uploading' | 'uploaded' | 'failed';
   /** The sent fraction, from 0 to 1. */
   progress: number;
-  uploadId?: string;
+  /** Present while `status` is "uploaded". */
+  storedImage?: StoredImage;
   /** The message for the user while `status` is "failed". */
   error?: string;
   /** Absent for an image that was already on the server. */
@@ -20,42 +25,40 @@ export interface ImageUpload {
 
 export interface ImageUploads {
   images: ImageUpload[];
-  uploadIds: string[];
+  storedImages: StoredImage[];
   isUploading: boolean;
   hasFailure: boolean;
-  /** Whether the list differs from `initialImages`. */
-  isDirty: boolean;
   addImages: (files: LocalImage[]) => void;
   retryImage: (key: string) => void;
   removeImage: (key: string) => void;
   moveImageToFront: (key: string) => void;
 }
 
-interface StoredImage {
-  id: string;
-  url: string;
-}
-
-interface ImageUploadsOptions {
-  purpose: UploadPurpose;
-  initialImages?: StoredImage[];
-}
-
-function convertStoredImage({ id, url }: StoredImage): ImageUpload {
-  return { key: id, uri: resolveFileUrl(url), status: 'uploaded', progress: 1, uploadId: id };
+function convertStoredImage(storedImage: StoredImage): ImageUpload {
+  const { id, url, thumbnailUrl } = storedImage;
+  return {
+    key: id,
+    uri: resolveFileUrl(thumbnailUrl ?? url),
+    fullSizeUri: resolveFileUrl(url),
+    status: 'uploaded',
+    progress: 1,
+    storedImage,
+  };
 }
 
 function convertLocalImage(file: LocalImage): ImageUpload {
-  return { key: file.uri, uri: file.uri, status: 'uploading', progress: 0, file };
+  const { uri } = file;
+  return { key: uri, uri, fullSizeUri: uri, status: 'uploading', progress: 0, file };
 }
 
-/** An ordered list of images, each of which starts uploading when it is added. */
-export function useImageUploads({
-  purpose,
-  initialImages = [],
-}: ImageUploadsOptions): ImageUploads {
+/** An ordered list of images, each of which is queued for upload when it is added. */
+export function useImageUploads(
+  purpose: UploadPurpose,
+  initialImages: readonly StoredImage[],
+): ImageUploads {
   const [images, setImages] = useState(() => initialImages.map(convertStoredImage));
   const [controllersByKey] = useState(() => new Map<string, AbortController>());
+  const queueRef = useRef(Promise.resolve());
 
   useEffect(
     () => () => controllersByKey.forEach((controller) => controller.abort()),
@@ -68,20 +71,27 @@ export function useImageUploads({
     );
   }
 
-  async function startUpload({ key, file }: ImageUpload): Promise<void> {
+  async function sendImage(key: string, file: LocalImage, signal: AbortSignal): Promise<void> {
+    const expiresAtMs = Date.now() + UNATTACHED_UPLOAD_LIFETIME_MS;
+    try {
+      const { id, url, thumbnailUrl } = await uploadFile(file, purpose, {
+        signal,
+        onProgress: (progress) => updateImage(key, { progress }),
+      });
+      const storedImage = { id, url, thumbnailUrl, expiresAtMs };
+      updateImage(key, { status: 'uploaded', progress: 1, storedImage });
+    } catch (error) {
+      updateImage(key, { status: 'failed', error: getErrorMessage(error) });
+    }
+  }
+
+  // Parallel uploads would share a slow connection, and all reach the timeout together.
+  function enqueueUpload({ key, file }: ImageUpload): void {
     if (!file) return;
     const controller = new AbortController();
     controllersByKey.set(key, controller);
     updateImage(key, { status: 'uploading', progress: 0, error: undefined });
-    try {
-      const upload = await uploadFile(file, purpose, {
-        signal: controller.signal,
-        onProgress: (progress) => updateImage(key, { progress }),
-      });
-      updateImage(key, { status: 'uploaded', progress: 1, uploadId: upload.id });
-    } catch (error) {
-      updateImage(key, { status: 'failed', error: getErrorMessage(error) });
-    }
+    queueRef.current = queueRef.current.then(() => sendImage(key, file, controller.signal));
   }
 
   function removeImage(key: string): void {
@@ -92,12 +102,12 @@ export function useImageUploads({
   function addImages(files: LocalImage[]): void {
     const addedImages = files.map(convertLocalImage);
     setImages((current) => [...current, ...addedImages]);
-    addedImages.forEach((image) => void startUpload(image));
+    addedImages.forEach(enqueueUpload);
   }
 
   function retryImage(key: string): void {
     const failedImage = images.find((image) => image.key === key && image.status === 'failed');
-    if (failedImage) void startUpload(failedImage);
+    if (failedImage) enqueueUpload(failedImage);
   }
 
   function moveImageToFront(key: string): void {
@@ -109,10 +119,9 @@ export function useImageUploads({
 
   return {
     images,
-    uploadIds: images.flatMap((image) => image.uploadId ?? []),
+    storedImages: images.flatMap((image) => image.storedImage ?? []),
     isUploading: images.some((image) => image.status === 'uploading'),
     hasFailure: images.some((image) => image.status === 'failed'),
-    isDirty: images.map(({ key }) => key).join() !== initialImages.map(({ id }) => id).join(),
     addImages,
     retryImage,
     removeImage,

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -36,12 +36,20 @@ export function useVerificationForm(listingId: number): VerificationFormState {
   });
   const [uploadProgress, setUploadProgress] = useState(0);
   const [uploadedProof, setUploadedProof] = useState<{ uri: string; id: string }>();
+  const uploadControllerRef = useRef<AbortController>(null);
   useDiscardConfirmation(form.formState.isDirty);
+
+  // A proof that the owner discards during its upload must not reach the moderators.
+  useEffect(() => () => uploadControllerRef.current?.abort(), []);
 
   async function uploadProof(proof: LocalFile): Promise<string> {
     if (uploadedProof?.uri === proof.uri) return uploadedProof.id;
     setUploadProgress(0);
-    const { id } = await uploadFile(proof, 'proof_document', { onProgress: setUploadProgress });
+    uploadControllerRef.current = new AbortController();
+    const { id } = await uploadFile(proof, 'proof_document', {
+      signal: uploadControllerRef.current.signal,
+      onProgress: setUploadProgress,
+    });
     setUploadedProof({ uri: proof.uri, id });
     return id;
   }
@@ -56,6 +64,7 @@ export function useVerificationForm(listingId: number): VerificationFormState {
       });
       queryClient.setQueryData(queryKey, request);
     } catch (error) {
+      if (hasErrorCode(error, 'upload_not_found')) setUploadedProof(undefined);
       if (!hasErrorCode(error, 'verification_pending')) throw error;
       // An earlier attempt whose response was lost has created the request.
       await queryClient.invalidateQueries({ queryKey });

@@ -6,6 +6,7 @@ export const listingEditor = {
   sendingPhotos: 'Sending photos…',
   submitted: 'Sent! A moderator will review it.',
   saved: 'Your changes are saved.',
+  draftRestored: 'We kept your draft. It hasn’t been sent yet.',
   photos: {
     add: 'Add photos',
     emptyHint: 'Up to {{limit}} photos. Without one, members see a pattern.',
@@ -15,6 +16,9 @@ export const listingEditor = {
     makeCover: 'Make it the cover',
     view: 'View full size',
     failed: 'A photo was not sent. Retry it or remove it.',
+    missing_one: 'One photo is missing: a draft keeps only sent photos, for one day. Add it again.',
+    missing_other:
+      '{{count}} photos are missing: a draft keeps only sent photos, for one day. Add them again.',
   },
   about: {
     title: 'Your business',
@@ -41,6 +45,7 @@ export const listingEditor = {
     chooseNearestTown: 'Find the nearest town',
     changeLocality: '{{locality}} is chosen. Change',
     pin: 'Pin on the map',
+    hiddenPinHint: 'Members see the center of your city or neighborhood, never this pin.',
     hideAddress: 'Hide my street address',
     hideAddressHint: 'For a business at home. Members see only your city or neighborhood.',
   },
@@ -110,8 +115,8 @@ export const listingEditor = {
     rejectionReason: 'Moderator’s reason:',
   },
   deletion: {
-    title: 'Delete {{name}}?',
-    message: 'Its photos and reviews are deleted with it. This cannot be undone.',
+    title: 'Delete this business?',
+    message: '{{name}} will be deleted with its photos and reviews. This cannot be undone.',
     confirm: 'Delete business',
     done: 'The business is deleted.',
   },

@@ -8,6 +8,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   sendingPhotos: 'Envoi des photos…',
   submitted: 'Envoyé ! Un modérateur va l’examiner.',
   saved: 'Vos modifications sont enregistrées.',
+  draftRestored: 'Votre brouillon a été conservé. Il n’a pas encore été envoyé.',
   photos: {
     add: 'Ajouter des photos',
     emptyHint: 'Jusqu’à {{limit}} photos. Sans photo, les membres voient un motif.',
@@ -17,6 +18,10 @@ export const listingEditor: Translation<'listingEditor'> = {
     makeCover: 'Mettre en couverture',
     view: 'Voir en grand',
     failed: 'Une photo n’a pas été envoyée. Réessayez ou retirez-la.',
+    missing_one:
+      'Il manque une photo : un brouillon ne garde que les photos envoyées, pendant un jour. Ajoutez-la de nouveau.',
+    missing_other:
+      'Il manque {{count}} photos : un brouillon ne garde que les photos envoyées, pendant un jour. Ajoutez-les de nouveau.',
   },
   about: {
     title: 'Votre entreprise',
@@ -35,7 +40,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   },
   location: {
     title: 'Emplacement',
-    description: 'Pour que les membres proches vous trouvent.',
+    description: 'Pour que les membres des environs vous trouvent.',
     address: 'Adresse',
     addressPlaceholder: 'Delmas 33, #12, près de l’église',
     locality: 'Ville ou quartier',
@@ -43,6 +48,8 @@ export const listingEditor: Translation<'listingEditor'> = {
     chooseNearestTown: 'Chercher la ville la plus proche',
     changeLocality: 'Lieu choisi : {{locality}}. Modifier',
     pin: 'Repère sur la carte',
+    hiddenPinHint:
+      'Les membres voient le centre de votre ville ou de votre quartier, jamais ce repère.',
     hideAddress: 'Masquer mon adresse',
     hideAddressHint:
       'Pour une activité à domicile. Les membres ne voient que votre ville ou votre quartier.',
@@ -113,8 +120,8 @@ export const listingEditor: Translation<'listingEditor'> = {
     rejectionReason: 'Motif du refus :',
   },
   deletion: {
-    title: 'Supprimer {{name}} ?',
-    message: 'Ses photos et ses avis seront supprimés aussi. Cette action est définitive.',
+    title: 'Supprimer cette entreprise ?',
+    message: 'La fiche « {{name}} », ses photos et ses avis seront supprimés définitivement.',
     confirm: 'Supprimer l’entreprise',
     done: 'L’entreprise est supprimée.',
   },

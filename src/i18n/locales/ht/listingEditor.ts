@@ -8,6 +8,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   sendingPhotos: 'N ap voye foto yo…',
   submitted: 'Li ale! Yon moderatè pral egzamine l.',
   saved: 'Chanjman ou yo anrejistre.',
+  draftRestored: 'Nou te sere bouyon ou a. Ou poko voye l.',
   photos: {
     add: 'Ajoute foto',
     emptyHint: 'Jiska {{limit}} foto. Si pa gen foto, manm yo ap wè yon desen.',
@@ -17,6 +18,10 @@ export const listingEditor: Translation<'listingEditor'> = {
     makeCover: 'Mete l sou kouvèti a',
     view: 'Gade l an gwo',
     failed: 'Gen yon foto ki pa t ale. Eseye ankò oswa retire l.',
+    missing_one:
+      'Manke yon foto: yon bouyon kenbe sèlman foto ki fin ale, pou yon jou. Ajoute l ankò.',
+    missing_other:
+      'Manke {{count}} foto: yon bouyon kenbe sèlman foto ki fin ale, pou yon jou. Ajoute yo ankò.',
   },
   about: {
     title: 'Biznis ou',
@@ -43,6 +48,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     chooseNearestTown: 'Chèche vil ki pi pre a',
     changeLocality: 'Ou chwazi {{locality}}. Chanje l',
     pin: 'Pwen sou kat la',
+    hiddenPinHint: 'Manm yo p ap janm wè pwen sa a. Y ap wè mitan vil ou oswa katye ou.',
     hideAddress: 'Kache adrès mwen',
     hideAddressHint: 'Pou yon biznis lakay ou. Manm yo ap wè vil ou oswa katye ou sèlman.',
   },
@@ -54,7 +60,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     removeSchedule: 'Retire orè sa a',
     opens: 'Louvri a',
     closes: 'Fèmen a',
-    closesNextDay: 'Li fèmen nan demen.',
+    closesNextDay: 'Li fèmen nan landemen.',
     addRange: 'Relouvri apre yon poz',
     removeRange: 'Retire lè sa yo',
     allDay: 'Louvri 24 sou 24',
@@ -108,12 +114,12 @@ export const listingEditor: Translation<'listingEditor'> = {
   notices: {
     pending: 'Se ou sèl ki ka wè l jiskaske yon moderatè apwouve l. N ap voye yon imèl ba ou.',
     hidden:
-      'Li pa parèt nan anyè a akoz rapò oswa desizyon yon moderatè. Modifye l p ap fè l parèt ankò.',
+      'Li pa parèt nan anyè a akoz rapò oswa desizyon yon moderatè. Menm si ou modifye l, l ap rete kache.',
     rejectionReason: 'Rezon moderatè a:',
   },
   deletion: {
-    title: 'Ou vle efase {{name}}?',
-    message: 'Foto ak evalyasyon li yo ap efase tou. Ou p ap ka defèt sa.',
+    title: 'Ou vle efase biznis sa a?',
+    message: 'N ap efase {{name}} ansanm ak foto ak evalyasyon li yo. Ou p ap ka defèt sa.',
     confirm: 'Efase biznis la',
     done: 'Biznis la efase.',
   },

@@ -2,28 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PopupMenu, type ButtonProps, type MenuAction } from '@/components/ui';
-import { useDeleteListing } from '@/features/listing-editor';
+import type { ButtonProps } from '@/components/ui';
+import { OwnListingMenu } from '@/features/listing-editor';
 import type { Listing } from '@/features/listings';
 import { canRequestVerification } from '@/features/verification';
 
 import { ButtonRow } from './ButtonRow';
-import { useShareAction } from './useShareAction';
 
 export function OwnerMenu({ listing }: { listing: Listing }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const shareAction = useShareAction(listing);
-  const { confirmDeletion } = useDeleteListing(listing, navigation.goBack);
-  const deleteAction: MenuAction = {
-    label: t('actions.delete'),
-    icon: 'trash-outline',
-    destructive: true,
-    onPress: confirmDeletion,
-  };
+  // The user may have left during a slow request.
   return (
-    <PopupMenu
-      actions={listing.status === 'active' ? [shareAction, deleteAction] : [deleteAction]}
+    <OwnListingMenu
+      listing={listing}
+      onDeleted={() => navigation.isFocused() && navigation.goBack()}
     />
   );
 }

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PopupMenu, type ButtonProps, type MenuAction } from '@/components/ui';
 import { useStartDirectChat } from '@/features/chat';
-import type { Listing } from '@/features/listings';
+import { useShareAction, type Listing } from '@/features/listings';
 import { openReportSheet } from '@/features/reports';
 import { useOwnReview } from '@/features/reviews';
 
 import { ButtonRow } from './ButtonRow';
-import { useShareAction } from './useShareAction';
 
 export function VisitorMenu({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation();

@@ -7,10 +7,13 @@ import { useFormatters } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
-import { getIsoWeekday, getMinuteOfWeek, parseMinuteOfDay } from '../../hours/weekTime';
+import {
+  getIsoWeekday,
+  getMinuteOfWeek,
+  ISO_WEEKDAYS,
+  parseMinuteOfDay,
+} from '../../hours/weekTime';
 import type { Hours } from '../../types';
-
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface WeekScheduleProps {
   hours: Hours;

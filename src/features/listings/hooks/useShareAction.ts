@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '@/components/ui';
-import { shareListing, type Listing } from '@/features/listings';
+
+import { shareListing } from '../externalLinks';
+import type { Listing } from '../types';
 
 export function useShareAction(listing: Listing): MenuAction {
   const { t } = useTranslation();

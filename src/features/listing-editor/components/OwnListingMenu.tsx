@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PopupMenu, type MenuAction } from '@/components/ui';
+import { useShareAction, type Listing } from '@/features/listings';
+
+import { useDeleteListing } from '../hooks/useDeleteListing';
+
+interface OwnListingMenuProps {
+  listing: Listing;
+  onDeleted?: () => void;
+}
+
+export function OwnListingMenu({ listing, onDeleted }: OwnListingMenuProps): ReactElement {
+  const { t } = useTranslation(['listingEditor', 'common']);
+  const { confirmDeletion, isDeleting } = useDeleteListing(listing, onDeleted);
+  const shareAction = useShareAction(listing);
+  const deleteAction: MenuAction = {
+    label: t('common:actions.delete'),
+    icon: 'trash-outline',
+    destructive: true,
+    onPress: confirmDeletion,
+  };
+
+  return (
+    <PopupMenu
+      label={t('myListings.options', { name: listing.name })}
+      actions={listing.status === 'active' ? [shareAction, deleteAction] : [deleteAction]}
+      loading={isDeleting}
+    />
+  );
+}
