@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentUser } from '@/api';
+import { isNotFoundError, useCurrentUser } from '@/api';
 import {
   Button,
   CardSkeletons,
-  OfflineBanner,
   PagedList,
   Screen,
+  ScrollScreen,
   StackHeader,
 } from '@/components/ui';
-import { useListing } from '@/features/listings';
+import { ListingGoneState, StaleDataBanner, useListing } from '@/features/listings';
 import {
   RatingSummary,
   ReviewCard,
@@ -32,10 +32,18 @@ export function ListingReviewsScreen({
   const isListingOwner = useCurrentUser().id === listing?.ownerId;
   const ownReview = useOwnReview(listingId);
   const { query } = useReviews(listingId);
+  const header = <StackHeader title={t('title')} subtitle={listing?.name} />;
 
+  if (isNotFoundError(query.error)) {
+    return (
+      <ScrollScreen header={header}>
+        <ListingGoneState />
+      </ScrollScreen>
+    );
+  }
   return (
     <Screen
-      header={<StackHeader title={t('title')} subtitle={listing?.name} />}
+      header={header}
       footer={
         !isListingOwner && (
           <Button
@@ -53,12 +61,12 @@ export function ListingReviewsScreen({
         renderItem={({ item }) => <ReviewCard review={item} isListingOwner={isListingOwner} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <OfflineBanner />
+            {query.data && <StaleDataBanner query={query} />}
             <RatingSummary listingId={listingId} />
           </View>
         }
         skeleton={<CardSkeletons />}
-        empty={<ReviewsEmptyState isListingOwner={isListingOwner} />}
+        empty={<ReviewsEmptyState listing={listing} />}
       />
     </Screen>
   );

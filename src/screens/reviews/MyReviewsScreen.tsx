@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { CardSkeletons, EmptyState, PagedList, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, PagedList, Screen, StackHeader } from '@/components/ui';
+import { ListingRowSkeletons, StaleDataBanner } from '@/features/listings';
 import { OwnReviewCard, useOwnReviews } from '@/features/reviews';
 import type { ScreenProps } from '@/lib/routes';
 import { spacing } from '@/theme';
 
 export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): ReactElement {
   const { t } = useTranslation('reviews');
-  const { query } = useOwnReviews();
+  const { query, items } = useOwnReviews();
 
   return (
     <Screen header={<StackHeader title={t('own.title')} />}>
@@ -17,7 +19,11 @@ export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): React
         gap={spacing.md}
         keyExtractor={(review) => review.id}
         renderItem={({ item }) => <OwnReviewCard review={item} />}
-        skeleton={<CardSkeletons />}
+        ListHeaderComponent={
+          items.length > 0 ? <StaleDataBanner query={query} style={styles.banner} /> : null
+        }
+        contentContainerStyle={styles.list}
+        skeleton={<ListingRowSkeletons />}
         empty={
           <EmptyState
             icon="star-outline"
@@ -33,3 +39,8 @@ export function MyReviewsScreen({ navigation }: ScreenProps<'MyReviews'>): React
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.sm },
+  banner: { marginBottom: spacing.md },
+});

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSkeletons, ScrollScreen, StackHeader } from '@/components/ui';
-import { useListing } from '@/features/listings';
+import { isNotFoundError } from '@/api';
+import { ScrollScreen, StackHeader } from '@/components/ui';
+import { FormSkeleton, ListingGoneState, useListing } from '@/features/listings';
 import { ReviewForm, useReviewSummary } from '@/features/reviews';
 import type { ScreenProps } from '@/lib/routes';
 
@@ -20,11 +21,18 @@ export function ReviewFormScreen({ route }: ScreenProps<'ReviewForm'>): ReactEle
     />
   );
 
+  if (isNotFoundError(summaryQuery.error)) {
+    return (
+      <ScrollScreen header={header}>
+        <ListingGoneState />
+      </ScrollScreen>
+    );
+  }
   // Offline or after a failure the form opens anyway, so that a draft can be written.
   if (summaryQuery.isLoading && summaryQuery.failureCount === 0) {
     return (
       <ScrollScreen header={header}>
-        <CardSkeletons count={2} />
+        <FormSkeleton />
       </ScrollScreen>
     );
   }

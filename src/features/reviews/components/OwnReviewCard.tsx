@@ -15,6 +15,7 @@ export function OwnReviewCard({ review }: { review: Schemas['OwnReview'] }): Rea
   const { t } = useTranslation('reviews');
   const { formatDate } = useFormatters();
   const actions = useReviewActions(review);
+  const name = review.listing?.name;
 
   return (
     <Card padded={false}>
@@ -31,8 +32,15 @@ export function OwnReviewCard({ review }: { review: Schemas['OwnReview'] }): Rea
         <Text variant="caption" color="foregroundSecondary" style={styles.date}>
           {formatDate(review.createdAt)}
         </Text>
-        {review.listing && <IconButton {...actions.edit} variant="plain" />}
-        <IconButton {...actions.delete} variant="plain" color="error" />
+        {name ? (
+          <IconButton {...actions.edit} label={t('own.edit', { name })} variant="plain" />
+        ) : null}
+        <IconButton
+          {...actions.delete}
+          label={name ? t('own.delete', { name }) : t('delete.action')}
+          variant="plain"
+          color="error"
+        />
       </View>
     </Card>
   );

@@ -39,6 +39,7 @@ export function ReplyForm({ review, onSaved }: ReplyFormProps): ReactElement {
         {review.text}
       </Text>
       <FormTextField
+        autoFocus
         multiline
         control={form.control}
         name="text"

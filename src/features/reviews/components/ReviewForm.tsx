@@ -1,31 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { useFormSubmit, type Schemas } from '@/api';
 import {
-  Card,
+  Banner,
+  Button,
   FormField,
   FormSubmit,
   FormTextField,
   ScrollScreen,
   showToast,
-  StarInput,
-  Text,
 } from '@/components/ui';
+import { HiddenBadge } from '@/features/users';
 import { i18n } from '@/i18n';
-import { getDraft, useFormDraft } from '@/lib/drafts';
+import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
 import { createTextSchema } from '@/lib/validation';
-import { spacing } from '@/theme';
 
 import { getReviewDraftKey, saveReview } from '../api/reviewRequests';
+import { useReviewActions } from '../hooks/useReviewActions';
+import { StarCard } from './StarCard';
 
 const MAX_TEXT_LENGTH = 1000;
-const STAR_MEANINGS = ['none', 'bad', 'poor', 'fair', 'good', 'excellent'] as const;
 
 const reviewSchema = z.object({
   stars: z.number().min(1, { error: () => i18n.t('reviews:form.starsRequired') }),
@@ -43,22 +42,45 @@ export function ReviewForm({ listingId, ownReview, header }: ReviewFormProps): R
   const navigation = useNavigation();
   const draftKey = getReviewDraftKey(listingId);
   const savedValues = { stars: ownReview?.stars ?? 0, text: ownReview?.text ?? '' };
+  const [initialValues] = useState(() => getDraft<Schemas['ReviewInput']>(draftKey) ?? savedValues);
+  const [isDraftRestored, setIsDraftRestored] = useState(
+    initialValues.stars !== savedValues.stars || initialValues.text !== savedValues.text,
+  );
   const form = useForm({
     resolver: zodResolver(reviewSchema),
-    defaultValues: getDraft<Schemas['ReviewInput']>(draftKey) ?? savedValues,
+    defaultValues: initialValues,
   });
   useFormDraft(draftKey, form);
   const submitForm = useFormSubmit(form, async (values) => {
     await saveReview(listingId, values);
     showToast({ tone: 'success', message: t('form.saved') });
-    if (navigation.isFocused()) navigation.goBack();
+    closeForm();
   });
+
+  function closeForm(): void {
+    // The user may have left during a slow request.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function discardDraft(): void {
+    form.reset(savedValues);
+    clearDraft(draftKey);
+    setIsDraftRestored(false);
+  }
 
   return (
     <ScrollScreen
       header={header}
       footer={<FormSubmit control={form.control} label={t('form.submit')} onPress={submitForm} />}
     >
+      {ownReview && <HiddenBadge status={ownReview.status} />}
+      {isDraftRestored && (
+        <Banner
+          icon="document-text-outline"
+          message={t('form.draftRestored')}
+          action={{ label: t('form.discardDraft'), onPress: discardDraft }}
+        />
+      )}
       <FormField control={form.control} name="stars" render={(field) => <StarCard {...field} />} />
       <FormTextField
         multiline
@@ -69,38 +91,16 @@ export function ReviewForm({ listingId, ownReview, header }: ReviewFormProps): R
         hint={t('form.hint')}
         maxCharacters={MAX_TEXT_LENGTH}
       />
+      {ownReview && <DeleteButton review={ownReview} onDeleted={closeForm} />}
     </ScrollScreen>
   );
 }
 
-function StarCard({
-  value,
-  onChange,
-}: {
-  value: number;
-  onChange: (stars: number) => void;
-}): ReactElement {
-  const { t } = useTranslation('reviews');
-  const meaning = STAR_MEANINGS[value] ?? 'none';
-
-  return (
-    <Card style={styles.starCard}>
-      <Text role="heading" variant="heading" align="center">
-        {t('form.starsQuestion')}
-      </Text>
-      <StarInput value={value} onChange={onChange} />
-      <Text variant="bodyStrong" color="foregroundSecondary" align="center">
-        {t(`form.meanings.${meaning}`)}
-      </Text>
-    </Card>
-  );
+interface DeleteButtonProps {
+  review: Schemas['Review'];
+  onDeleted: () => void;
 }
 
-const styles = StyleSheet.create({
-  starCard: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xl,
-    paddingHorizontal: spacing.sm,
-  },
-});
+function DeleteButton({ review, onDeleted }: DeleteButtonProps): ReactElement {
+  return <Button {...useReviewActions(review, onDeleted).delete} variant="destructive" />;
+}

@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, getLoadError, useCurrentUser } from '@/api';
-import { Banner, Card, CardSkeletons, EmptyState, SectionHeader } from '@/components/ui';
+import { Banner, Card, CardSkeletons, SectionHeader } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 import { spacing } from '@/theme';
 
 import { useReviews } from '../hooks/reviewQueries';
 import { RatingSummary } from './RatingSummary';
 import { ReviewCard } from './ReviewCard';
+import { ReviewsEmptyState } from './ReviewsEmptyState';
 
 const PREVIEW_REVIEW_COUNT = 3;
 
 /** The summary and the newest reviews, for a listing's detail screen. */
-export function ReviewsSection({
-  listing,
-}: {
-  listing: Pick<Listing, 'id' | 'ownerId'>;
-}): ReactElement {
+export function ReviewsSection({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
   const navigation = useNavigation();
   const isListingOwner = useCurrentUser().id === listing.ownerId;
@@ -42,7 +39,7 @@ export function ReviewsSection({
       ))}
       {query.data && reviews.length === 0 && (
         <Card>
-          <ReviewsEmptyState isListingOwner={isListingOwner} />
+          <ReviewsEmptyState listing={listing} />
         </Card>
       )}
       {query.isPending && !loadError && <CardSkeletons count={1} />}
@@ -54,18 +51,6 @@ export function ReviewsSection({
         />
       )}
     </View>
-  );
-}
-
-export function ReviewsEmptyState({ isListingOwner }: { isListingOwner: boolean }): ReactElement {
-  const { t } = useTranslation('reviews');
-  return (
-    <EmptyState
-      compact
-      icon="star-outline"
-      title={t('empty.title')}
-      message={t(isListingOwner ? 'empty.owner' : 'empty.member')}
-    />
   );
 }
 

@@ -29,5 +29,6 @@ export function useOwnReviews(): CursorQuery<CursorPage<Schemas['OwnReview']>> {
   return useCursorQuery({
     queryKey: reviewKeys.own,
     fetchPage: ({ cursor, signal }) => api.get('/me/reviews', { query: { cursor }, signal }),
+    meta: { persist: 'cache' },
   });
 }

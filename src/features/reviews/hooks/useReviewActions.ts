@@ -2,17 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
-import { confirmAndRun, type MenuAction } from '@/components/ui';
+import { confirmAndRun, showToast, type MenuAction } from '@/components/ui';
 import { openReportSheet } from '@/features/reports';
 
 import { deleteReply, deleteReview } from '../api/reviewRequests';
 
 type ReviewActions = Record<'edit' | 'delete' | 'deleteReply' | 'report', MenuAction>;
 
-export function useReviewActions({ id, listingId }: Schemas['Review']): ReviewActions {
+export function useReviewActions(review: Schemas['Review'], onDeleted?: () => void): ReviewActions {
   const { t } = useTranslation(['reviews', 'common']);
   const navigation = useNavigation();
   const deletion = { confirmLabel: t('common:actions.delete'), destructive: true };
+  const { id, listingId } = review;
+
+  async function confirmDeletion(): Promise<void> {
+    const isDeleted = await confirmAndRun(
+      { ...deletion, title: t('delete.title'), message: t('delete.message') },
+      () => deleteReview(review),
+    );
+    if (!isDeleted) return;
+    showToast({ tone: 'success', message: t('delete.done') });
+    onDeleted?.();
+  }
 
   return {
     edit: {
@@ -24,11 +35,7 @@ export function useReviewActions({ id, listingId }: Schemas['Review']): ReviewAc
       label: t('delete.action'),
       icon: 'trash-outline',
       destructive: true,
-      onPress: () =>
-        void confirmAndRun(
-          { ...deletion, title: t('delete.title'), message: t('delete.message') },
-          () => deleteReview(listingId),
-        ),
+      onPress: () => void confirmDeletion(),
     },
     deleteReply: {
       label: t('reply.delete'),

@@ -29,11 +29,14 @@ export const reviews = {
     hint: 'Members will see it with your name.',
     submit: 'Post review',
     saved: 'Thank you. Your review is posted.',
+    draftRestored: 'We kept your draft. It isn’t posted yet.',
+    discardDraft: 'Discard the draft',
   },
   delete: {
     action: 'Delete review',
     title: 'Delete your review?',
     message: 'Your text and stars will be removed for good.',
+    done: 'Your review is deleted.',
   },
   reply: {
     title: 'Owner’s reply',
@@ -51,6 +54,8 @@ export const reviews = {
     emptyTitle: 'You haven’t reviewed a business yet',
     emptyMessage: 'Your review helps a neighbor choose.',
     browse: 'Browse the directory',
-    listingUnavailable: 'This business is unavailable',
+    listingUnavailable: 'This business isn’t available',
+    edit: 'Edit your review of {{name}}',
+    delete: 'Delete your review of {{name}}',
   },
 } as const;

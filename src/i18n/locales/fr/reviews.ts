@@ -31,11 +31,14 @@ export const reviews: Translation<'reviews'> = {
     hint: 'Les membres le verront avec votre nom.',
     submit: 'Publier l’avis',
     saved: 'Merci. Votre avis est publié.',
+    draftRestored: 'Votre brouillon a été conservé. Il n’est pas encore publié.',
+    discardDraft: 'Supprimer le brouillon',
   },
   delete: {
     action: 'Supprimer l’avis',
     title: 'Supprimer votre avis ?',
     message: 'Votre texte et vos étoiles seront supprimés définitivement.',
+    done: 'Votre avis est supprimé.',
   },
   reply: {
     title: 'Réponse du propriétaire',
@@ -53,6 +56,8 @@ export const reviews: Translation<'reviews'> = {
     emptyTitle: 'Vous n’avez pas encore donné d’avis',
     emptyMessage: 'Votre avis aide un voisin à choisir.',
     browse: 'Parcourir l’annuaire',
-    listingUnavailable: 'Cette entreprise est indisponible',
+    listingUnavailable: 'Cette entreprise n’est pas disponible',
+    edit: 'Modifier votre avis sur {{name}}',
+    delete: 'Supprimer votre avis sur {{name}}',
   },
 };

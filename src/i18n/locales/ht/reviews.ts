@@ -31,11 +31,14 @@ export const reviews: Translation<'reviews'> = {
     hint: 'Manm yo ap wè l ak non ou.',
     submit: 'Pibliye evalyasyon an',
     saved: 'Mèsi. Evalyasyon ou pibliye.',
+    draftRestored: 'Nou te sere bouyon ou a. Li poko pibliye.',
+    discardDraft: 'Efase bouyon an',
   },
   delete: {
     action: 'Efase evalyasyon an',
     title: 'Ou vle efase evalyasyon ou?',
     message: 'Tèks ou ak zetwal ou yo ap efase nèt.',
+    done: 'Evalyasyon ou efase.',
   },
   reply: {
     title: 'Repons mèt biznis la',
@@ -54,5 +57,7 @@ export const reviews: Translation<'reviews'> = {
     emptyMessage: 'Evalyasyon ou ede yon vwazen chwazi.',
     browse: 'Gade anyè a',
     listingUnavailable: 'Biznis sa a pa disponib',
+    edit: 'Modifye evalyasyon ou sou {{name}}',
+    delete: 'Efase evalyasyon ou sou {{name}}',
   },
 };
