@@ -9,7 +9,6 @@ import {
   Card,
   EmptyState,
   QueryFallback,
-  RowSkeletons,
   Screen,
   ScrollScreen,
   StackHeader,
@@ -17,7 +16,12 @@ import {
   useRefreshControl,
 } from '@/components/ui';
 import { FavoriteButton, useFavorites } from '@/features/favorites';
-import { ListingRow, StaleDataBanner, type ListingSummary } from '@/features/listings';
+import {
+  ListingRow,
+  ListingRowSkeletons,
+  StaleDataBanner,
+  type ListingSummary,
+} from '@/features/listings';
 import { spacing } from '@/theme';
 
 export function FavoritesScreen(): ReactElement {
@@ -51,7 +55,7 @@ export function FavoritesScreen(): ReactElement {
   if (favorites.length === 0) {
     return (
       <ScrollScreen header={header} onRefresh={query.refetch}>
-        {query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />}
+        {query.data ? empty : <QueryFallback query={query} skeleton={<ListingRowSkeletons />} />}
       </ScrollScreen>
     );
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, PressableScale, Text } from '@/components/ui';
+import { useFormatters } from '@/i18n';
 import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '@/theme';
 
 import { countFilters, NO_FILTERS } from '../filters';
@@ -10,15 +11,17 @@ import { setFilters, useDirectoryStore } from '../store/directoryStore';
 /** Names the active filters, and clears them when pressed. */
 export function ActiveFilters(): ReactElement | null {
   const { t } = useTranslation('directory');
+  const { formatCountry } = useFormatters();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const filters = useDirectoryStore((state) => state.filters);
   if (countFilters(filters) === 0) return null;
 
   const categoryNames = filters.categories.map((category) => t(`categories.${category}`));
-  const areaNames = [filters.city ?? filters.region, filters.country].flatMap(
-    (area) => area?.label ?? [],
-  );
+  const areaNames = [
+    (filters.city ?? filters.region)?.label,
+    filters.country && formatCountry(filters.country.value),
+  ].filter(Boolean);
   const summary = [categoryNames.join(', '), areaNames.join(', ')].filter(Boolean).join(' · ');
 
   return (

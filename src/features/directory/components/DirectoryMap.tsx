@@ -15,6 +15,7 @@ import { ClusteredMap } from '@/features/map';
 import { NearMeNotice } from '@/features/near-me';
 import { radii, spacing } from '@/theme';
 
+import { useBackButton } from '../hooks/useBackButton';
 import { useMapPins } from '../hooks/useMapPins';
 import { useSearchCriteria } from '../hooks/useSearchCriteria';
 import { ActiveFilters } from './ActiveFilters';
@@ -30,6 +31,7 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
   );
   const [pressedIds, setPressedIds] = useState<number[]>([]);
   const selectedIds = pressedIds.filter((id) => items.some((pin) => pin.id === id));
+  useBackButton(selectedIds.length > 0 ? () => setPressedIds([]) : onShowList);
 
   function renderFailure(retry: () => void): ReactElement {
     return (
@@ -87,7 +89,9 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
           </View>
         </ClusteredMap>
       ) : (
-        <QueryFallback query={query} skeleton={skeleton} />
+        <ScrollView contentContainerStyle={styles.fallback}>
+          <QueryFallback query={query} skeleton={skeleton} />
+        </ScrollView>
       )}
     </View>
   );
@@ -110,6 +114,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  fallback: { flexGrow: 1 },
   notices: { flexGrow: 0 },
   noticeStack: { gap: spacing.sm },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, getLoadError, useCursorQuery } from '@/api';
-import { Banner, Card, Divider, IconButton, RowSkeletons } from '@/components/ui';
+import { Banner, Card, Divider, IconButton, RowSkeletons, useAnnouncement } from '@/components/ui';
 import { FavoriteButton } from '@/features/favorites';
 import { findCachedSummary, listingKeys, ListingRow } from '@/features/listings';
 import { calculateDistanceKm, useDistanceFormatter, useDistanceOrigin } from '@/features/near-me';
@@ -28,6 +28,7 @@ export function MapPreview({ listingIds, onClose }: MapPreviewProps): ReactEleme
   });
   const listings = query.data ? items : listingIds.flatMap((id) => findCachedSummary(id) ?? []);
   const loadError = getLoadError(query);
+  useAnnouncement(listings.map(({ name }) => name).join(', '));
 
   function renderFallback(): ReactElement {
     if (query.data) return <Banner message={t('listings:detail.goneTitle')} />;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/api';
-import { EmptyState } from '@/components/ui';
+import { EmptyState, useAnnouncement } from '@/components/ui';
 import { NEARBY_RADIUS_KM, stopNearMe, useDistanceFormatter } from '@/features/near-me';
 
 import type { SearchCriteria } from '../api/listingRequests';
@@ -30,7 +30,7 @@ export function NoResults({ criteria }: { criteria: SearchCriteria }): ReactElem
 
   if (!isOnline) {
     return (
-      <EmptyState
+      <AnnouncedEmptyState
         icon="cloud-offline-outline"
         tone="highlight"
         title={t('empty.offlineTitle')}
@@ -43,7 +43,7 @@ export function NoResults({ criteria }: { criteria: SearchCriteria }): ReactElem
   if (criteria.position) {
     const distance = formatDistance(NEARBY_RADIUS_KM);
     return (
-      <EmptyState
+      <AnnouncedEmptyState
         icon="navigate-outline"
         title={t(isNarrowed ? 'empty.nearbyMatchTitle' : 'empty.nearbyTitle', { distance })}
         message={isNarrowed ? undefined : t('empty.nearbyMessage')}
@@ -53,11 +53,17 @@ export function NoResults({ criteria }: { criteria: SearchCriteria }): ReactElem
     );
   }
   return (
-    <EmptyState
+    <AnnouncedEmptyState
       icon="storefront-outline"
       title={t('empty.title')}
       action={addAction}
       secondaryAction={clearAction}
     />
   );
+}
+
+// The focus stays in the search field, so a screen reader would not notice the change.
+function AnnouncedEmptyState(props: ComponentProps<typeof EmptyState>): ReactElement {
+  useAnnouncement(props.title);
+  return <EmptyState {...props} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { IconDisc, ListRow } from '@/components/ui';
+import { foldText } from '@/lib/text';
 
 import type { Locality } from '../types';
 
@@ -9,11 +10,17 @@ interface LocalityRowProps {
   onSelect: (locality: Locality) => void;
 }
 
+/** "Miyami (Miami)": with its translated name alone, a city is mistaken for a smaller namesake. */
+function formatTitle({ title, neighborhood, city }: Locality): string {
+  const localName = neighborhood ?? city;
+  return foldText(title) === foldText(localName) ? title : `${title} (${localName})`;
+}
+
 export function LocalityRow({ locality, onSelect }: LocalityRowProps): ReactElement {
   return (
     <ListRow
       aria-label={locality.label}
-      title={locality.title}
+      title={formatTitle(locality)}
       subtitle={locality.subtitle}
       leading={<IconDisc icon="location-outline" size={40} />}
       chevron={false}

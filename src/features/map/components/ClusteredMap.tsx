@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import type { Bounds, Coordinates } from '@/lib/coordinates';
 import { useServices } from '@/services';
@@ -62,8 +62,14 @@ export function ClusteredMap<Pin extends MapPin>({
   }
 
   function selectPins(pinIds: number[], coordinates: Coordinates): void {
+    Keyboard.dismiss();
     setCamera(createOffsetCamera(coordinates, viewport.zoom, SELECTION_OFFSET));
     onSelect(pinIds);
+  }
+
+  function clearSelection(): void {
+    Keyboard.dismiss();
+    onSelect([]);
   }
 
   function renderButton(item: MapItem<Pin>): ReactElement {
@@ -101,6 +107,7 @@ export function ClusteredMap<Pin extends MapPin>({
       interactive
       camera={camera}
       onViewportChange={handleViewportChange}
+      onPress={clearSelection}
       renderFailure={renderFailure}
       overlay={
         <>

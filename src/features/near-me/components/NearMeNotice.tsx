@@ -1,7 +1,7 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, sendIntent } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, useCurrentUser } from '@/api';
 import { Banner, Button, Card, IconDisc, showToast, Text, useAnnouncement } from '@/components/ui';
@@ -20,6 +20,13 @@ export function NearMeNotice(): ReactElement | null {
   if (status === 'off' || status === 'located') return null;
   if (status === 'locating') return <Banner icon="lock-closed-outline" message={t('locating')} />;
   return <LocationFailureCard failure={status} />;
+}
+
+/** Android's location switch is not on the app's settings page. iOS offers no link to it. */
+function openLocationSettings(failure: LocationFailure): Promise<void> {
+  return failure === 'disabled' && Platform.OS === 'android'
+    ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS').catch(openSettings)
+    : openSettings();
 }
 
 function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactElement {
@@ -46,12 +53,12 @@ function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactEl
       </View>
       {!hasHomeCity && <HomeCityButton />}
       <View style={styles.actions}>
-        {failure === 'denied' && (
+        {failure !== 'unavailable' && (
           <Button
             variant="tonal"
             size="compact"
             label={t('common:actions.openSettings')}
-            onPress={() => void openSettings()}
+            onPress={() => void openLocationSettings(failure)}
             style={styles.action}
           />
         )}

@@ -5,7 +5,8 @@ export const nearMe = {
   resultCount_other: '{{count}} businesses near you',
   closestToHome: 'Closest to {{city}}',
   chooseCity: 'Choose your city',
-  noHomeCity: 'Or choose your home city to see the closest businesses.',
+  noHomeCity:
+    'Or choose your home city to see the closest businesses. It will appear on your profile.',
   kilometers: '{{value}} km',
   miles: '{{value}} mi',
   denied: {

@@ -47,7 +47,7 @@ export const directory: Translation<'directory'> = {
   map: {
     pin: '{{category}} sur la carte',
     empty: 'Aucune entreprise ne correspond.',
-    failureMessage: 'Toutes les entreprises restent dans la liste.',
+    failureMessage: 'Vous retrouverez toutes les entreprises dans la liste.',
     backToList: 'Voir la liste',
   },
 };

@@ -5,9 +5,10 @@ export const nearMe: Translation<'nearMe'> = {
   locating: 'Localisation en cours. Votre position exacte ne quitte jamais ce téléphone.',
   resultCount_one: '{{count}} entreprise près de vous',
   resultCount_other: '{{count}} entreprises près de vous',
-  closestToHome: 'Les plus proches : {{city}}',
+  closestToHome: 'Au plus près de chez vous ({{city}})',
   chooseCity: 'Choisir votre ville',
-  noHomeCity: 'Ou choisissez votre ville pour voir les entreprises les plus proches.',
+  noHomeCity:
+    'Ou choisissez votre ville pour voir les entreprises les plus proches. Elle figurera sur votre profil.',
   kilometers: '{{value}} km',
   miles: '{{value}} mi',
   denied: {

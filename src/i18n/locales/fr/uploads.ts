@@ -12,7 +12,7 @@ export const uploads: Translation<'uploads'> = {
   camera: {
     title: 'Appareil photo',
     capture: 'Prendre la photo',
-    flip: 'Changer de caméra',
+    flip: 'Changer d’objectif',
     preview: 'La photo que vous avez prise',
     retake: 'Reprendre',
     confirm: 'Utiliser la photo',

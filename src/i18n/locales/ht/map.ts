@@ -2,9 +2,9 @@ import type { Translation } from '@/i18n/types';
 
 export const map: Translation<'map'> = {
   loading: 'Kat la ap chaje',
-  failureTitle: 'Kat la pa chaje',
-  zoomIn: 'Rapwoche kat la',
-  zoomOut: 'Elwaye kat la',
+  failureTitle: 'Kat la pa rive chaje',
+  zoomIn: 'Gade pi pre',
+  zoomOut: 'Gade pi lwen',
   cluster: 'Gwoup {{total}} biznis',
   picker: {
     title: 'Deplase pwen an',

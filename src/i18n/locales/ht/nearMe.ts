@@ -7,13 +7,13 @@ export const nearMe: Translation<'nearMe'> = {
   resultCount_other: '{{count}} biznis toupre ou',
   closestToHome: 'Sa ki pi pre {{city}}',
   chooseCity: 'Chwazi vil ou',
-  noHomeCity: 'Oswa chwazi vil ou pou wè biznis ki pi pre yo.',
+  noHomeCity: 'Oswa chwazi vil ou pou wè biznis ki pi pre yo. L ap parèt sou pwofil ou.',
   kilometers: '{{value}} km',
   miles: '{{value}} mi',
   denied: {
     title: 'Nou pa gen aksè ak pozisyon ou',
     message:
-      '“Toupre m” li pozisyon ou sèlman lè ou peze l, epi pozisyon egzak ou pa janm kite telefòn sa a. Ou ka bay pèmisyon an nan paramèt yo.',
+      '“Toupre m” sèvi ak pozisyon ou sèlman lè ou peze l, epi pozisyon egzak ou pa janm kite telefòn sa a. Ou ka bay pèmisyon an nan paramèt telefòn ou.',
   },
   disabled: {
     title: 'Lokalizasyon an etenn',

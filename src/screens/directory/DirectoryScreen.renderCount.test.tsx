@@ -1,0 +1,61 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { ListingCover } from '@/features/listings';
+import { mockApi } from '@/testing';
+import { buildListingSummary } from '@/testing/builders/listings';
+import {
+  buildResultPage,
+  mockDirectoryApi,
+  renderDirectory,
+  suspendRequest,
+  typeSearchText,
+} from '@/testing/directory';
+
+// Each card renders one cover, so the mock's call count is the number of card renders.
+jest.mock('@/features/listings/components/ListingCover', () => ({
+  ListingCover: jest.fn(() => null),
+}));
+
+beforeEach(mockDirectoryApi);
+
+describe('with 1,000 cards', () => {
+  // FlashList's Jest set-up measures each card at 100 points, in a viewport of 900.
+  const CARD_HEIGHT = 100;
+  const renderCover = jest.mocked(ListingCover);
+
+  beforeEach(async () => {
+    const listings = Array.from({ length: 1000 }, (_, id) =>
+      buildListingSummary({ id, name: `Kitchen ${id}` }),
+    );
+    mockApi.get('/listings', ({ query }) =>
+      query.q ? suspendRequest() : buildResultPage(listings),
+    );
+    await renderDirectory();
+  });
+
+  test('only the cards near the viewport render', () => {
+    expect(renderCover.mock.calls.length).toBeLessThan(25);
+  });
+
+  test('keystrokes that keep the visible matches render no card', async () => {
+    await typeSearchText('k');
+    renderCover.mockClear();
+
+    for (const text of ['ki', 'kit', 'kitc']) await typeSearchText(text);
+
+    expect(renderCover).not.toHaveBeenCalled();
+  });
+
+  test('scrolling past 30 cards renders each entering card once', async () => {
+    const [list] = screen.container.queryAll(
+      ({ type, props }) => type === 'RCTScrollView' && !props.horizontal,
+    );
+    renderCover.mockClear();
+
+    await userEvent.scrollTo(list!, { y: 30 * CARD_HEIGHT });
+
+    const renderedIds = renderCover.mock.calls.map(([{ listing }]) => listing.id);
+    expect(renderedIds).toContain(30);
+    expect(renderedIds).toEqual([...new Set(renderedIds)]);
+  });
+});
