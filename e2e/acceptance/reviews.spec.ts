@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { approveListing, createListing } from '../../dev/seed/directory';
 import { expect, test, type TestBackend } from '../support';
 import { pressButton } from '../support/account';
-import { fillReview } from '../support/community';
+import { fillReview } from '../support/reviews';
 
 const NAME = 'Ti Chodyè Kitchen';
 const REVIEW_TEXT = 'Griyo a te bon anpil.';

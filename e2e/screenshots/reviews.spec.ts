@@ -1,57 +1,71 @@
 import { captureScreen, expect, test } from '../support';
-import { pressButton } from '../support/account';
-import { fillReview, openTab } from '../support/community';
+import { captureState } from '../support/captureState';
+import { getButton, openListing } from '../support/directory';
+import { BUSINESS_NAME } from '../support/listingEditor';
+import { fillReview } from '../support/reviews';
 
 test.use({ seeded: true });
 
-test('a member reads and writes reviews', async ({ backend, openDevice, t }) => {
+test('a member writes a review', async ({ backend, openDevice, t }) => {
   const device = await openDevice({ user: await backend.signInMember('member') });
   const { page } = device;
-  await page.getByRole('searchbox').fill('chodye');
-  await page.getByRole('button', { name: /^Ti Chodyè Kitchen/ }).click();
-  await pressButton(page, t('common:actions.seeAll'));
-  await expect(page.getByRole('button', { name: t('reviews:options') }).first()).toBeInViewport();
-  await captureScreen(page, 'reviews');
+  const writeButton = getButton(page, t('listings:detail.writeReview'));
+  const submitButton = getButton(page, t('reviews:form.submit'));
+  const releaseSummary = await device.delayRoute('GET /listings/*/review-summary');
+  await openListing(page, t, BUSINESS_NAME);
 
-  await pressButton(page, t('reviews:write'));
-  await pressButton(page, t('reviews:form.submit'));
-  await expect(page.getByText(t('reviews:form.starsRequired'))).toBeVisible();
-  await captureScreen(page, 'form-invalid');
-
+  await writeButton.click();
+  await captureState(page, 'form-loading', page.getByRole('progressbar'));
+  await releaseSummary();
+  await submitButton.click();
+  await captureState(page, 'form-invalid', t('reviews:form.starsRequired'));
   await fillReview(page, t, 5, 'The soup joumou tastes like New Year’s Day at home.');
   await captureScreen(page, 'form');
 
-  await device.failRoute('PUT /listings/*/review');
-  await pressButton(page, t('reviews:form.submit'));
-  await expect(page.getByText(t('common:errors.network'))).toBeVisible();
-  await captureScreen(page, 'form-failed');
+  const restoreReview = await device.failRoute('PUT /listings/*/review');
+  await submitButton.click();
+  await captureState(page, 'form-failed', t('common:errors.network'));
+  await restoreReview();
+  await getButton(page, t('common:actions.close')).click();
+  await writeButton.click();
+  await captureState(page, 'form-draft', t('reviews:form.draftRestored'));
 
-  await device.restart();
-  await openTab(page, t, 'Profile');
-  await pressButton(page, t('profile:myReviews'));
-  await expect(
-    page.getByRole('button', { name: t('reviews:delete.action') }).first(),
-  ).toBeVisible();
-  await captureScreen(page, 'my-reviews');
+  await submitButton.click();
+  await captureState(page, 'posted', t('reviews:form.saved'));
+  await getButton(page, t('listings:detail.editReview')).click();
+  await expect(page.getByText(t('reviews:form.saved'))).toBeHidden();
+  await captureScreen(page, 'form-edit');
+  await getButton(page, t('reviews:delete.action')).click();
+  await captureState(page, 'delete', page.getByRole('alertdialog'));
+});
+
+test('all reviews', async ({ backend, openDevice, t }) => {
+  const device = await openDevice({ user: await backend.signInMember('member') });
+  const { page } = device;
+  await openListing(page, t, BUSINESS_NAME);
+
+  await getButton(page, t('common:actions.seeAll')).click();
+  await captureState(page, 'reviews', getButton(page, t('reviews:write')));
+  await device.setOffline(true);
+  await captureState(page, 'reviews-offline', t('ui:offlineTitle'));
+  const restoreReviews = await device.failRoute('GET /listings/*/reviews');
+  await device.setOffline(false);
+  await captureState(page, 'reviews-unreachable', t('listings:unreachable'));
+
+  await restoreReviews();
+  await backend.runSql("UPDATE listings SET status = 'hidden' WHERE name = $1", [BUSINESS_NAME]);
+  await getButton(page, t('common:actions.retry')).click();
+  await captureState(page, 'reviews-gone', t('listings:detail.goneTitle'));
 });
 
 test('an owner replies', async ({ backend, openDevice, t }) => {
-  const owner = await backend.signInMember('owner');
-  await backend.runSql('DELETE FROM reviews WHERE author_id = $1', [owner.id]);
-  const device = await openDevice({ user: owner });
-  const { page } = device;
-  await page.getByRole('searchbox').fill('chodye');
-  await page.getByRole('button', { name: /^Ti Chodyè Kitchen/ }).click();
-  await page
-    .getByRole('button', { name: t('reviews:reply.add'), exact: true })
-    .first()
-    .click();
-  await expect(page.getByRole('textbox', { name: t('reviews:reply.text') })).toBeVisible();
-  await captureScreen(page, 'reply');
+  const { page } = await openDevice({ user: await backend.signInMember('owner') });
+  await openListing(page, t, BUSINESS_NAME);
+  await getButton(page, t('common:actions.seeAll')).click();
+  await captureState(page, 'reviews-owner', getButton(page, t('reviews:reply.edit')));
 
-  await device.restart();
-  await openTab(page, t, 'Profile');
-  await pressButton(page, t('profile:myReviews'));
-  await expect(page.getByText(t('reviews:own.emptyTitle'))).toBeVisible();
-  await captureScreen(page, 'my-reviews-empty');
+  await getButton(page, t('reviews:reply.add')).click();
+  await captureState(page, 'reply', t('reviews:reply.hint'));
+  await getButton(page, t('reviews:reply.submit')).click();
+  await captureState(page, 'reply-invalid', page.getByRole('alert'));
 });

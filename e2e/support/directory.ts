@@ -8,6 +8,10 @@ export const FLATBUSH_DEVICE = {
   geolocation: { latitude: 40.653713, longitude: -73.955219 },
 };
 
+export function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true }).first();
+}
+
 /** The card or row of a listing. */
 export function getListingButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name: `${name}, ` });
@@ -40,7 +44,7 @@ export async function searchDirectory(page: Page, t: Translate, text: string): P
 export async function openListing(page: Page, t: Translate, name: string): Promise<void> {
   await searchDirectory(page, t, name);
   await getListingButton(page, name).click();
-  await expect(page.getByRole('button', { name: t('ui:moreOptions') }).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('reviews:title'), exact: true })).toBeVisible();
 }
 
 export function readStorage(page: Page): Promise<Record<string, string>> {

@@ -1,13 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { openProfileTab } from './account';
+import { openTab } from './openTab';
 import type { Translate } from './translator';
 
 export const BUSINESS_NAME = 'Ti Chodyè Kitchen';
+/** The longest name allowed: 80 characters. */
+export const LONG_BUSINESS_NAME =
+  'Coopérative des artisanes et artisans du fer découpé de Croix-des-Bouquets Ouest';
 export const BUSINESS_ADDRESS = '1820 Nostrand Ave, Brooklyn, NY 11226';
 
 export async function openMyListings(page: Page, t: Translate): Promise<void> {
-  await openProfileTab(page, t);
+  await openTab(page, t, 'Profile');
   await page.getByRole('button', { name: t('profile:myListings') }).click();
 }
 
