@@ -2,9 +2,10 @@ import './preview.css';
 
 import { preventClippedViewScrolling } from './clippedViews';
 import { emulateFontScale } from './fontScale';
-import { emulateSafeArea } from './safeArea';
 import { supportNativeFileParts } from './formData';
+import { preventStaleLayoutHandlers } from './layoutHandlers';
 import { installPolyfills } from './polyfills';
+import { emulateSafeArea } from './safeArea';
 
 /** Expo's own web link opens Metro's port, which does not serve the API. */
 function redirectToProxy(): void {
@@ -18,6 +19,7 @@ export function configureBrowserPreview(): void {
   installPolyfills();
   supportNativeFileParts();
   preventClippedViewScrolling();
+  preventStaleLayoutHandlers();
 
   const parameters = new URLSearchParams(window.location.search);
   if (parameters.has('safeArea')) emulateSafeArea();

@@ -1,4 +1,4 @@
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 /** Defines the React Native methods that the app calls and react-native-web lacks. */
 export function installPolyfills(): void {
@@ -6,4 +6,9 @@ export function installPolyfills(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
   // This themes the system's own pickers and dialogs, of which the preview has none.
   Object.assign(Appearance, { setColorScheme: () => undefined });
+  // These control VoiceOver and TalkBack.
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: () => undefined,
+    sendAccessibilityEvent: () => undefined,
+  });
 }

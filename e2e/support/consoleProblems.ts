@@ -10,16 +10,10 @@ const IGNORED_MESSAGES = [
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
-// react-native-web calls an onLayout handler that it captured before a timer, so FlashList can
-// get the index of a row that has just been removed. A phone calls the current handler.
-const STALE_LAYOUT_STACK = /not enough layouts(\n.*\.getLayout .*){2}(\n +at http\S+){4}$/;
-
 /** Returns an array that receives the page's uncaught errors, console errors and warnings. */
 export function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
-  page.on('pageerror', ({ stack = '', message }) => {
-    if (!STALE_LAYOUT_STACK.test(stack)) problems.push(stack || message);
-  });
+  page.on('pageerror', ({ stack, message }) => problems.push(stack || message));
   page.on('console', (message) => {
     const isProblem = message.type() === 'error' || message.type() === 'warning';
     const isIgnored = IGNORED_MESSAGES.some((pattern) => pattern.test(message.text()));
