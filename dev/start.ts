@@ -1,10 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { type Backend, startBackend } from './backend';
 import { createDatabase, DATABASE_URL, listDatabases, runSql } from './backend/database';
-import { probePort } from './backend/network';
+import { isResponding, probePort } from './backend/network';
 import { resolveServerBinary } from './backend/serverBinary';
 import { DEV_DIRECTORY, EXPO_CLI_PATH } from './paths';
 import { startProxy } from './proxy';
@@ -14,6 +15,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from './seed/members';
 
 // A phone on the same network connects to the proxy and to Metro.
 const ALL_INTERFACES = '0.0.0.0';
+const APP_POLL_INTERVAL_MS = 250;
 
 async function checkPort(variableName: string, value: string): Promise<number> {
   try {
@@ -35,6 +37,10 @@ async function seedIfEmpty(backend: Backend): Promise<void> {
   } catch (error) {
     throw new Error(`Seeding failed; drop the database ${databaseName} to retry. ${error}`);
   }
+}
+
+async function waitForApp(url: string): Promise<void> {
+  while (!(await isResponding(url))) await setTimeout(APP_POLL_INTERVAL_MS);
 }
 
 function printSummary(appUrl: string, backend: Backend): void {
@@ -67,11 +73,10 @@ async function runDevelopmentStack(): Promise<void> {
     environment: { PUBLIC_URL: `${appUrl}${API_PATH}` },
   });
   await seedIfEmpty(backend);
-  await startProxy(`http://localhost:${metroPort}`, backend, {
+  const proxy = await startProxy(`http://localhost:${metroPort}`, backend, {
     port: proxyPort,
     host: ALL_INTERFACES,
   });
-  printSummary(appUrl, backend);
 
   const expo = spawn(EXPO_CLI_PATH, ['start', '--go', '--port', `${metroPort}`], {
     cwd: DEV_DIRECTORY,
@@ -79,6 +84,7 @@ async function runDevelopmentStack(): Promise<void> {
     stdio: 'inherit',
   });
   process.on('exit', () => expo.kill());
+  void waitForApp(proxy.url).then(() => printSummary(appUrl, backend));
 
   const [exitCode] = await Promise.race([
     once(expo, 'exit'),

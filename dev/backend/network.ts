@@ -66,3 +66,11 @@ export function startJsonService(
   });
   return startHttpService(server, options);
 }
+
+export async function isResponding(url: string): Promise<boolean> {
+  try {
+    return (await fetch(url)).ok;
+  } catch {
+    return false;
+  }
+}

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-import { type HttpService, LOOPBACK_HOST, probePort } from './network';
+import { type HttpService, isResponding, LOOPBACK_HOST, probePort } from './network';
 
 const HEALTH_POLL_INTERVAL_MS = 50;
 
@@ -17,14 +17,6 @@ export interface ServerProcess extends HttpService {
   /** Resolves when the process has exited, for any reason. */
   exited: Promise<unknown>;
   grantModerator: (email: string) => Promise<void>;
-}
-
-async function isHealthy(url: string): Promise<boolean> {
-  try {
-    return (await fetch(`${url}/health`)).ok;
-  } catch {
-    return false;
-  }
 }
 
 /** Runs `kotenou-server serve` on a free loopback port and waits until /health answers. */
@@ -43,7 +35,7 @@ export async function startServerProcess({
   process.on('exit', terminateChild);
   const exited = once(child, 'close').finally(() => process.off('exit', terminateChild));
 
-  while (!(await isHealthy(url))) {
+  while (!(await isResponding(`${url}/health`))) {
     const exitStatus = child.exitCode ?? child.signalCode;
     if (exitStatus !== null) {
       throw new Error(`kotenou-server exited with status ${exitStatus} during start-up.`);
