@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api';
+import { ErrorBoundary } from '@/components/ui';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ServicesContext, type Services } from '@/services';
 import { useThemeReady } from '@/theme';
@@ -25,7 +26,9 @@ export function App({ apiUrl, services }: AppProps): ReactElement | null {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
-          <AppNavigation onReady={SplashScreen.hide} />
+          <ErrorBoundary onError={SplashScreen.hide}>
+            <AppNavigation onReady={SplashScreen.hide} />
+          </ErrorBoundary>
         </QueryClientProvider>
       </ServicesContext>
     </SafeAreaProvider>

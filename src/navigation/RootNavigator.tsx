@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ErrorBoundary } from '@/components/ui';
 import { AccountSync } from '@/features/account';
 import { CameraHost } from '@/features/uploads';
 import { useReducedMotion } from '@/theme';
@@ -48,6 +49,11 @@ export function RootNavigator(): ReactElement {
     <>
       <RootStack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenLayout={({ children, navigation }) => (
+          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {children}
+          </ErrorBoundary>
+        )}
         UNSTABLE_router={overrideStackRouter}
       >
         {/* The key also removes a route that two stages share. */}

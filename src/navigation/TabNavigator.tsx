@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { ErrorBoundary } from '@/components/ui';
 import type { TabParamList } from '@/lib/routes';
 import { MessagesScreen } from '@/screens/chat/MessagesScreen';
 import { CommunityScreen } from '@/screens/community/CommunityScreen';
@@ -13,7 +14,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Directory" component={DirectoryScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Messages" component={MessagesScreen} />

@@ -17,6 +17,19 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// FlashList sets state one frame after its first layout, which is outside every act() scope.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => {
+  const hooks = jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad');
+  return {
+    ...hooks,
+    useOnListLoad: (manager: object, onLoad?: (info: { elapsedTimeInMs: number }) => void) =>
+      hooks.useOnLoad(manager, () => {
+        Object.assign(manager, { isFirstPaintOnUiComplete: true });
+        onLoad?.({ elapsedTimeInMs: 0 });
+      }),
+  };
+});
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),

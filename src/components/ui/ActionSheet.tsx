@@ -8,6 +8,7 @@ import { spacing } from '@/theme';
 import type { MenuAction } from './actions';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
+import { useSetFocusTarget } from './layerFocus';
 import { PressableScale } from './PressableScale';
 import { RowContent, rowStyles } from './RowContent';
 import { Sheet } from './Sheet';
@@ -43,32 +44,40 @@ export function ActionSheetHost(): ReactElement | null {
 
   return (
     <Sheet visible title={request.title} onClose={cancelActionSheet}>
-      <View style={styles.actions}>
-        {request.actions.map(({ label, description, icon, destructive, onPress }) => (
-          <PressableScale
-            key={label}
-            feedback="highlight"
-            aria-label={label}
-            accessibilityHint={description}
-            onPress={() => {
-              hideActionSheet();
-              onPress();
-            }}
-            style={[rowStyles.row, styles.action]}
-          >
-            <RowContent
-              title={label}
-              subtitle={description}
-              destructive={destructive}
-              leading={<IconDisc icon={icon} size={44} tone={destructive ? 'error' : 'accent'} />}
-            />
-          </PressableScale>
-        ))}
-      </View>
+      <ActionList {...request} />
       {!request.title && (
         <Button variant="secondary" label={t('actions.cancel')} onPress={cancelActionSheet} />
       )}
     </Sheet>
+  );
+}
+
+function ActionList({ title, actions }: ActionSheetRequest): ReactElement {
+  const setFocusTarget = useSetFocusTarget();
+  return (
+    <View style={styles.actions}>
+      {actions.map(({ label, description, icon, destructive, onPress }, index) => (
+        <PressableScale
+          key={label}
+          ref={!title && index === 0 ? setFocusTarget : undefined}
+          feedback="highlight"
+          aria-label={label}
+          accessibilityHint={description}
+          onPress={() => {
+            hideActionSheet();
+            onPress();
+          }}
+          style={[rowStyles.row, styles.action]}
+        >
+          <RowContent
+            title={label}
+            subtitle={description}
+            destructive={destructive}
+            leading={<IconDisc icon={icon} size={44} tone={destructive ? 'error' : 'accent'} />}
+          />
+        </PressableScale>
+      ))}
+    </View>
   );
 }
 

@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
+import { useSetFocusTarget } from './layerFocus';
 import { Overlay, OVERLAY_TRANSITION_MS } from './Overlay';
 import { Text } from './Text';
 
@@ -19,72 +20,102 @@ interface ConfirmationOptions {
   destructive?: boolean;
 }
 
-interface ConfirmationRequest extends ConfirmationOptions {
+interface ConfirmationRequest {
+  options: ConfirmationOptions;
   resolve: (isConfirmed: boolean) => void;
+  isConfirmed: boolean;
 }
 
 const useConfirmationStore = create<{ request: ConfirmationRequest | null }>(() => ({
   request: null,
 }));
 
-/** Shows a dialog and resolves to the user's answer. A newer request cancels an open one. */
-export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
-  cancelRequest();
-  return new Promise((resolve) =>
-    useConfirmationStore.setState({ request: { ...options, resolve } }),
+/**
+ * Shows a dialog and resolves to the user's answer. A newer request cancels an open one. After a
+ * confirmation, the dialog shows progress until `action` settles; its failure rejects the promise.
+ */
+export async function requestConfirmation(
+  options: ConfirmationOptions,
+  action?: () => Promise<unknown>,
+): Promise<boolean> {
+  closeDialog();
+  const isConfirmed = await new Promise<boolean>((resolve) =>
+    useConfirmationStore.setState({ request: { options, resolve, isConfirmed: false } }),
   );
+  if (!isConfirmed) return false;
+
+  try {
+    await action?.();
+    return true;
+  } finally {
+    if (useConfirmationStore.getState().request?.options === options) closeDialog();
+  }
 }
 
-function resolveRequest(isConfirmed: boolean): void {
-  useConfirmationStore.getState().request?.resolve(isConfirmed);
+function confirmRequest(request: ConfirmationRequest): void {
+  request.resolve(true);
+  useConfirmationStore.setState({ request: { ...request, isConfirmed: true } });
+}
+
+/** Declines an unanswered request. A confirmed request's action continues. */
+function closeDialog(): void {
+  useConfirmationStore.getState().request?.resolve(false);
   useConfirmationStore.setState({ request: null });
 }
 
-function cancelRequest(): void {
-  resolveRequest(false);
-}
-
 export function ConfirmationDialogHost(): ReactElement | null {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const request = useConfirmationStore((state) => state.request);
-  useEffect(() => cancelRequest, []);
+  useEffect(() => closeDialog, []);
   if (!request) return null;
 
   return (
-    <Overlay role="alertdialog" label={request.title} onRequestClose={cancelRequest}>
-      <Animated.View entering={FadeIn.duration(OVERLAY_TRANSITION_MS)} style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <Text
-            role="heading"
-            variant="heading"
-            align="center"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {request.title}
-          </Text>
-          <Text
-            color="foregroundSecondary"
-            align="center"
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-          >
-            {request.message}
-          </Text>
-        </ScrollView>
-        <View style={styles.actions}>
-          <Button
-            variant={request.destructive ? 'destructive' : 'primary'}
-            label={request.confirmLabel}
-            onPress={() => resolveRequest(true)}
-          />
-          <Button
-            variant="secondary"
-            label={request.cancelLabel ?? t('actions.cancel')}
-            onPress={cancelRequest}
-          />
-        </View>
-      </Animated.View>
+    <Overlay role="alertdialog" label={request.options.title} onRequestClose={closeDialog}>
+      <ConfirmationDialog request={request} />
     </Overlay>
+  );
+}
+
+function ConfirmationDialog({ request }: { request: ConfirmationRequest }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const setFocusTarget = useSetFocusTarget();
+  const { options, isConfirmed } = request;
+
+  return (
+    <Animated.View entering={FadeIn.duration(OVERLAY_TRANSITION_MS)} style={styles.dialog}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Text
+          ref={setFocusTarget}
+          role="heading"
+          variant="heading"
+          align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {options.title}
+        </Text>
+        <Text
+          color="foregroundSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {options.message}
+        </Text>
+      </ScrollView>
+      <View style={styles.actions}>
+        <Button
+          variant={options.destructive ? 'destructive' : 'primary'}
+          label={options.confirmLabel}
+          loading={isConfirmed}
+          onPress={() => confirmRequest(request)}
+        />
+        <Button
+          variant="secondary"
+          label={options.cancelLabel ?? t('actions.cancel')}
+          disabled={isConfirmed}
+          onPress={closeDialog}
+        />
+      </View>
+    </Animated.View>
   );
 }
 

@@ -5,7 +5,7 @@ import { createThemedStyles, radii, sizes, useTheme, type ColorName } from '@/th
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
+import { PressableScale, type PressableScaleProps } from './PressableScale';
 
 const iconColors = {
   outlined: 'foreground',
@@ -14,7 +14,7 @@ const iconColors = {
   scrim: 'onScrim',
 } as const satisfies Record<string, ColorName>;
 
-export interface IconButtonProps {
+export interface IconButtonProps extends Pick<PressableScaleProps, 'ref'> {
   icon: IconName;
   /** The name that screen readers speak. */
   label: string;
@@ -41,12 +41,14 @@ export function IconButton({
   disabled = false,
   loading = false,
   style,
+  ref,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
 
   return (
     <PressableScale
+      ref={ref}
       aria-label={label}
       aria-selected={selected}
       aria-busy={loading}

@@ -9,6 +9,7 @@ import { spacing } from '@/theme';
 
 import { Badge } from './Badge';
 import { IconButton } from './IconButton';
+import { useSetFocusTarget } from './layerFocus';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { ZoomableImage } from './ZoomableImage';
@@ -38,6 +39,7 @@ function ImagePager({
 }: Omit<ImageViewerProps, 'index'> & { initialIndex: number }): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   const insets = useSafeAreaInsets();
+  const setFocusTarget = useSetFocusTarget();
   const [index, setIndex] = useState(initialIndex);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const source = sources[index];
@@ -64,6 +66,7 @@ function ImagePager({
       {source && (
         <ZoomableImage
           key={index}
+          ref={setFocusTarget}
           source={source}
           cachePolicy={cachePolicy}
           label={t('photoPosition', { position: index + 1, total: sources.length })}

@@ -5,12 +5,13 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/theme';
 
+import { LayerFocusContext, useLayerFocus } from './layerFocus';
 import { useOverlayRegistration } from './overlayStack';
-import { useAnnouncement } from './useAnnouncement';
 
 export const OVERLAY_TRANSITION_MS = 200;
 
 interface OverlayProps {
+  /** One descendant takes `useSetFocusTarget()` as its `ref`; screen readers start there. */
   children: ReactNode;
   label: string | undefined;
   role?: 'dialog' | 'alertdialog';
@@ -30,7 +31,7 @@ export function Overlay({
 }: OverlayProps): ReactElement {
   const styles = useStyles();
   const { isCovered } = useOverlayRegistration(true);
-  useAnnouncement(label);
+  const setFocusTarget = useLayerFocus(!isCovered);
 
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -60,7 +61,7 @@ export function Overlay({
         >
           <Pressable accessible={false} onPress={() => onRequestClose()} style={styles.backdrop} />
         </Animated.View>
-        {children}
+        <LayerFocusContext value={setFocusTarget}>{children}</LayerFocusContext>
       </View>
     </Portal>
   );

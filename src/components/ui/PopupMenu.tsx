@@ -7,6 +7,7 @@ import { createThemedStyles, radii, spacing, useReducedMotion } from '@/theme';
 
 import type { MenuAction } from './actions';
 import { IconButton, type IconButtonProps } from './IconButton';
+import { useLayerFocus } from './layerFocus';
 import { useOverlayRegistration } from './overlayStack';
 import { PressableScale } from './PressableScale';
 import { RowContent, rowStyles } from './RowContent';
@@ -22,6 +23,7 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
   const isMotionReduced = useReducedMotion();
   const menuRef = useRef<Menu>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const setFocusTarget = useLayerFocus(isOpen);
   useOverlayRegistration(isOpen);
 
   function openMenu(): void {
@@ -52,9 +54,10 @@ export function PopupMenu({ actions, label, ...buttonProps }: PopupMenuProps): R
       <MenuTrigger customStyles={{ TriggerTouchableComponent: EmptyTouchable }} />
       <MenuOptions optionsContainerStyle={styles.container}>
         <View role="menu" onAccessibilityEscape={closeMenu} style={styles.options}>
-          {actions.map((action) => (
+          {actions.map((action, index) => (
             <PressableScale
               key={action.label}
+              ref={index === 0 ? setFocusTarget : undefined}
               role="menuitem"
               feedback="highlight"
               onPress={() => {

@@ -1,20 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type ViewInstance,
   type ViewStyle,
 } from 'react-native';
 
 import { createThemedStyles, useReducedMotion } from '@/theme';
 
 import { triggerHaptic } from './haptics';
+import { useSetFocusTarget } from './layerFocus';
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style'> {
   feedback?: 'scale' | 'highlight';
   haptic?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<ViewInstance>;
 }
 
 export function PressableScale({
@@ -26,6 +29,7 @@ export function PressableScale({
 }: PressableScaleProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const setFocusTarget = useSetFocusTarget();
   const pressedStyle =
     feedback === 'highlight'
       ? styles.highlighted
@@ -33,6 +37,8 @@ export function PressableScale({
 
   function handlePress(event: GestureResponderEvent): void {
     if (haptic) triggerHaptic('selection');
+    // If the press opens an overlay, the screen reader returns here when it closes.
+    setFocusTarget(event.currentTarget as ViewInstance);
     onPress?.(event);
   }
 

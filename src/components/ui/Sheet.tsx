@@ -10,6 +10,7 @@ import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
 import { BottomBar, useBottomBarInset } from './BottomBar';
 import { IconButton } from './IconButton';
+import { useSetFocusTarget } from './layerFocus';
 import { Overlay, OVERLAY_TRANSITION_MS } from './Overlay';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
@@ -108,10 +109,17 @@ function OpenSheet({
 function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const setFocusTarget = useSetFocusTarget();
   if (!title) return <View />;
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4} style={styles.fill}>
+      <Text
+        ref={setFocusTarget}
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={1.4}
+        style={styles.fill}
+      >
         {title}
       </Text>
       <IconButton

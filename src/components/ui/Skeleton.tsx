@@ -19,6 +19,8 @@ import { radii, spacing, useReducedMotion, useTheme } from '@/theme';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
+const MAX_OPACITY = 0.9;
+const MIN_OPACITY = 0.5;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -50,12 +52,15 @@ interface SkeletonGroupProps {
 export function SkeletonGroup({ children, style }: SkeletonGroupProps): ReactElement {
   const { t } = useTranslation('ui');
   const isMotionReduced = useReducedMotion();
-  const opacity = useSharedValue(0.9);
+  const opacity = useSharedValue(MAX_OPACITY);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    if (isMotionReduced) return;
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(
+      isMotionReduced
+        ? MAX_OPACITY
+        : withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true),
+    );
   }, [isMotionReduced, opacity]);
 
   return (

@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  Text as NativeText,
+  type TextInstance,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '@/theme';
 
@@ -7,6 +11,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  ref?: Ref<TextInstance>;
 }
 
 // Large styles scale less than body text, as the platforms' own text styles do.

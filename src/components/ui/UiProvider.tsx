@@ -7,10 +7,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { createThemedStyles, useTheme } from '@/theme';
+import { createThemedStyles, ReducedMotionProvider, useTheme } from '@/theme';
 
 import { ActionSheetHost } from './ActionSheet';
 import { ConfirmationDialogHost } from './ConfirmationDialog';
+import { LayerFocusContext, useLayerFocus } from './layerFocus';
 import { useHasOpenOverlay } from './overlayStack';
 import { ToastViewport } from './Toast';
 
@@ -21,16 +22,18 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <KeyboardProvider>
-        <MenuProvider backHandler SafeAreaComponent={SafeAreaView}>
-          <PortalProvider>
-            <AppContent>{children}</AppContent>
-            <ActionSheetHost />
-            <ConfirmationDialogHost />
-          </PortalProvider>
-        </MenuProvider>
-        <ToastViewport />
-      </KeyboardProvider>
+      <ReducedMotionProvider>
+        <KeyboardProvider>
+          <MenuProvider backHandler SafeAreaComponent={SafeAreaView}>
+            <PortalProvider>
+              <AppContent>{children}</AppContent>
+              <ActionSheetHost />
+              <ConfirmationDialogHost />
+            </PortalProvider>
+          </MenuProvider>
+          <ToastViewport />
+        </KeyboardProvider>
+      </ReducedMotionProvider>
     </GestureHandlerRootView>
   );
 }
@@ -39,9 +42,10 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
 function AppContent({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const hasOpenOverlay = useHasOpenOverlay();
+  const setFocusTarget = useLayerFocus(!hasOpenOverlay);
   return (
     <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.root}>
-      {children}
+      <LayerFocusContext value={setFocusTarget}>{children}</LayerFocusContext>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewInstance } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -29,6 +29,7 @@ interface ZoomableImageProps extends Pick<
   /** A horizontal swipe at normal scale: 1 is toward the next image and -1 the previous one. */
   onSwipe: (step: number) => void;
   onSwipeDown: () => void;
+  ref?: Ref<ViewInstance>;
 }
 
 export function ZoomableImage({
@@ -36,6 +37,7 @@ export function ZoomableImage({
   zoomLabel,
   onSwipe,
   onSwipeDown,
+  ref,
   ...imageProps
 }: ZoomableImageProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -95,6 +97,7 @@ export function ZoomableImage({
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={ref}
         accessible
         role="img"
         aria-label={label}

@@ -8,10 +8,8 @@ export async function confirmAndRun(
   options: Parameters<typeof requestConfirmation>[0],
   action: () => Promise<unknown>,
 ): Promise<boolean> {
-  if (!(await requestConfirmation(options))) return false;
   try {
-    await action();
-    return true;
+    return await requestConfirmation(options, action);
   } catch (error) {
     showToast({ tone: 'error', message: getErrorMessage(error) });
     return false;

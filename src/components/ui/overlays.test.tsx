@@ -2,10 +2,19 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, ScrollView, TextInput, type HostInstance } from 'react-native';
 
-import { renderComponent } from '@/testing';
+import { createDeferred, renderComponent } from '@/testing';
 import { selectMenuItem } from '@/testing/selectMenuItem';
 
-import { ImageViewer, PopupMenu, requestConfirmation, Sheet, showToast, Text, TextField } from '.';
+import {
+  confirmAndRun,
+  ImageViewer,
+  PopupMenu,
+  requestConfirmation,
+  Sheet,
+  showToast,
+  Text,
+  TextField,
+} from '.';
 
 const CONFIRMATION = { title: 'Delete it?', message: 'It will be gone.', confirmLabel: 'Delete' };
 
@@ -15,12 +24,7 @@ function NoteSheet() {
   return (
     <>
       <Text>Screen content</Text>
-      <Sheet
-        title="Note"
-        visible={isVisible}
-
-        onClose={() => setIsVisible(false)}
-      >
+      <Sheet title="Note" visible={isVisible} onClose={() => setIsVisible(false)}>
         <TextField label="Text" value={note} onChangeText={setNote} />
       </Sheet>
     </>
@@ -94,6 +98,43 @@ test.each([
   await user.press(screen.getByRole('button', { name }));
 
   await expect(answer).resolves.toBe(expectedAnswer);
+});
+
+describe('confirmAndRun', () => {
+  async function confirmAction(action: () => Promise<unknown>) {
+    const { user } = await renderComponent(<Text>Screen content</Text>);
+    await act(() => void confirmAndRun(CONFIRMATION, action));
+    await user.press(screen.getByRole('button', { name: 'Delete' }));
+  }
+
+  test('shows progress while the action runs', async () => {
+    await confirmAction(() => createDeferred().promise);
+
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeBusy();
+  });
+
+  test('closes the dialog when the action succeeds', async () => {
+    await confirmAction(() => Promise.resolve());
+
+    expect(screen.queryByRole('heading')).toBeNull();
+  });
+
+  test('replaces the dialog with a message when the action fails', async () => {
+    await confirmAction(() => Promise.reject(new Error('failure')));
+
+    expect(screen.getByRole('status')).toHaveTextContent(/Something went wrong/);
+    expect(screen.queryByRole('heading')).toBeNull();
+  });
+
+  test('leaves a newer dialog open when the action finishes', async () => {
+    const result = createDeferred();
+    await confirmAction(() => result.promise);
+    await act(() => void requestConfirmation({ ...CONFIRMATION, title: 'Leave?' }));
+
+    await act(async () => result.resolve(undefined));
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Leave?');
+  });
 });
 
 test('a popup menu runs the chosen action', async () => {

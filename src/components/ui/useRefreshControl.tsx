@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOnline } from '@/api';
+import { getErrorMessage, useIsOnline } from '@/api';
 import { useTheme } from '@/theme';
+
+import { showToast } from './Toast';
 
 /** Pull to refresh whose spinner shows for the user's pull only, not for background refetches. */
 export function useRefreshControl(
@@ -19,7 +21,9 @@ export function useRefreshControl(
       refreshing={isRefreshing && isOnline}
       onRefresh={() => {
         setIsRefreshing(true);
-        void onRefresh().finally(() => setIsRefreshing(false));
+        onRefresh()
+          .catch((error: unknown) => showToast({ tone: 'error', message: getErrorMessage(error) }))
+          .finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.accent}
       colors={[colors.accent]}

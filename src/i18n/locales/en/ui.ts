@@ -1,5 +1,7 @@
 export const ui = {
   clearSearch: 'Clear search',
+  crashMessage: 'The problem is on our side. Your drafts and unsent messages are kept.',
+  crashTitle: 'This screen stopped working',
   errorTitle: 'This didn’t load',
   goBack: 'Go back',
   goneMessage: 'It was removed, or it is not open to you.',

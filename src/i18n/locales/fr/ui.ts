@@ -2,6 +2,9 @@ import type { Translation } from '@/i18n/types';
 
 export const ui: Translation<'ui'> = {
   clearSearch: 'Effacer la recherche',
+  crashMessage:
+    'Le problème vient de chez nous. Vos brouillons et vos messages non envoyés sont conservés.',
+  crashTitle: 'Cet écran a cessé de fonctionner',
   errorTitle: 'Le chargement a échoué',
   goBack: 'Revenir en arrière',
   goneMessage: 'Il a été supprimé, ou vous n’y avez pas accès.',

@@ -2,6 +2,8 @@ import type { Translation } from '@/i18n/types';
 
 export const ui: Translation<'ui'> = {
   clearSearch: 'Efase rechèch la',
+  crashMessage: 'Se pa fòt ou. Sa ou t ap ekri ak mesaj ki poko ale yo toujou la.',
+  crashTitle: 'Paj sa a sispann mache',
   errorTitle: 'Sa pa rive chaje',
   goBack: 'Tounen dèyè',
   goneMessage: 'Yo retire l, oswa ou pa gen aksè ak li.',
