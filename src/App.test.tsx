@@ -1,7 +1,9 @@
 import { act, screen, waitFor, type userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
-import { api, clearSession } from '@/api';
+import { api, clearSession, setCurrentUser } from '@/api';
+import { enqueueRevocation } from '@/api/session/revocations';
+import { showActionSheet } from '@/components/ui';
 import {
   buildAuthSession,
   buildCurrentUser,
@@ -114,6 +116,78 @@ describe('sign-up', () => {
   });
 });
 
+describe('sign-in', () => {
+  test('sends the credentials, then opens the directory', async () => {
+    const signIn = mockApi.post('/auth/login', buildAuthSession());
+    const { user } = await renderApp({ currentUser: null });
+
+    await submitSignIn(user);
+
+    expect(await screen.findByRole('tab', { name: 'Directory' })).toBeSelected();
+    expect(signIn.mock.lastCall?.[0].body).toEqual({ email: EMAIL, password: PASSWORD });
+  });
+
+  test('a refusal shows the server’s message', async () => {
+    const message = 'The email or password is wrong.';
+    mockApi.post('/auth/login', refuseRequest(401, { code: 'invalid_credentials', message }));
+    const { user } = await renderApp({ currentUser: null });
+
+    await submitSignIn(user);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  });
+});
+
+describe('password reset', () => {
+  async function submitReset(): Promise<void> {
+    mockApi.post('/auth/password-reset');
+    const { user } = await renderApp({ currentUser: null });
+    await pressButton(user, 'Sign in with email');
+    await pressButton(user, 'Forgot your password?');
+    await user.paste(screen.getByLabelText('Email'), EMAIL);
+    await pressButton(user, 'Send code');
+    await user.paste(await screen.findByLabelText('Code'), '1804 0101');
+    await user.paste(screen.getByLabelText('New password'), PASSWORD);
+    await pressButton(user, 'Save password and sign in');
+  }
+
+  test('sends the code and the new password, then signs in', async () => {
+    const confirmReset = mockApi.post('/auth/password-reset/confirm');
+    mockApi.post('/auth/login', buildAuthSession());
+
+    await submitReset();
+
+    expect(await screen.findByRole('tab', { name: 'Directory' })).toBeSelected();
+    expect(confirmReset.mock.lastCall?.[0].body).toEqual({
+      email: EMAIL,
+      code: '18040101',
+      password: PASSWORD,
+    });
+  });
+
+  test('a refused code is shown under its field', async () => {
+    const fieldErrors = [{ field: 'code', message: 'This code has expired.' }];
+    mockApi.post(
+      '/auth/password-reset/confirm',
+      refuseRequest(422, { code: 'validation_failed', fieldErrors }),
+    );
+
+    await submitReset();
+
+    expect(await screen.findByHintText('This code has expired.')).toHaveDisplayValue('1804 0101');
+  });
+
+  test('a failed sign-in after the reset returns to sign-in with the address', async () => {
+    mockApi.post('/auth/password-reset/confirm');
+    mockApi.post('/auth/login', failRequest('timeout'));
+
+    await submitReset();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+});
+
 describe('Sign in with Apple', () => {
   async function pressAppleButton(appleSignIn = createFakeAppleSignIn(APPLE_CREDENTIAL)) {
     const { user } = await renderApp({ currentUser: null, services: { appleSignIn } });
@@ -178,6 +252,16 @@ describe('sessions', () => {
     expect(screen.queryByRole('tab')).toBeNull();
   });
 
+  test('a sign-out that was made offline is finished at the next start', async () => {
+    await enqueueRevocation('previous-refresh');
+    const logout = mockApi.post('/auth/logout');
+
+    await renderApp({ currentUser: null });
+
+    await screen.findByRole('button', { name: 'Create account' });
+    expect(logout.mock.lastCall?.[0].body).toEqual({ refreshToken: 'previous-refresh' });
+  });
+
   test('a sign-in that restores the account says so', async () => {
     mockApi.post('/auth/login', buildAuthSession({ restored: true }));
     const { user } = await renderApp({ currentUser: null });
@@ -200,6 +284,13 @@ describe('sheets after sign-in', () => {
     await waitFor(() =>
       expect(updateAccount.mock.lastCall?.[0].body).toEqual({ lastSeenVersion: '1.0.0' }),
     );
+  });
+
+  test('the sections of the release notes are headings', async () => {
+    await renderApp({ currentUser: buildCurrentUser({ lastSeenVersion: '0.9.0' }) });
+
+    await screen.findByRole('heading', { name: 'What’s new' });
+    expect(screen.getAllByRole('heading').length).toBeGreaterThan(1);
   });
 
   test('the release notes close when the server is unreachable', async () => {
@@ -251,6 +342,59 @@ describe('deep links', () => {
     await submitSignIn(user);
 
     expect(await screen.findByRole('heading', { name: 'Listing 7' })).toBeVisible();
+  });
+});
+
+describe('a screen that throws while rendering', () => {
+  const malformedUser = buildCurrentUser({ displayName: 7 as never });
+  let logError: jest.SpyInstance;
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => {
+    logError = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => logError.mockRestore());
+
+  async function openMalformedProfile(): Promise<User> {
+    const { user } = await renderApp({ currentUser: malformedUser });
+    await user.press(await screen.findByRole('tab', { name: 'Profile' }));
+    return user;
+  }
+
+  test('shows the crash screen above a working tab bar', async () => {
+    await openMalformedProfile();
+
+    expect(screen.getByRole('heading', { name: 'This screen stopped working' })).toBeVisible();
+    expect(screen.getByRole('tab', { name: 'Directory' })).toBeVisible();
+  });
+
+  test('renders again after Retry', async () => {
+    const user = await openMalformedProfile();
+    await act(() => setCurrentUser(buildCurrentUser({ displayName: 'Rose' })));
+
+    await pressButton(user, 'Retry');
+
+    expect(screen.getByRole('heading', { name: 'Rose' })).toBeVisible();
+  });
+
+  test('has a way back from a stack screen', async () => {
+    mockApi.get('/listings/{id}', buildListing({ photos: null as never }));
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('kotenou://listings/7');
+    const { user } = await renderApp();
+    await screen.findByRole('heading', { name: 'This screen stopped working' });
+
+    await pressButton(user, 'Go back');
+
+    expect(screen.getByRole('tab', { name: 'Directory' })).toBeSelected();
+  });
+
+  test('shows the crash screen for an overlay too', async () => {
+    await renderApp();
+    await screen.findByRole('tab', { name: 'Directory' });
+
+    await act(() => showActionSheet({ actions: null as never }));
+
+    expect(screen.getByRole('heading', { name: 'This screen stopped working' })).toBeVisible();
   });
 });
 

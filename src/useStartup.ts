@@ -6,6 +6,7 @@ import {
   setApiUrl,
   setTokenStorage,
   startQueryPersistence,
+  startRevocationRetries,
   subscribeToConnectivity,
 } from '@/api';
 import { restoreLanguage } from '@/i18n';
@@ -19,7 +20,7 @@ registerUserDataReset(() => {
   void Image.clearDiskCache();
 });
 
-/** Restores the device's stored state, without any request. Returns true once that has finished. */
+/** Restores the device's stored state, waiting for no request. Returns true once it is restored. */
 export function useStartup(apiUrl: string, { tokenStorage, fileStore, push }: Services): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
@@ -30,6 +31,7 @@ export function useStartup(apiUrl: string, { tokenStorage, fileStore, push }: Se
   useEffect(() => {
     setApiUrl(apiUrl);
     setTokenStorage(tokenStorage);
+    const stopRevocationRetries = startRevocationRetries();
     const persistence = startQueryPersistence();
     // A part that cannot be read keeps its default, and the app still starts.
     void Promise.allSettled([
@@ -39,7 +41,10 @@ export function useStartup(apiUrl: string, { tokenStorage, fileStore, push }: Se
       restoreDrafts(),
     ]).then(() => setIsRestored(true));
 
-    return () => void persistence.then((stopPersistence) => stopPersistence());
+    return () => {
+      stopRevocationRetries();
+      void persistence.then((stopPersistence) => stopPersistence());
+    };
   }, [apiUrl, tokenStorage]);
 
   return isRestored;

@@ -1,11 +1,13 @@
-import type { TokenStorage } from '@/services/tokenStorage';
+import type { TokenKey, TokenStorage } from '@/services/tokenStorage';
 
-export const TOKEN_STORAGE_KEY = 'dev:tokens';
+export function getLocalStorageKey(key: TokenKey): string {
+  return `dev:${key}`;
+}
 
 /** A browser has no keychain, so the preview keeps the tokens in localStorage. */
 export const browserTokenStorage: TokenStorage = {
-  readTokens: async () => localStorage.getItem(TOKEN_STORAGE_KEY),
-  writeTokens: async (serializedTokens) =>
-    localStorage.setItem(TOKEN_STORAGE_KEY, serializedTokens),
-  clearTokens: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
+  readTokens: async (key) => localStorage.getItem(getLocalStorageKey(key)),
+  writeTokens: async (key, serializedTokens) =>
+    localStorage.setItem(getLocalStorageKey(key), serializedTokens),
+  clearTokens: async (key) => localStorage.removeItem(getLocalStorageKey(key)),
 };

@@ -9,6 +9,7 @@ import {
   pressButton,
   readMailedCode,
   signInWithApple,
+  signOut,
   submitSignIn,
 } from '../support/account';
 import { readStorage, waitUntilStored } from '../support/directory';
@@ -161,12 +162,7 @@ test('the next user of a phone finds nothing of the previous one', async ({
   const { page } = await openDevice({ user: previousUser });
   await waitUntilStored(page, 'pinned', listing.name);
 
-  await openSettings(page, t);
-  await pressButton(page, t('auth:signOut.action'));
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', { name: t('auth:signOut.action') })
-    .click();
+  await signOut(page, t);
   await submitSignIn(page, t, nextUser);
   await openTab(page, t, 'Profile');
   await pressButton(page, t('profile:favorites'));

@@ -53,6 +53,14 @@ export async function openSettings(page: Page, t: Translate): Promise<void> {
   await pressButton(page, t('settings:title'));
 }
 
+export async function signOut(page: Page, t: Translate): Promise<void> {
+  const name = t('auth:signOut.action');
+  await openSettings(page, t);
+  await pressButton(page, name);
+  await page.getByRole('alertdialog').getByRole('button', { name }).click();
+  await page.getByRole('heading', { name: t('auth:welcome.title') }).waitFor();
+}
+
 export async function deleteAccount(page: Page, t: Translate): Promise<void> {
   await openSettings(page, t);
   await pressButton(page, t('account:deletion.action'));

@@ -2,7 +2,7 @@ import type { BrowserContextOptions } from '@playwright/test';
 
 import type { SessionTokens } from '@/api/session/store';
 
-import { TOKEN_STORAGE_KEY } from '../../dev/fakes/tokenStorage';
+import { getLocalStorageKey } from '../../dev/fakes/tokenStorage';
 import { type ApiUser, createSession } from '../../dev/seed/users';
 
 /** Starts a new session for `user`, and returns the storage that the app writes at sign-in. */
@@ -13,7 +13,7 @@ export async function createSignedInStorage(
   const { accessToken, refreshToken, user } = await createSession(apiUrl, email);
   const tokens: SessionTokens = { accessToken, refreshToken, receivedAtMs: Date.now() };
   const localStorage = [
-    { name: TOKEN_STORAGE_KEY, value: JSON.stringify(tokens) },
+    { name: getLocalStorageKey('session-tokens'), value: JSON.stringify(tokens) },
     { name: 'user:account', value: JSON.stringify(user) },
   ];
   return { cookies: [], origins: [{ origin, localStorage }] };

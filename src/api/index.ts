@@ -22,6 +22,7 @@ export { queryClient } from './query/queryClient';
 export { getValidAccessToken } from './session/accessToken';
 export { clearSession, restoreSession, setCurrentUser, startSession } from './session/lifecycle';
 export { reloadCurrentUser } from './session/reloadCurrentUser';
+export { startRevocationRetries } from './session/revocations';
 export { signOut } from './session/signOut';
 export { setTokenStorage } from './session/storage';
 export {

@@ -7,7 +7,7 @@ import { isNewerVersion } from './appVersion';
 import { getDraft, MAX_DRAFT_COUNT, restoreDrafts, saveDraft } from './drafts';
 import { createListingLink, parseListingLink } from './listingLink';
 import { countCharacters, foldText } from './text';
-import { clearUserData } from './userData';
+import { clearUserData, registerUserDataReset } from './userData';
 import { createTextSchema, emailSchema } from './validation';
 
 describe('text', () => {
@@ -74,6 +74,17 @@ describe('drafts', () => {
 
     expect([getDraft('chat:0'), getDraft('chat:1')]).toEqual(['Bonswa', undefined]);
   });
+});
+
+test('clearUserData erases the storage when a reset throws', async () => {
+  saveDraft('thread', 'Bonjou');
+  const unregisterReset = registerUserDataReset(() => {
+    throw new Error('file is locked');
+  });
+
+  await clearUserData().finally(unregisterReset);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 describe('listing links', () => {

@@ -16,6 +16,7 @@ export function registerUserStore<State>(store: StoreApi<State>): void {
 
 /** Erases the user's data. Memory goes first, because resetting a persisted store writes it. */
 export async function clearUserData(): Promise<void> {
-  resetCallbacks.forEach((reset) => reset());
+  // A reset that fails, such as a native file deletion, must not leave the other data in place.
+  void Promise.allSettled([...resetCallbacks].map(async (reset) => reset()));
   await clearUserStorage();
 }

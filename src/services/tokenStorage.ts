@@ -1,6 +1,9 @@
-/** Holds the session's tokens, serialized as one string. */
+/** The current session's tokens, and the refresh tokens that the server has yet to revoke. */
+export type TokenKey = 'session-tokens' | 'pending-revocations';
+
+/** Holds secrets, serialized as one string for each key. */
 export interface TokenStorage {
-  readTokens: () => Promise<string | null>;
-  writeTokens: (serializedTokens: string) => Promise<void>;
-  clearTokens: () => Promise<void>;
+  readTokens: (key: TokenKey) => Promise<string | null>;
+  writeTokens: (key: TokenKey, serializedTokens: string) => Promise<void>;
+  clearTokens: (key: TokenKey) => Promise<void>;
 }

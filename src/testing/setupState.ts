@@ -6,7 +6,7 @@ import { i18n } from '@/i18n';
 import { clearUserData } from '@/lib/userData';
 
 import { resetMockApi } from './mockApi';
-import { memoryTokenStorage } from './session';
+import { memoryTokenStorage, resetTokenStorage } from './session';
 
 // Retry delays would slow the tests, and garbage collection timers would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -21,7 +21,7 @@ beforeEach(async () => {
   resetMockApi();
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
-  await memoryTokenStorage.clearTokens();
+  resetTokenStorage();
   await clearUserData();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');

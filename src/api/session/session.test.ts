@@ -77,7 +77,7 @@ describe('token refresh', () => {
 
     await api.get('/me');
 
-    expect(await memoryTokenStorage.readTokens()).toContain('refresh-2');
+    expect(await memoryTokenStorage.readTokens('session-tokens')).toContain('refresh-2');
   });
 
   test('an access token past its lifetime is refreshed before it is sent', async () => {
@@ -108,7 +108,7 @@ describe('token refresh', () => {
     await refuseSession();
 
     expect(getCurrentUser()).toBeNull();
-    expect(await memoryTokenStorage.readTokens()).toBeNull();
+    expect(await memoryTokenStorage.readTokens('session-tokens')).toBeNull();
   });
 
   test('a refresh that finishes after sign-out stores no token', async () => {
@@ -121,7 +121,7 @@ describe('token refresh', () => {
     response.resolve(rotatedSession);
 
     await expect(request).rejects.toMatchObject({ kind: 'canceled' });
-    expect(await memoryTokenStorage.readTokens()).toBeNull();
+    expect(await memoryTokenStorage.readTokens('session-tokens')).toBeNull();
   });
 });
 
@@ -174,25 +174,5 @@ describe('user data', () => {
 
     await expect(request).rejects.toMatchObject({ kind: 'canceled' });
     expect(getAccount).toHaveBeenCalledTimes(1);
-  });
-});
-
-describe('signOut', () => {
-  test('revokes the session on the server', async () => {
-    const logout = mockApi.post('/auth/logout');
-
-    await signOut();
-
-    expect(logout.mock.lastCall?.[0].body).toEqual({ refreshToken: session.refreshToken });
-  });
-
-  test('erases the device even when the server is unreachable', async () => {
-    saveDraft('thread', 'Bonjou');
-    mockApi.post('/auth/logout', failRequest('network'));
-
-    await signOut();
-
-    expect(await AsyncStorage.getAllKeys()).toEqual([]);
-    expect(await memoryTokenStorage.readTokens()).toBeNull();
   });
 });

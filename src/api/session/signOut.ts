@@ -1,17 +1,18 @@
-import { api } from '../client';
 import { clearSession } from './lifecycle';
+import { enqueueRevocation, sendPendingRevocations } from './revocations';
 import { useSessionStore } from './store';
 
-const SIGN_OUT_TIMEOUT_MS = 5_000;
-
-/** Revokes the session, which also removes its device token, and erases the user's data. */
+/**
+ * Erases the user's data without waiting for the network. The server's session, and with it the
+ * device token, is revoked as soon as the server can be reached.
+ */
 export async function signOut(): Promise<void> {
   const refreshToken = useSessionStore.getState().tokens?.refreshToken;
-  if (refreshToken) {
-    await api
-      .post('/auth/logout', { body: { refreshToken }, timeout: SIGN_OUT_TIMEOUT_MS })
-      // An unreachable server must not keep the user signed in on a shared phone.
-      .catch(() => undefined);
+  try {
+    if (refreshToken) await enqueueRevocation(refreshToken);
+  } finally {
+    // A storage failure must not keep the user signed in on a shared phone.
+    await clearSession();
   }
-  await clearSession();
+  void sendPendingRevocations();
 }

@@ -28,15 +28,25 @@ async function parseEntry<Value>(entry: Promise<string | null>): Promise<Value |
 }
 
 export function readStoredTokens(): Promise<SessionTokens | null> {
-  return parseEntry(getTokenStorage().readTokens());
+  return parseEntry(getTokenStorage().readTokens('session-tokens'));
 }
 
 export function writeStoredTokens(tokens: SessionTokens): Promise<void> {
-  return getTokenStorage().writeTokens(JSON.stringify(tokens));
+  return getTokenStorage().writeTokens('session-tokens', JSON.stringify(tokens));
 }
 
 export function clearStoredTokens(): Promise<void> {
-  return getTokenStorage().clearTokens();
+  return getTokenStorage().clearTokens('session-tokens');
+}
+
+export async function readPendingRevocations(): Promise<string[]> {
+  return (await parseEntry<string[]>(getTokenStorage().readTokens('pending-revocations'))) ?? [];
+}
+
+export function writePendingRevocations(refreshTokens: string[]): Promise<void> {
+  return refreshTokens.length > 0
+    ? getTokenStorage().writeTokens('pending-revocations', JSON.stringify(refreshTokens))
+    : getTokenStorage().clearTokens('pending-revocations');
 }
 
 export function readStoredUser(): Promise<CurrentUser | null> {

@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Markdown from 'react-native-markdown-display';
+import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
 import { Badge, Button, CoverArt, Sheet } from '@/components/ui';
 import { getAppVersion } from '@/lib/appVersion';
 import { createThemedStyles, fontFamilies, radii, spacing, typography } from '@/theme';
+
+// The library's headings have no accessibility role.
+const MARKDOWN_RULES: RenderRules = {
+  heading3: (node, children) => (
+    <View key={node.key} accessible role="heading">
+      {children}
+    </View>
+  ),
+};
 
 export function ReleaseNotesSheet({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['releaseNotes', 'settings']);
@@ -22,7 +31,9 @@ export function ReleaseNotesSheet({ onDismiss }: { onDismiss: () => void }): Rea
         <CoverArt category="other" seed={1} />
         <Badge tone="scrim" label={t('settings:about.version', { version: getAppVersion() })} />
       </View>
-      <Markdown style={markdownStyles}>{t('markdown')}</Markdown>
+      <Markdown rules={MARKDOWN_RULES} style={markdownStyles}>
+        {t('markdown')}
+      </Markdown>
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import {
   mockApi,
   refuseRequest,
   renderScreen,
+  setOnline,
   TEST_API_URL,
 } from '@/testing';
 import { buildLocality } from '@/testing/builders/localities';
@@ -101,6 +102,14 @@ describe('Settings', () => {
 
     expect(await screen.findByText(/can’t reach Kote Nou/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: /Chat visibility/ })).not.toBeChecked();
+  });
+
+  test('shows the Offline banner without a connection', async () => {
+    await renderScreen(SettingsScreen);
+
+    await setOnline(false);
+
+    expect(screen.getByText('Offline.')).toBeVisible();
   });
 
   test('an account without a password has no Change password row', async () => {

@@ -18,7 +18,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const { t } = useTranslation('auth');
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: route.params?.email ?? '', password: '' },
+    // A password reset returns to this screen with the address that it used.
+    values: { email: route.params?.email ?? '', password: '' },
   });
   const submitForm = useFormSubmit(form, signIn);
 

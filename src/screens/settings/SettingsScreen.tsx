@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup, ScrollScreen, StackHeader } from '@/components/ui';
+import { ListRow, OfflineBanner, RowGroup, ScrollScreen, StackHeader } from '@/components/ui';
 import { SignOutButton } from '@/features/auth';
 import { ChatSettingsSection } from '@/features/chat';
 import { AccountSettings, DisplaySettings, PrivacySettings } from '@/features/settings';
@@ -13,6 +13,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <ScrollScreen header={<StackHeader title={t('title')} />}>
+      <OfflineBanner />
       <DisplaySettings />
       <PrivacySettings />
       <ChatSettingsSection />

@@ -1,33 +1,26 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/api';
-import { Button, requestConfirmation } from '@/components/ui';
+import { Button, confirmAndRun, type ButtonProps } from '@/components/ui';
 
-type SignOutButtonProps = Pick<ComponentProps<typeof Button>, 'variant'>;
-
-export function SignOutButton({ variant = 'secondary' }: SignOutButtonProps): ReactElement {
+export function SignOutButton({
+  variant = 'secondary',
+}: Pick<ButtonProps, 'variant'>): ReactElement {
   const { t } = useTranslation('auth');
-  const { mutate, isPending } = useMutation({ mutationFn: signOut });
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('signOut.title'),
-      message: t('signOut.message'),
-      confirmLabel: t('signOut.action'),
-      destructive: true,
-    });
-    if (isConfirmed) mutate();
-  }
+  const confirmation = {
+    title: t('signOut.title'),
+    message: t('signOut.message'),
+    confirmLabel: t('signOut.action'),
+    destructive: true,
+  };
 
   return (
     <Button
       variant={variant}
       icon="log-out-outline"
       label={t('signOut.action')}
-      loading={isPending}
-      onPress={confirmSignOut}
+      onPress={() => confirmAndRun(confirmation, signOut)}
     />
   );
 }
