@@ -4,7 +4,7 @@ import { API_PATH } from '../../dev/proxyPaths';
 import { collectConsoleProblems } from './consoleProblems';
 
 /** A method and an API path, in which `*` matches one segment: 'GET /listings/*'. */
-type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+export type Endpoint = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
 type RestoreRoute = () => Promise<void>;
 

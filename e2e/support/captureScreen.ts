@@ -64,3 +64,13 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   expect.soft(await findUnnamedControls(page), `unnamed controls in ${name}`).toEqual([]);
 }
+
+export async function captureWithHeading(page: Page, heading: string, name: string): Promise<void> {
+  await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
+  await captureScreen(page, name);
+}
+
+export async function captureWithAlert(page: Page, name: string): Promise<void> {
+  await page.getByRole('alert').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, name);
+}
