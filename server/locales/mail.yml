@@ -91,9 +91,9 @@ mail.content_removed.subject:
   ht: "Yon moderatè kache yon bagay ou pibliye"
 
 mail.content_removed.body:
-  en: "A moderator found that your profile or something you shared does not follow the community standards, and hid it. You can still use your account."
-  fr: "La modération a jugé que votre profil ou un de vos contenus ne respecte pas les règles de la communauté, et l’a masqué. Vous pouvez toujours utiliser votre compte."
-  ht: "Yon moderatè wè pwofil ou oswa yon bagay ou pibliye pa respekte règ kominote a, epi li kache l. Ou ka toujou sèvi ak kont ou."
+  en: "A moderator found that your profile or something you shared does not follow the community standards, and hid it."
+  fr: "La modération a jugé que votre profil ou un de vos contenus ne respecte pas les règles de la communauté, et l’a masqué."
+  ht: "Yon moderatè wè pwofil ou oswa yon bagay ou pibliye pa respekte règ kominote a, epi li kache l."
 
 mail.content_restored.subject:
   en: "What you shared is visible again"

@@ -2,8 +2,15 @@ use std::{io::IsTerminal, process::ExitCode};
 
 use clap::{Args, Parser};
 use kotenou_server::{
-    features::{access::UserRole, account, account_deletion},
-    infrastructure::{config::Config, database},
+    features::{
+        access::UserRole,
+        account::{self, CurrentUser},
+        account_deletion, data_export,
+    },
+    infrastructure::{
+        config::Config,
+        database::{self, DatabaseConnection},
+    },
     openapi, start_server,
 };
 use tokio::signal::unix::{SignalKind, signal};
@@ -26,6 +33,8 @@ enum Command {
     RevokeModerator(UserArgs),
     /// Delete an account at its user's request. It is erased after 30 days.
     DeleteAccount(UserArgs),
+    /// Write a copy of a user's own data to standard output, as JSON.
+    ExportUser(UserArgs),
     /// Write the OpenAPI document to standard output.
     PrintOpenapi,
 }
@@ -68,6 +77,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::GrantModerator(args) => assign_role(args, UserRole::Moderator).await,
         Command::RevokeModerator(args) => assign_role(args, UserRole::Member).await,
         Command::DeleteAccount(args) => delete_account(args).await,
+        Command::ExportUser(args) => export_user(args).await,
         Command::PrintOpenapi => {
             println!("{}", openapi::build_document().to_pretty_json()?);
             Ok(())
@@ -88,18 +98,32 @@ async fn serve_until_signal(config: Config) -> anyhow::Result<()> {
 }
 
 async fn assign_role(args: UserArgs, role: UserRole) -> anyhow::Result<()> {
-    let mut connection = database::open_connection(&args.database.database_url).await?;
-    let user_id = account::find_user_id(&mut connection, &args.email).await?;
-    account::set_user_role(&mut connection, user_id, role).await?;
+    let (mut connection, user) = find_user(&args).await?;
+    account::set_user_role(&mut connection, user.id, role).await?;
     println!("{} now has the role {role:?}", args.email);
     Ok(())
 }
 
 async fn delete_account(args: UserArgs) -> anyhow::Result<()> {
-    let mut connection = database::open_connection(&args.database.database_url).await?;
-    let user_id = account::find_user_id(&mut connection, &args.email).await?;
+    let (mut connection, user) = find_user(&args).await?;
     // This process has no event bus. Open sockets close at their next session check.
-    account_deletion::delete_account(&mut connection, user_id).await?;
+    account_deletion::delete_account(&mut connection, user.id).await?;
     println!("{} is deleted", args.email);
     Ok(())
+}
+
+async fn export_user(args: UserArgs) -> anyhow::Result<()> {
+    let (mut connection, user) = find_user(&args).await?;
+    let export = data_export::load_user_export(&mut connection, user.id).await?;
+    println!("{}", serde_json::to_string_pretty(&export)?);
+    Ok(())
+}
+
+async fn find_user(args: &UserArgs) -> anyhow::Result<(DatabaseConnection, CurrentUser)> {
+    let mut connection = database::open_connection(&args.database.database_url).await?;
+    let user = account::find_user_by_email(&mut connection, &args.email).await?;
+    if !user.email_confirmed {
+        eprintln!("warning: the email is unconfirmed, so someone else may hold this account");
+    }
+    Ok((connection, user))
 }

@@ -1,5 +1,7 @@
 //! Deleting an account hides it at once. A job erases it when the restoration period ends.
 
+use std::time::Duration;
+
 use actix_web::{HttpResponse, delete};
 use chrono::Utc;
 use diesel::prelude::*;
@@ -14,7 +16,7 @@ use crate::{
         apple::revoke_apple_authorization,
         auth::{RESTORATION_PERIOD, end_user_sessions},
         mail::{Mail, enqueue_mail},
-        reports::release_author_snapshots,
+        reports::purge_user_snapshots,
         uploads::release_user_uploads,
     },
     infrastructure::{
@@ -22,10 +24,14 @@ use crate::{
         error::ApiResult,
         event_bus::AccountEvent,
         job_queue::Job,
+        rate_limit::RateLimit,
         schema::users,
         state::{AppState, State},
     },
 };
+
+// Each deletion and restoration sends a mail, and makes other users' devices reload their chats.
+const DELETION_LIMIT: RateLimit = RateLimit::new("account_deletion", 5, Duration::from_hours(1));
 
 pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(delete_current_user);
@@ -39,6 +45,7 @@ async fn delete_current_user(
     AnyStatusViewer(viewer): AnyStatusViewer,
 ) -> ApiResult<HttpResponse> {
     let user_id = viewer.user_id;
+    DELETION_LIMIT.count_request(&state, user_id).await?;
     let mut connection = state.database.get_connection().await?;
     let sessions_event = delete_account(&mut connection, user_id).await?;
     state.event_bus.publish_event(sessions_event);
@@ -48,19 +55,22 @@ async fn delete_current_user(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// Returns the event that closes the user's sockets.
+/// Returns the event that closes the user's sockets. Repeating it does not postpone the purge.
 pub async fn delete_account(
     connection: &mut DatabaseConnection,
     user_id: Uuid,
 ) -> ApiResult<AccountEvent> {
     connection
         .transaction(async |connection| {
-            diesel::update(users::table.find(user_id))
+            let row_count = diesel::update(users::table.find(user_id))
+                .filter(users::deleted_at.is_null())
                 .set(users::deleted_at.eq(Utc::now()))
                 .execute(connection)
                 .await?;
-            revoke_apple_authorization(connection, user_id).await?;
-            enqueue_mail(connection, user_id, Mail::DeletionScheduled).await?;
+            if row_count > 0 {
+                revoke_apple_authorization(connection, user_id).await?;
+                enqueue_mail(connection, user_id, Mail::DeletionScheduled).await?;
+            }
             ApiResult::Ok(end_user_sessions(connection, user_id, None).await?)
         })
         .await
@@ -94,7 +104,7 @@ async fn purge_next_user(connection: &mut DatabaseConnection) -> ApiResult<bool>
     let Some(user_id) = due_user_id else {
         return Ok(false);
     };
-    release_author_snapshots(connection, user_id).await?;
+    purge_user_snapshots(connection, user_id).await?;
     release_user_uploads(connection, user_id).await?;
     // Foreign keys delete or anonymize the user's other rows.
     diesel::delete(users::table.find(user_id))

@@ -7,6 +7,7 @@ pub mod apple;
 pub mod auth;
 pub mod blocks;
 pub mod chat;
+pub mod data_export;
 pub mod devices;
 pub mod favorites;
 pub mod follows;

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use actix_web::{get, patch, post, web::Json};
 use diesel::prelude::*;
 use diesel_async::{AsyncConnection, RunQueryDsl};
@@ -9,10 +11,13 @@ use super::{
 use crate::{
     features::access::{AnyStatusViewer, Viewer},
     infrastructure::{
-        error::ApiResult, event_bus::AccountEvent, language::Language, schema::users, state::State,
-        validation::JsonBody,
+        error::ApiResult, event_bus::AccountEvent, language::Language, rate_limit::RateLimit,
+        schema::users, state::State, validation::JsonBody,
     },
 };
+
+// Each change is announced to everyone who has a direct conversation with the user.
+const VISIBILITY_LIMIT: RateLimit = RateLimit::new("chat_visibility", 60, Duration::from_hours(1));
 
 #[utoipa::path(responses((status = 200, body = CurrentUser)))]
 #[get("/me")]
@@ -35,6 +40,12 @@ pub async fn update_current_user(
     body: JsonBody<UpdateUserRequest>,
 ) -> ApiResult<Json<CurrentUser>> {
     let request = body.validate()?;
+    // Turning visibility off is never refused.
+    if request.chat_visible == Some(true) && !viewer.chat_visible {
+        VISIBILITY_LIMIT
+            .count_request(&state, viewer.user_id)
+            .await?;
+    }
     let mut connection = state.database.get_connection().await?;
     let user = connection
         .transaction(async |connection| {

@@ -1,13 +1,11 @@
-use anyhow::Context;
 use chrono::{DateTime, Utc};
 use diesel::prelude::*;
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::{CurrentUser, Email, invite_code::generate_invite_code, models::UpdateUserRequest};
+use super::{CurrentUser, invite_code::generate_invite_code, models::UpdateUserRequest};
 use crate::{
     features::{
-        access::UserRole,
         gazetteer::get_gazetteer,
         uploads::{UploadPurpose, replace_uploads},
     },
@@ -16,7 +14,7 @@ use crate::{
         error::{ApiError, ApiResult},
         language::Language,
         schema::users,
-        text::{Text, fold_text},
+        text::fold_text,
     },
 };
 
@@ -120,29 +118,4 @@ fn resolve_home(locality_id: Option<i32>, language: Language) -> ApiResult<HomeC
         home_city: Some(locality.city),
         home_country: Some(locality.country),
     })
-}
-
-pub async fn find_user_id(
-    connection: &mut DatabaseConnection,
-    email: &str,
-) -> anyhow::Result<Uuid> {
-    let email = Email::from(Text::try_from(email.to_owned()).map_err(anyhow::Error::msg)?);
-    users::table
-        .filter(users::email.eq(email.as_str()))
-        .select(users::id)
-        .get_result(connection)
-        .await
-        .optional()?
-        .with_context(|| format!("no user has the email {}", email.as_str()))
-}
-
-pub async fn set_user_role(
-    connection: &mut DatabaseConnection,
-    user_id: Uuid,
-    role: UserRole,
-) -> QueryResult<usize> {
-    diesel::update(users::table.find(user_id))
-        .set(users::role.eq(role))
-        .execute(connection)
-        .await
 }

@@ -3,12 +3,14 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::identity_tokens::{IdentityClaims, create_token_error};
-use crate::features::auth::convert_duplicate_email;
-use crate::infrastructure::{
-    database::DatabaseConnection,
-    error::{ApiError, ApiResult, ErrorCode},
-    language::Language,
-    schema::{apple_identities, users},
+use crate::{
+    features::auth::convert_duplicate_email,
+    infrastructure::{
+        database::DatabaseConnection,
+        error::{ApiError, ApiResult, ErrorCode},
+        language::Language,
+        schema::{apple_identities, users},
+    },
 };
 
 /// Returns the user of an Apple identity, after linking or creating one for a new identity.
@@ -19,9 +21,11 @@ pub async fn resolve_apple_user(
     accepted_terms: bool,
     language: Language,
 ) -> ApiResult<Uuid> {
+    // The lock keeps a password reset from unlinking the identity before the session exists.
     let identity = apple_identities::table
         .find(&claims.sub)
-        .select(apple_identities::user_id);
+        .select(apple_identities::user_id)
+        .for_key_share();
     if let Some(user_id) = identity.get_result(connection).await.optional()? {
         return Ok(user_id);
     }

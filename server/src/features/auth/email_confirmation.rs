@@ -2,25 +2,21 @@ use std::time::Duration;
 
 use actix_web::{HttpResponse, post, web::Json};
 use diesel::prelude::*;
-use diesel_async::RunQueryDsl;
+use diesel_async::{AsyncConnection, RunQueryDsl};
 use garde::Validate;
 use serde::Deserialize;
 use utoipa::ToSchema;
+use uuid::Uuid;
 
 use crate::{
     features::{
         access::Viewer,
         account::{CurrentUser, load_current_user},
-        mail::{CodePurpose, Mail, consume_code, enqueue_mail},
+        mail::{CodePurpose, Mail, consume_code, enqueue_mail, verify_code},
     },
     infrastructure::{
-        error::ApiResult,
-        language::Language,
-        rate_limit::RateLimit,
-        schema::users,
-        state::{AppState, State},
-        text::Text,
-        validation::JsonBody,
+        database::DatabaseConnection, error::ApiResult, language::Language, rate_limit::RateLimit,
+        schema::users, state::State, text::Text, validation::JsonBody,
     },
 };
 
@@ -54,14 +50,28 @@ pub async fn confirm_email(
     let ConfirmEmailRequest { code } = body.validate()?;
     let user =
         load_current_user(&mut *state.database.get_connection().await?, viewer.user_id).await?;
-    consume_code(&state, &user.email, CodePurpose::EmailConfirmation, &code).await?;
-    Ok(Json(mark_email_confirmed(&state, &user.email).await?))
+    let code = verify_code(&state, &user.email, CodePurpose::EmailConfirmation, &code).await?;
+
+    let mut connection = state.database.get_connection().await?;
+    let user = connection
+        .transaction(async |connection| {
+            consume_code(connection, &code).await?;
+            mark_email_confirmed(connection, user.id, &user.email).await
+        })
+        .await?;
+    Ok(Json(user))
 }
 
-pub async fn mark_email_confirmed(state: &AppState, email: &str) -> ApiResult<CurrentUser> {
-    Ok(diesel::update(users::table.filter(users::email.eq(email)))
+/// Fails if the user's address is no longer `email`.
+pub async fn mark_email_confirmed(
+    connection: &mut DatabaseConnection,
+    user_id: Uuid,
+    email: &str,
+) -> ApiResult<CurrentUser> {
+    Ok(diesel::update(users::table.find(user_id))
+        .filter(users::email.eq(email))
         .set(users::email_confirmed.eq(true))
         .returning(CurrentUser::as_returning())
-        .get_result(&mut state.database.get_connection().await?)
+        .get_result(connection)
         .await?)
 }

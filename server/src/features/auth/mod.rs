@@ -4,6 +4,7 @@ mod email_confirmation;
 mod handlers;
 mod models;
 mod password_change;
+mod password_reset;
 mod passwords;
 mod sessions;
 
@@ -18,8 +19,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(handlers::sign_in)
         .service(handlers::refresh_session)
         .service(handlers::sign_out)
-        .service(password_change::request_password_reset)
-        .service(password_change::confirm_password_reset)
+        .service(password_reset::request_password_reset)
+        .service(password_reset::confirm_password_reset)
         .service(password_change::change_password)
         .service(email_confirmation::request_email_confirmation)
         .service(email_confirmation::confirm_email);

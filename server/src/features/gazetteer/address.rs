@@ -143,7 +143,7 @@ mod tests {
         let phrases = parse_phrases(address);
         phrases
             .iter()
-            .find(|phrase| phrase.keys.iter().any(|k| k == key))
+            .find(|phrase| phrase.keys.iter().any(|phrase_key| phrase_key == key))
             .unwrap()
             .is_street
     }

@@ -8,6 +8,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use crate::infrastructure::{
+    database::DatabaseConnection,
     error::{ApiError, ApiResult, ErrorCode},
     job_queue::Job,
     schema::{mailed_codes, users},
@@ -22,6 +23,15 @@ const MAX_ATTEMPT_COUNT: i32 = 5;
 pub enum CodePurpose {
     EmailConfirmation,
     PasswordReset,
+}
+
+/// A code that was typed correctly and is not used up yet.
+#[derive(Queryable, Selectable)]
+#[diesel(table_name = mailed_codes)]
+pub struct VerifiedCode {
+    pub user_id: Uuid,
+    purpose: CodePurpose,
+    code_hash: Vec<u8>,
 }
 
 /// Creates an 8-digit code, which replaces the user's previous code for `purpose`.
@@ -55,39 +65,48 @@ pub async fn issue_code(
     Ok(code)
 }
 
-/// Uses up the code that was mailed to `email`, and returns the id of that address's user.
-pub async fn consume_code(
+/// Counts a guess of the code that was mailed to `email`. The caller must hold no connection.
+pub async fn verify_code(
     state: &AppState,
     email: &str,
     purpose: CodePurpose,
     typed_code: &str,
-) -> ApiResult<Uuid> {
-    let mut connection = state.database.get_connection().await?;
+) -> ApiResult<VerifiedCode> {
     let user_ids = users::table
         .filter(users::email.eq(email))
         .select(users::id);
-    let usable_code = mailed_codes::table
-        .filter(
-            mailed_codes::user_id
-                .eq_any(user_ids)
-                .and(mailed_codes::purpose.eq(purpose)),
-        )
-        .filter(mailed_codes::expires_at.gt(Utc::now()))
-        .filter(mailed_codes::attempt_count.le(MAX_ATTEMPT_COUNT));
-
     // The attempt is committed before the comparison, so that parallel guesses all count.
-    diesel::update(usable_code.clone())
+    diesel::update(mailed_codes::table)
+        .filter(mailed_codes::user_id.eq_any(user_ids))
+        .filter(mailed_codes::purpose.eq(purpose))
+        .filter(mailed_codes::expires_at.gt(Utc::now()))
+        .filter(mailed_codes::attempt_count.lt(MAX_ATTEMPT_COUNT))
         .set(mailed_codes::attempt_count.eq(mailed_codes::attempt_count + 1))
-        .execute(&mut connection)
+        .returning(VerifiedCode::as_returning())
+        .get_result(&mut state.database.get_connection().await?)
+        .await
+        .optional()?
+        .filter(|code| code.code_hash == hash_code(state, email, typed_code))
+        .ok_or_else(create_code_error)
+}
+
+/// Uses up `code`. Call this in the transaction that it authorizes, so that a failure keeps it.
+pub async fn consume_code(
+    connection: &mut DatabaseConnection,
+    code: &VerifiedCode,
+) -> ApiResult<()> {
+    let row_count = diesel::delete(mailed_codes::table.find((code.user_id, code.purpose)))
+        .filter(mailed_codes::code_hash.eq(&code.code_hash))
+        .execute(connection)
         .await?;
-    diesel::delete(
-        usable_code.filter(mailed_codes::code_hash.eq(hash_code(state, email, typed_code))),
-    )
-    .returning(mailed_codes::user_id)
-    .get_result(&mut connection)
-    .await
-    .optional()?
-    .ok_or_else(|| ApiError::new(ErrorCode::InvalidCode, "code is wrong, expired or used"))
+    if row_count == 0 {
+        return Err(create_code_error());
+    }
+    Ok(())
+}
+
+fn create_code_error() -> ApiError {
+    ApiError::new(ErrorCode::InvalidCode, "code is wrong, expired or used")
 }
 
 // The address is part of the hash, so that changing it voids the code.

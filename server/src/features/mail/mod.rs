@@ -3,5 +3,5 @@
 mod codes;
 mod delivery;
 
-pub use codes::{CodePurpose, DeleteExpiredCodes, consume_code};
+pub use codes::{CodePurpose, DeleteExpiredCodes, consume_code, verify_code};
 pub use delivery::{Mail, SendMail, enqueue_mail};

@@ -66,16 +66,20 @@ pub async fn list_hidden_items(
         page_query.build_page(rows, |(group, hidden_at, _)| (*hidden_at, group.id));
 
     let targets: Vec<Target> = items.iter().map(|(group, ..)| group.target).collect();
-    let mut contents = load_target_contents(&mut connection, &targets).await?;
+    let contents = load_target_contents(&mut connection, &targets).await?;
     let items = items.into_iter().filter_map(|(group, hidden_at, author)| {
-        let snapshot = contents.remove(&group.target)?.snapshot;
+        // Another user may have taken the id of a deleted target.
+        let content = contents.get(&group.target);
+        let snapshot = &content
+            .filter(|content| content.author_id == group.author_id)?
+            .snapshot;
         Some(HiddenItem {
             id: group.id,
             target_type: group.target.get_type(),
             target_id: group.target.format_id(),
             author: author.unwrap_or_else(UserSummary::new_deleted),
-            title: snapshot.title,
-            text: snapshot.text,
+            title: snapshot.title.clone(),
+            text: snapshot.text.clone(),
             hidden_at,
         })
     });

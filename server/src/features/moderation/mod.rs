@@ -3,6 +3,7 @@
 mod action_log;
 mod counts;
 mod hidden_items;
+mod own_content;
 mod pending_listings;
 mod report_decisions;
 mod report_handlers;

@@ -3,6 +3,7 @@ use uuid::Uuid;
 
 use super::{
     action_log::{ModerationActionKind, NewAction, record_action},
+    own_content::require_impartial_moderator,
     suspensions::start_suspension,
 };
 use crate::{
@@ -49,6 +50,7 @@ pub async fn decide_group(
         .transaction(async |connection| {
             let group = lock_group(connection, group_id).await?;
             require_applicable_decision(&group, decision)?;
+            require_impartial_moderator(connection, moderator, group.author_id).await?;
             let mut context = DecisionContext {
                 connection,
                 moderator,

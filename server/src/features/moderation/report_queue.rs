@@ -11,7 +11,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::suspensions::is_user_suspendable;
+use super::{own_content::load_group_predicate, suspensions::is_user_suspendable};
 use crate::{
     features::{
         access::{Moderator, UserSummary, Viewer},
@@ -85,7 +85,7 @@ pub async fn list_report_groups(
     page_query: Query<PageQuery>,
 ) -> ApiResult<Json<Page<ReportGroup>>> {
     let mut connection = state.database.get_connection().await?;
-    let page = load_group_page(&mut connection, &page_query).await?;
+    let page = load_group_page(&mut connection, &moderator, &page_query).await?;
     let group_ids: Vec<Uuid> = page.items.iter().map(|(group, ..)| group.id).collect();
     let mut reports_by_group = load_reports(&mut connection, &moderator, &group_ids).await?;
     Ok(Json(page.map_items(|(group, author, is_suspendable)| {
@@ -133,12 +133,15 @@ pub async fn get_snapshot_image(
 
 async fn load_group_page(
     connection: &mut DatabaseConnection,
+    moderator: &Viewer,
     page_query: &PageQuery,
 ) -> ApiResult<Page<GroupWithAuthor>> {
+    let is_decidable = load_group_predicate(connection, moderator).await?;
     let build_query = |is_auto_hidden: bool, bound: (DateTime<Utc>, Uuid)| {
         groups::table
             .left_join(users::table)
             .filter(groups::status.eq(ReportStatus::Open))
+            .filter(is_decidable)
             .filter(groups::target_hidden.eq(is_auto_hidden))
             .filter(is_after_bound!(groups::created_at, groups::id, bound))
             .order((groups::created_at, groups::id))

@@ -16,6 +16,7 @@ use uuid::Uuid;
 
 use super::{
     action_log::{ModerationActionKind, NewAction, check_reason, record_action},
+    own_content::require_impartial_moderator,
     pending_listings::load_any_listing,
 };
 use crate::{
@@ -146,6 +147,7 @@ async fn decide_request(
         .transaction(async |connection| {
             let request = decide_verification(connection, request_id, rejection_reason).await?;
             let listing = load_any_listing(connection, request.listing_id).await?;
+            require_impartial_moderator(connection, moderator, Some(listing.owner_id)).await?;
             let action = NewAction {
                 kind: match rejection_reason {
                     Some(_) => ModerationActionKind::RejectVerification,

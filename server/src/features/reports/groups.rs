@@ -9,18 +9,16 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::{
-    ContentSnapshot, ReportStatus, ReportTargetType, Target,
+    ReportStatus, ReportTargetType, Target,
+    snapshots::remove_snapshots,
     target_content::{TargetContent, load_target_content},
 };
 use crate::{
-    features::{
-        mail::{Mail, enqueue_mail},
-        uploads::release_uploads,
-    },
+    features::mail::{Mail, enqueue_mail},
     infrastructure::{
         database::DatabaseConnection,
         error::{ApiError, ApiResult},
-        schema::{report_groups as groups, reports},
+        schema::report_groups as groups,
     },
 };
 
@@ -60,6 +58,24 @@ pub fn has_target(target: Target) -> HasTarget {
 
 /// Locks the target's open group, which it creates if there is none.
 pub async fn lock_open_group(
+    connection: &mut DatabaseConnection,
+    content: &TargetContent,
+) -> QueryResult<ReportGroupRow> {
+    loop {
+        let group = upsert_open_group(connection, content).await?;
+        if group.author_id == content.author_id {
+            return Ok(group);
+        }
+        // Clients choose the ids of posts and messages, so another user can take the id of a
+        // deleted one. The earlier group gives it up, or its author would be blamed for `content`.
+        diesel::update(groups::table.find(group.id))
+            .set(groups::target_id.eq(Uuid::new_v4().to_string()))
+            .execute(connection)
+            .await?;
+    }
+}
+
+async fn upsert_open_group(
     connection: &mut DatabaseConnection,
     content: &TargetContent,
 ) -> QueryResult<ReportGroupRow> {
@@ -104,7 +120,9 @@ pub async fn close_group(
         ReportStatus::Dismissed => load_target_content(connection, group.target).await?,
         _ => None,
     };
-    let content_hash = dismissed_content.map(|content| content.calculate_hash());
+    let content_hash = dismissed_content
+        .filter(|content| content.author_id == group.author_id)
+        .map(|content| content.calculate_hash());
     diesel::update(groups::table.find(group.id))
         .set((
             groups::status.eq(status),
@@ -115,42 +133,4 @@ pub async fn close_group(
         .execute(connection)
         .await?;
     remove_snapshots(connection, &[group.id]).await
-}
-
-/// Call this before purging a user. Their groups go with them, and the snapshots may refer to
-/// other users' uploads, such as a forwarded image.
-pub async fn release_author_snapshots(
-    connection: &mut DatabaseConnection,
-    author_id: Uuid,
-) -> ApiResult<()> {
-    let group_ids: Vec<Uuid> = groups::table
-        .filter(groups::author_id.eq(author_id))
-        .select(groups::id)
-        .for_no_key_update()
-        .load(connection)
-        .await?;
-    remove_snapshots(connection, &group_ids).await
-}
-
-async fn remove_snapshots(
-    connection: &mut DatabaseConnection,
-    group_ids: &[Uuid],
-) -> ApiResult<()> {
-    let group_reports = reports::table
-        .filter(reports::group_id.eq_any(group_ids))
-        .filter(reports::snapshot.is_not_null());
-    let snapshots: Vec<ContentSnapshot> = group_reports
-        .clone()
-        .select(reports::snapshot.assume_not_null())
-        .load(connection)
-        .await?;
-    diesel::update(group_reports)
-        .set(reports::snapshot.eq(None::<serde_json::Value>))
-        .execute(connection)
-        .await?;
-    let upload_ids: Vec<Uuid> = snapshots
-        .iter()
-        .flat_map(ContentSnapshot::list_upload_ids)
-        .collect();
-    release_uploads(connection, &upload_ids).await
 }

@@ -5,12 +5,14 @@ mod groups;
 mod handlers;
 mod hiding;
 mod models;
+mod snapshots;
 mod target;
 mod target_content;
 
-pub use groups::{ReportGroupRow, close_group, lock_group, release_author_snapshots};
+pub use groups::{ReportGroupRow, close_group, lock_group};
 pub use hiding::set_target_hidden;
 pub use models::{ContentSnapshot, ReportReason, ReportStatus};
+pub use snapshots::purge_user_snapshots;
 pub use target::{ReportTargetType, Target};
 pub use target_content::load_target_contents;
 use utoipa_actix_web::service_config::ServiceConfig;
