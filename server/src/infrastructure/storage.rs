@@ -1,4 +1,4 @@
-use std::{sync::Arc, time::Duration};
+use std::{fs::DirBuilder, os::unix::fs::DirBuilderExt, sync::Arc, time::Duration};
 
 use anyhow::{Context, anyhow, bail};
 use bytes::Bytes;
@@ -9,6 +9,9 @@ use object_store::{
 use url::Url;
 
 use super::error::{ApiError, ApiResult};
+
+/// Chat images and proof documents must not be readable by the host's other users.
+const DIRECTORY_MODE: u32 = 0o700;
 
 /// The object store that holds uploads.
 #[derive(Clone)]
@@ -49,7 +52,10 @@ fn open_directory(storage_url: &Url) -> anyhow::Result<LocalFileSystem> {
     let directory = storage_url
         .to_file_path()
         .map_err(|()| anyhow!("STORAGE_URL must have an absolute path, got {storage_url}"))?;
-    std::fs::create_dir_all(&directory)
+    DirBuilder::new()
+        .recursive(true)
+        .mode(DIRECTORY_MODE)
+        .create(&directory)
         .with_context(|| format!("cannot create the directory of STORAGE_URL {storage_url}"))?;
     Ok(LocalFileSystem::new_with_prefix(directory)?.with_fsync(true))
 }

@@ -1,4 +1,7 @@
+use std::os::unix::fs::PermissionsExt;
+
 use jpeg_encoder::{ColorType, Encoder};
+use kotenou_server::infrastructure::storage::Storage;
 
 use crate::support::*;
 
@@ -213,4 +216,43 @@ async fn photo_of_a_suspended_user_is_not_served() {
     download_file(&app, &upload)
         .await
         .assert_error(404, "not_found");
+}
+
+#[test]
+fn new_storage_directory_is_private_to_the_server() {
+    let parent_directory = tempfile::tempdir().unwrap();
+    let directory = parent_directory.path().join("uploads");
+
+    Storage::open(&url::Url::from_file_path(&directory).unwrap()).unwrap();
+
+    assert_eq!(
+        directory.metadata().unwrap().permissions().mode() & 0o777,
+        0o700
+    );
+}
+
+#[actix_web::test]
+async fn image_with_a_side_over_16384_pixels_is_refused() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+
+    let response = user.upload_file("avatar", create_png(16_385, 1)).await;
+
+    response.assert_error(413, "image_too_large");
+}
+
+#[actix_web::test]
+async fn image_that_decodes_to_over_100_megabytes_is_refused() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let mut png = create_png(1, 1);
+    // The header chunk now declares 4096x4096 pixels of 16-bit RGBA. Its checksum follows it.
+    png[16..26].copy_from_slice(&[0, 0, 0x10, 0, 0, 0, 0x10, 0, 16, 6]);
+    let mut checksum = flate2::Crc::new();
+    checksum.update(&png[12..29]);
+    png[29..33].copy_from_slice(&checksum.sum().to_be_bytes());
+
+    let response = user.upload_file("avatar", png).await;
+
+    response.assert_error(413, "image_too_large");
 }

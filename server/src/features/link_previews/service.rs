@@ -76,7 +76,7 @@ async fn copy_image(
         return None;
     }
     let content = image.content.into();
-    store_upload(state, Some(user_id), UploadPurpose::LinkPreview, content)
+    store_upload(state, user_id, UploadPurpose::LinkPreview, content)
         .await
         .ok()
 }

@@ -50,7 +50,7 @@ pub async fn create_upload(
 ) -> ApiResult<Json<UploadResponse>> {
     UPLOAD_LIMIT.count_request(&state, viewer.user_id).await?;
     let form = read_with_timeout(UPLOAD_TIMEOUT, read_form(multipart)).await??;
-    let upload = store_upload(&state, Some(viewer.user_id), form.purpose, form.file).await?;
+    let upload = store_upload(&state, viewer.user_id, form.purpose, form.file).await?;
     Ok(Json(upload.into()))
 }
 

@@ -1,12 +1,20 @@
 use std::io::Cursor;
 
-use image::{DynamicImage, ImageDecoder, ImageError, ImageReader, Rgba, RgbaImage, imageops};
+use image::{
+    DynamicImage, ImageDecoder, ImageError, ImageReader, Limits, Rgba, RgbaImage, imageops,
+};
 use jpeg_encoder::{ColorType, Encoder};
 
 use super::UploadPurpose;
 use crate::infrastructure::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_PIXEL_COUNT: u64 = 25_000_000;
+/// `MAX_PIXEL_COUNT` in 8-bit RGBA, which an image with 16-bit channels reaches sooner.
+const MAX_DECODED_BYTES: u64 = 4 * MAX_PIXEL_COUNT;
+/// Decoding and resizing allocate several copies of a row.
+const MAX_SIDE: u32 = 16_384;
+/// For a decoder's own buffers, such as a decompressed color profile.
+const MAX_DECODER_BYTES: u64 = 16 * 1024 * 1024;
 const FULL_QUALITY: u8 = 80;
 const THUMBNAIL_QUALITY: u8 = 62;
 const MAX_THUMBNAIL_BYTES: usize = 39_000;
@@ -36,22 +44,36 @@ pub fn reencode_image(content: &[u8], purpose: UploadPurpose) -> ApiResult<Encod
 }
 
 fn decode_image(content: &[u8], max_side: u32) -> ApiResult<DynamicImage> {
-    let mut decoder = ImageReader::new(Cursor::new(content))
+    let mut limits = Limits::default();
+    limits.max_alloc = Some(MAX_DECODER_BYTES);
+    let mut reader = ImageReader::new(Cursor::new(content))
         .with_guessed_format()
-        .map_err(ApiError::internal)?
-        .into_decoder()
-        .map_err(convert_decode_error)?;
-    let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
-        let detail =
-            format!("image must have at most {MAX_PIXEL_COUNT} pixels, got {width}x{height}");
-        return Err(ApiError::new(ErrorCode::ImageTooLarge, detail));
-    }
+        .map_err(ApiError::internal)?;
+    reader.limits(limits);
+    let mut decoder = reader.into_decoder().map_err(convert_decode_error)?;
+    require_allowed_size(&decoder)?;
+
     let orientation = decoder.orientation().map_err(convert_decode_error)?;
     let image = DynamicImage::from_decoder(decoder).map_err(convert_decode_error)?;
     let mut image = downscale_image(image, max_side);
     image.apply_orientation(orientation);
     Ok(image)
+}
+
+fn require_allowed_size(decoder: &impl ImageDecoder) -> ApiResult<()> {
+    let (width, height) = decoder.dimensions();
+    let byte_count = decoder.total_bytes();
+    if u64::from(width) * u64::from(height) <= MAX_PIXEL_COUNT
+        && width.max(height) <= MAX_SIDE
+        && byte_count <= MAX_DECODED_BYTES
+    {
+        return Ok(());
+    }
+    let detail = format!(
+        "image must have at most {MAX_PIXEL_COUNT} pixels, {MAX_SIDE} a side and \
+         {MAX_DECODED_BYTES} decoded bytes, got {width}x{height} and {byte_count}"
+    );
+    Err(ApiError::new(ErrorCode::ImageTooLarge, detail))
 }
 
 fn convert_decode_error(error: ImageError) -> ApiError {

@@ -1,9 +1,6 @@
 use std::time::Duration;
 
-use actix_web::{
-    HttpResponse,
-    http::header::{CACHE_CONTROL, ContentEncoding},
-};
+use actix_web::{HttpResponse, http::header::CACHE_CONTROL};
 use bytes::Bytes;
 use chrono::Utc;
 use diesel_async::{AsyncConnection, RunQueryDsl};
@@ -25,7 +22,7 @@ const UNATTACHED_UPLOAD_LIFETIME: Duration = Duration::from_hours(24);
 /// database connection.
 pub async fn store_upload(
     state: &AppState,
-    owner_id: Option<Uuid>,
+    owner_id: Uuid,
     purpose: UploadPurpose,
     content: Bytes,
 ) -> ApiResult<Upload> {
@@ -52,7 +49,7 @@ pub async fn store_upload(
     let content_type = content_type.to_owned();
     let upload = Upload {
         id,
-        owner_id,
+        owner_id: Some(owner_id),
         purpose,
         content_type,
         width,
@@ -110,6 +107,5 @@ pub(super) async fn respond_with_file(
     Ok(HttpResponse::Ok()
         .content_type(content_type)
         .insert_header((CACHE_CONTROL, cache_control))
-        .insert_header(ContentEncoding::Identity)
         .body(content))
 }
