@@ -2,7 +2,7 @@ use kotenou_server::{
     features::gazetteer::{GeocodeMode, GeocodeSuggestion, calculate_distance_km, get_gazetteer},
     infrastructure::{language::Language, text::fold_text},
 };
-use proptest::prelude::*;
+use proptest::{prelude::*, test_runner::RngSeed};
 use unicode_normalization::UnicodeNormalization;
 
 use crate::support::*;
@@ -172,6 +172,8 @@ fn unknown_locality_id_resolves_to_none() {
 }
 
 proptest! {
+    #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1804), ..Default::default() })]
+
     #[test]
     fn any_text_gives_at_most_8_suggestions(query in r"(\PC|[a-z ,]{3}|\x00|\u{301}|🍗){0,40}") {
         prop_assert!(suggest_localities(&query).len() <= 8);

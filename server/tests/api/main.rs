@@ -5,6 +5,7 @@ mod support;
 
 mod account;
 mod auth;
+mod authorization;
 mod chat;
 mod community;
 mod geocode;
@@ -13,4 +14,5 @@ mod listings;
 mod moderation;
 mod reviews;
 mod search;
+mod synonyms;
 mod uploads;

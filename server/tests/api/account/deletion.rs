@@ -1,5 +1,3 @@
-use diesel_async::SimpleAsyncConnection;
-
 use crate::support::*;
 
 async fn delete_account(app: &TestApp, user: &TestUser, elapsed_days: u32) {
@@ -126,22 +124,10 @@ async fn sign_in_during_the_purge_is_refused() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     delete_account(&app, &user, 29).await;
-    let mut purge_connection = app.open_connection().await;
-    purge_connection
-        .batch_execute("BEGIN; DELETE FROM users")
-        .await
-        .unwrap();
-    let commit_when_sign_in_waits = async {
-        let waiting_count_query = "SELECT count(*) FROM pg_stat_activity
-            WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%password_hash%'";
-        wait_until(async || app.query_value(waiting_count_query).await == 1).await;
-        purge_connection.batch_execute("COMMIT").await.unwrap();
-    };
 
-    let (response, ()) = tokio::join!(
-        app.sign_in(&user.email, PASSWORD),
-        commit_when_sign_in_waits
-    );
+    let response = app
+        .commit_during_request("DELETE FROM users", app.sign_in(&user.email, PASSWORD))
+        .await;
 
     response.assert_error(401, "invalid_credentials");
 }
@@ -193,4 +179,28 @@ async fn purge_leaves_no_address_name_or_file() {
     assert_eq!(find_tables_containing(app, &user.email).await, Value::Null);
     assert_eq!(find_tables_containing(app, "Widelene").await, Value::Null);
     assert_eq!(app.count_stored_files(), 0);
+}
+
+#[actix_web::test]
+async fn purge_frees_the_address() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    app.purge_user(&user).await;
+
+    let body = json!({ "email": user.email, "password": PASSWORD, "acceptedTerms": true });
+    let new_user = app.parse_session(app.post("/auth/signup", body).await);
+
+    assert_ne!(new_user.id, user.id);
+}
+
+#[actix_web::test]
+async fn deleting_a_restored_account_is_rate_limited() {
+    let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 0.1).await;
+    let user = app.create_user().await;
+    delete_account(&app, &user, 0).await;
+    let restored_user = app.parse_session(app.sign_in(&user.email, PASSWORD).await);
+
+    let response = restored_user.delete("/me").await;
+
+    response.assert_error(429, "rate_limited");
 }

@@ -5,7 +5,7 @@ const SUBJECT: &str = "Confirm your email address";
 #[actix_web::test]
 async fn mailed_code_confirms_the_address() {
     let app = TestApp::start().await;
-    let user = app.create_user().await;
+    let user = app.sign_up_user().await;
     let mail = app.smtp_server.wait_for_mail(&user.email, SUBJECT).await;
 
     let body = json!({ "code": mail.extract_code().replace(' ', "") });
@@ -17,7 +17,7 @@ async fn mailed_code_confirms_the_address() {
 #[actix_web::test]
 async fn mail_has_the_code_in_text_and_html() {
     let app = TestApp::start().await;
-    let user = app.create_user().await;
+    let user = app.sign_up_user().await;
 
     let mail = app.smtp_server.wait_for_mail(&user.email, SUBJECT).await;
 
@@ -45,7 +45,7 @@ async fn mail_is_in_the_user_language() {
 async fn mail_arrives_when_the_mail_server_returns() {
     let app = TestApp::start().await;
     app.smtp_server.set_available(false);
-    let user = app.create_user().await;
+    let user = app.sign_up_user().await;
     let retry_count_query = "SELECT count(*) FROM jobs
         WHERE kind = 'send_mail' AND attempt_count > 0 AND run_at < now() + '1 minute'";
     wait_until(async || app.query_value(retry_count_query).await == 1).await;

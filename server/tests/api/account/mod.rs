@@ -1,4 +1,5 @@
 mod deletion;
 mod email_confirmation;
+mod export;
 mod legal_pages;
 mod profile;

@@ -65,3 +65,17 @@ async fn regenerating_replaces_the_invite_code() {
 
     assert_ne!(first_code.as_str().unwrap(), second_code.as_str().unwrap());
 }
+
+#[actix_web::test]
+async fn only_turning_visibility_on_is_rate_limited() {
+    let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 0.001).await;
+    let user = app.create_user().await;
+
+    for (is_visible, expected_status) in [(true, 200), (false, 200), (true, 429)] {
+        let response = user
+            .patch("/me", json!({ "chatVisible": is_visible }))
+            .await;
+
+        assert_eq!(response.status, expected_status);
+    }
+}

@@ -208,3 +208,39 @@ async fn sign_in_is_refused_without_apple_configuration() {
 
     response.assert_error(403, "apple_sign_in_disabled");
 }
+
+#[actix_web::test]
+async fn reset_of_an_unconfirmed_address_unlinks_the_identity() {
+    let fixture = AppleFixture::create().await;
+    let (app, email) = (&fixture.app, "other@kotenou.example");
+    let user = fixture.update_legacy_account(email).await;
+    app.post("/auth/password-reset", json!({ "email": email }))
+        .await;
+    let mail = app
+        .smtp_server
+        .wait_for_mail(email, "Reset your password")
+        .await;
+    let body = json!({ "email": email, "code": mail.extract_code(), "password": PASSWORD });
+    app.post("/auth/password-reset/confirm", body)
+        .await
+        .expect_success();
+
+    let session = fixture.sign_in(json!({})).await.expect_success();
+
+    assert_ne!(session["user"]["id"], user["id"]);
+}
+
+#[actix_web::test]
+async fn sign_in_during_the_unlinking_gets_no_session_of_that_account() {
+    let fixture = AppleFixture::create().await;
+    let user = fixture.update_legacy_account("other@kotenou.example").await;
+    fixture.app.run_jobs("exchange_apple_code").await;
+    let reset = "DELETE FROM apple_identities; UPDATE users SET email_confirmed = true";
+
+    let response = fixture
+        .app
+        .commit_during_request(reset, fixture.sign_in(json!({})))
+        .await;
+
+    assert_ne!(response.expect_success()["user"]["id"], user["id"]);
+}

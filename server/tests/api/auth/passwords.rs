@@ -161,3 +161,58 @@ async fn password_change_requires_the_current_password() {
         .await
         .assert_invalid_field("currentPassword");
 }
+
+#[actix_web::test]
+async fn password_change_does_not_overwrite_a_concurrent_reset() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let reset = "UPDATE users SET password_hash = 'reset'";
+
+    let response = app
+        .commit_during_request(reset, change_password(&user, PASSWORD))
+        .await;
+
+    response.assert_invalid_field("currentPassword");
+}
+
+#[actix_web::test]
+async fn fifth_guess_can_use_the_reset_code() {
+    let fixture = ResetFixture::create().await;
+    for _ in 0..4 {
+        fixture.confirm_reset("0").await;
+    }
+
+    let response = fixture.confirm_reset(&fixture.code).await;
+
+    assert_eq!(response.status, 200);
+}
+
+#[actix_web::test]
+async fn concurrent_resets_use_the_code_once() {
+    let fixture = ResetFixture::create().await;
+
+    let responses = tokio::join!(
+        fixture.confirm_reset(&fixture.code),
+        fixture.confirm_reset(&fixture.code)
+    );
+
+    assert_eq!(sort_statuses(responses), [200, 422]);
+}
+
+#[actix_web::test]
+async fn reset_that_fails_keeps_its_code() {
+    let fixture = ResetFixture::create().await;
+    let ResetFixture { app, code, .. } = &fixture;
+    app.execute_sql("ALTER TABLE sessions ADD CONSTRAINT fault CHECK (false) NOT VALID")
+        .await;
+    fixture
+        .confirm_reset(code)
+        .await
+        .assert_error(500, "internal");
+    app.execute_sql("ALTER TABLE sessions DROP CONSTRAINT fault")
+        .await;
+
+    let response = fixture.confirm_reset(code).await;
+
+    assert_eq!(response.status, 200);
+}

@@ -2,5 +2,8 @@ mod command_line;
 mod compression;
 mod contract;
 mod jobs;
+mod logging;
 mod migrations;
+mod oversized_input;
 mod requests;
+mod stored_formats;

@@ -1,10 +1,11 @@
-mod access;
 mod auto_hiding;
 mod decisions;
+mod own_content;
 mod pending_listings;
 mod purge;
 mod queue;
 mod reporting;
+mod reused_ids;
 pub mod support;
 mod suspensions;
 mod verification;

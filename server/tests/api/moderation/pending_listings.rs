@@ -1,4 +1,3 @@
-use super::support::sort_statuses;
 use crate::support::*;
 
 struct PendingListing {

@@ -67,3 +67,16 @@ async fn deleting_the_account_does_not_escape_a_suspension() {
         .body;
     assert_eq!(session["user"]["status"], "suspended");
 }
+
+#[actix_web::test]
+async fn purge_removes_the_listing_name_from_the_snapshot_of_a_review() {
+    let fixture = ReportFixture::create("review").await;
+    fixture.submit_reports(1).await;
+    let (app, listing_owner) = (&fixture.app, &fixture.moderator);
+
+    app.purge_user(listing_owner).await;
+
+    let snapshot = app.query_value("SELECT snapshot FROM reports").await;
+    assert_eq!(snapshot["text"], "Pa janm ale la.");
+    assert_eq!(snapshot["parentTitle"], Value::Null);
+}

@@ -160,14 +160,6 @@ impl TestUser {
     }
 }
 
-/// The statuses of two concurrent responses, in ascending order.
-pub fn sort_statuses((first, second): (ApiResponse, ApiResponse)) -> [u16; 2] {
-    [
-        first.status.min(second.status),
-        first.status.max(second.status),
-    ]
-}
-
 /// Returns the id of the acknowledged message.
 pub async fn send_message(sender: &TestUser, conversation_id: &str, text: &str) -> String {
     let id = uuid::Uuid::new_v4().to_string();

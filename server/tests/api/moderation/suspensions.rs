@@ -1,4 +1,4 @@
-use super::support::{ReportFixture, sort_statuses};
+use super::support::ReportFixture;
 use crate::support::*;
 
 async fn create_suspended_author(target_type: &'static str) -> ReportFixture {

@@ -1,4 +1,3 @@
-use super::support::sort_statuses;
 use crate::{community::support::read_id, support::*};
 
 const QUEUE_PATH: &str = "/moderation/verification-requests";

@@ -12,10 +12,10 @@ use kotenou_server::{
 };
 use serde_json::Value;
 use tempfile::TempDir;
-use tokio::sync::oneshot;
+use tokio::sync::{Mutex, oneshot};
 use tokio_util::sync::CancellationToken;
 
-use super::{ApiClient, TestDatabase, smtp_server::SmtpServer, wait_until};
+use super::{ApiClient, ApiResponse, TestDatabase, smtp_server::SmtpServer, wait_until};
 
 /// A server on a thread of its own, stopped abruptly when this value is dropped.
 pub struct ServerInstance {
@@ -31,6 +31,8 @@ pub struct TestApp {
     pub instance: ServerInstance,
     pub config: Config,
     pub smtp_server: Arc<SmtpServer>,
+    /// For `execute_sql` and `query_value`, which would otherwise connect on every poll.
+    connection: Mutex<DatabaseConnection>,
     database: TestDatabase,
     storage_directory: TempDir,
 }
@@ -93,6 +95,7 @@ impl TestApp {
             instance,
             config,
             smtp_server,
+            connection: Mutex::new(open_connection(&database.url).await.unwrap()),
             database,
             storage_directory,
         }
@@ -108,7 +111,8 @@ impl TestApp {
     }
 
     pub async fn execute_sql(&self, statements: &str) {
-        self.open_connection()
+        self.connection
+            .lock()
             .await
             .batch_execute(statements)
             .await
@@ -120,9 +124,31 @@ impl TestApp {
         diesel::select(sql::<Json>(&format!(
             "coalesce(to_json(({query})), 'null')"
         )))
-        .get_result(&mut self.open_connection().await)
+        .get_result(&mut *self.connection.lock().await)
         .await
         .unwrap()
+    }
+
+    /// Runs `statements` in a transaction, which commits once `request` waits for its locks.
+    pub async fn commit_during_request(
+        &self,
+        statements: &str,
+        request: impl Future<Output = ApiResponse>,
+    ) -> ApiResponse {
+        // A mail job could otherwise be the one that waits.
+        self.run_jobs("send_mail").await;
+        let mut connection = self.open_connection().await;
+        connection
+            .batch_execute(&format!("BEGIN; {statements}"))
+            .await
+            .unwrap();
+        let commit = async {
+            let waiting_count_query = "SELECT count(*) FROM pg_stat_activity
+                WHERE datname = current_database() AND wait_event_type = 'Lock'";
+            wait_until(async || self.query_value(waiting_count_query).await == 1).await;
+            connection.batch_execute("COMMIT").await.unwrap();
+        };
+        tokio::join!(request, commit).0
     }
 
     /// Makes the jobs of `kind` due, and waits until they have run.

@@ -1,5 +1,6 @@
-use std::{io::Cursor, ops::Deref};
+use std::{io::Cursor, ops::Deref, sync::LazyLock};
 
+use argon2::{Argon2, Params, password_hash::PasswordHasher};
 use image::{DynamicImage, ImageFormat};
 use serde_json::{Value, json};
 use uuid::Uuid;
@@ -7,6 +8,15 @@ use uuid::Uuid;
 use super::{ApiClient, ApiResponse, TestApp};
 
 pub const PASSWORD: &str = "test-password-1804";
+
+/// A hash carries its cost, so this one makes a sign-in take almost no CPU time.
+static CHEAP_PASSWORD_HASH: LazyLock<String> = LazyLock::new(|| {
+    let hasher = Argon2::from(Params::new(8, 1, 1, None).unwrap());
+    hasher
+        .hash_password(PASSWORD.as_bytes())
+        .unwrap()
+        .to_string()
+});
 
 /// A signed-in user. It dereferences to a client with their token.
 pub struct TestUser {
@@ -23,22 +33,37 @@ impl TestApp {
     }
 
     pub async fn create_named_user(&self, display_name: &str) -> TestUser {
-        let email = format!("{}@kotenou.example", Uuid::new_v4().simple());
-        let body = json!({ "email": email, "password": PASSWORD, "acceptedTerms": true });
-        let user = self.parse_session(self.post("/auth/signup", body).await);
+        let email = generate_email();
+        self.execute_sql(&format!(
+            "INSERT INTO users (email, password_hash) VALUES ('{email}', '{}')",
+            *CHEAP_PASSWORD_HASH
+        ))
+        .await;
+        let user = self.parse_session(self.sign_in(&email, PASSWORD).await);
         user.update_settings(json!({ "displayName": display_name }))
             .await;
         user
     }
 
+    /// Slower than `create_user`, and sends the confirmation mail.
+    pub async fn sign_up_user(&self) -> TestUser {
+        let body =
+            json!({ "email": generate_email(), "password": PASSWORD, "acceptedTerms": true });
+        self.parse_session(self.post("/auth/signup", body).await)
+    }
+
     pub async fn create_moderator(&self) -> TestUser {
         let user = self.create_named_user("Test Moderator").await;
+        self.grant_moderator(&user).await;
+        user
+    }
+
+    pub async fn grant_moderator(&self, user: &TestUser) {
         self.execute_sql(&format!(
             "UPDATE users SET role = 'moderator' WHERE id = '{}'",
             user.id
         ))
         .await;
-        user
     }
 
     pub async fn sign_in(&self, email: &str, password: &str) -> ApiResponse {
@@ -164,6 +189,10 @@ impl Deref for TestUser {
     fn deref(&self) -> &ApiClient {
         &self.client
     }
+}
+
+fn generate_email() -> String {
+    format!("{}@kotenou.example", Uuid::new_v4().simple())
 }
 
 pub fn create_png(width: u32, height: u32) -> Vec<u8> {

@@ -158,3 +158,11 @@ impl ApiResponse {
         assert_eq!(self.body["fieldErrors"][0]["field"], expected_field);
     }
 }
+
+/// The statuses of two concurrent responses, in ascending order.
+pub fn sort_statuses((first, second): (ApiResponse, ApiResponse)) -> [u16; 2] {
+    [
+        first.status.min(second.status),
+        first.status.max(second.status),
+    ]
+}

@@ -1,17 +1,21 @@
 mod app;
 mod builders;
 mod client;
+mod command;
 mod database;
 mod listing_fixture;
+mod operations;
 mod smtp_server;
 
 use std::time::{Duration, Instant};
 
 pub use app::{ServerInstance, TestApp};
 pub use builders::{PASSWORD, TestUser, create_png, merge_json};
-pub use client::{ApiClient, ApiResponse};
+pub use client::{ApiClient, ApiResponse, sort_statuses};
+pub use command::create_command;
 pub use database::TestDatabase;
 pub use listing_fixture::ListingFixture;
+pub use operations::{Operation, list_operations};
 pub use serde_json::{Value, json};
 
 const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
