@@ -15,10 +15,9 @@ mod writes;
 pub use conversations::DeleteEmptyConversations;
 pub use frames::{ClientFrame, ServerFrame};
 pub use messages::{
-    MessageSnapshot, find_visible_message, load_last_direct_messages, load_message_snapshots,
-    set_message_hidden,
+    MessageSnapshot, StoredMention, find_visible_message, load_last_direct_messages,
+    load_message_snapshots, render_mentions, set_message_hidden,
 };
-pub use presence::is_user_online;
 pub use socket::ChatServer;
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -12,7 +12,9 @@ use uuid::Uuid;
 use crate::{
     features::{
         access::{Moderator, UserSummary},
-        reports::{ReportGroupRow, ReportTargetType, Target, load_target_contents},
+        reports::{
+            ReportGroupRow, ReportTargetType, Target, insert_mentioned_names, load_target_contents,
+        },
     },
     infrastructure::{
         error::ApiResult,
@@ -66,7 +68,9 @@ pub async fn list_hidden_items(
         page_query.build_page(rows, |(group, hidden_at, _)| (*hidden_at, group.id));
 
     let targets: Vec<Target> = items.iter().map(|(group, ..)| group.target).collect();
-    let contents = load_target_contents(&mut connection, &targets).await?;
+    let mut contents = load_target_contents(&mut connection, &targets).await?;
+    let snapshots = contents.values_mut().map(|content| &mut content.snapshot);
+    insert_mentioned_names(&mut connection, snapshots).await?;
     let items = items.into_iter().filter_map(|(group, hidden_at, author)| {
         // Another user may have taken the id of a deleted target.
         let content = contents.get(&group.target);

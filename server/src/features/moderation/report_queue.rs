@@ -15,7 +15,10 @@ use super::{own_content::load_group_predicate, suspensions::is_user_suspendable}
 use crate::{
     features::{
         access::{Moderator, UserSummary, Viewer},
-        reports::{ContentSnapshot, ReportGroupRow, ReportReason, ReportStatus, ReportTargetType},
+        reports::{
+            ContentSnapshot, ReportGroupRow, ReportReason, ReportStatus, ReportTargetType,
+            insert_mentioned_names,
+        },
         uploads::{FileVariant, respond_with_private_image},
     },
     infrastructure::{
@@ -176,7 +179,7 @@ async fn load_reports(
     let is_known_reporter = reports::reporter_id
         .eq(users::id.nullable())
         .and(groups::author_id.is_distinct_from(moderator.user_id));
-    let rows: Vec<(Uuid, QueuedReport)> = reports::table
+    let mut rows: Vec<(Uuid, QueuedReport)> = reports::table
         .inner_join(groups::table)
         .left_join(users::table.on(is_known_reporter))
         .filter(reports::group_id.eq_any(group_ids))
@@ -186,6 +189,9 @@ async fn load_reports(
         .select((reports::group_id, QueuedReport::as_select()))
         .load(connection)
         .await?;
+    let snapshots = rows.iter_mut().map(|(_, report)| &mut report.snapshot);
+    insert_mentioned_names(connection, snapshots).await?;
+
     let mut reports_by_group: HashMap<Uuid, Vec<QueuedReport>> = HashMap::new();
     for (group_id, report) in rows {
         reports_by_group.entry(group_id).or_default().push(report);

@@ -81,6 +81,7 @@ async fn load_messages_across_block(
         .map(|message| SnapshotMessage {
             id: message.id,
             text: message.text,
+            mentions: message.mentions,
             image_ids: message.image_ids,
             created_at: message.created_at,
         });
@@ -112,6 +113,7 @@ async fn load_owner_replies(
         .map(|(id, text, created_at)| SnapshotMessage {
             id,
             text,
+            mentions: Vec::new(),
             image_ids: Vec::new(),
             created_at,
         });

@@ -4,6 +4,7 @@ mod evidence;
 mod groups;
 mod handlers;
 mod hiding;
+mod mentions;
 mod models;
 mod snapshots;
 mod target;
@@ -11,6 +12,7 @@ mod target_content;
 
 pub use groups::{ReportGroupRow, close_group, lock_group};
 pub use hiding::set_target_hidden;
+pub use mentions::insert_mentioned_names;
 pub use models::{ContentSnapshot, ReportReason, ReportStatus};
 pub use snapshots::purge_user_snapshots;
 pub use target::{ReportTargetType, Target};

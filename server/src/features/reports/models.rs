@@ -14,11 +14,14 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::ReportTargetType;
-use crate::infrastructure::{
-    language::Language,
-    schema::{report_groups, reports},
-    text::Text,
-    validation::check_length,
+use crate::{
+    features::chat::StoredMention,
+    infrastructure::{
+        language::Language,
+        schema::{report_groups, reports},
+        text::Text,
+        validation::check_length,
+    },
 };
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, DbEnum)]
@@ -80,6 +83,10 @@ pub struct ContentSnapshot {
     pub title: Option<String>,
     /// For a listing: its description, address, numbers and links, one per line.
     pub text: String,
+    /// Stored only: `insert_mentioned_names` moves them into `text`.
+    #[serde(default, skip_serializing_if = "Vec::is_empty")]
+    #[schema(ignore, value_type = Object)]
+    pub mentions: Vec<StoredMention>,
     /// The stars of a review.
     #[schema(required)]
     pub stars: Option<i32>,
@@ -98,6 +105,10 @@ pub struct ContentSnapshot {
 pub struct SnapshotMessage {
     pub id: Uuid,
     pub text: String,
+    /// Stored only: `insert_mentioned_names` moves them into `text`.
+    #[serde(default, skip_serializing_if = "Vec::is_empty")]
+    #[schema(ignore, value_type = Object)]
+    pub mentions: Vec<StoredMention>,
     pub image_ids: Vec<Uuid>,
     pub created_at: DateTime<Utc>,
 }

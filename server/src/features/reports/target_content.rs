@@ -177,6 +177,7 @@ async fn load_messages(connection: &mut DatabaseConnection, ids: &[Uuid]) -> Con
     let contents = rows.into_iter().map(|message| {
         let snapshot = ContentSnapshot {
             text: message.text,
+            mentions: message.mentions,
             image_ids: message.image_ids,
             ..Default::default()
         };

@@ -1,5 +1,6 @@
 mod auto_hiding;
 mod decisions;
+mod mentions;
 mod own_content;
 mod pending_listings;
 mod purge;

@@ -10,7 +10,7 @@ mod rendering;
 mod row;
 
 pub use context::{MessageContext, Redactions};
-pub use mentions::{StoredMention, extract_mentions};
+pub use mentions::{StoredMention, extract_mentions, render_mentions};
 pub use models::{Message, MessageState, MessageSummary};
 pub use moderation::{
     MessageSnapshot, find_visible_message, load_last_direct_messages, load_message_snapshots,

@@ -6,7 +6,7 @@ use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
 use super::{
-    MessageContext, MessageRow, MessageState, find_readable_message, load_message_rows,
+    MessageRow, MessageState, StoredMention, find_readable_message, load_message_rows,
     queries::find_conversation_id, save_message_rows,
 };
 use crate::{
@@ -22,14 +22,13 @@ use crate::{
 /// A message's content at one moment.
 pub struct MessageSnapshot {
     pub id: Uuid,
-    pub conversation_id: Uuid,
     /// None once the account is purged.
     pub sender_id: Option<Uuid>,
-    /// With the names of mentioned users.
+    /// Holds the "@" of each mention, but not the name.
     pub text: String,
+    pub mentions: Vec<StoredMention>,
     /// The message's images, then the image of its link preview.
     pub image_ids: Vec<Uuid>,
-    pub edited_at: Option<DateTime<Utc>>,
     pub created_at: DateTime<Utc>,
 }
 
@@ -40,8 +39,7 @@ pub async fn find_visible_message(
     message_id: Uuid,
 ) -> ApiResult<MessageSnapshot> {
     let row = find_readable_message(connection, viewer.user_id, message_id).await?;
-    let context = MessageContext::load(connection, vec![row.clone()], Vec::new()).await?;
-    Ok(create_snapshot(&context, &row))
+    Ok(row.into())
 }
 
 /// The last messages of `sender_id` to `viewer_id`, oldest first, whatever blocks exist. Returns
@@ -57,7 +55,7 @@ pub async fn load_last_direct_messages(
     else {
         return Ok(None);
     };
-    let mut rows: Vec<MessageRow> = messages::table
+    let rows: Vec<MessageRow> = messages::table
         .filter(messages::conversation_id.eq(conversation_id))
         .filter(messages::sender_id.eq(sender_id))
         .filter(messages::state.ne(MessageState::Deleted))
@@ -65,8 +63,7 @@ pub async fn load_last_direct_messages(
         .limit(limit)
         .load(connection)
         .await?;
-    rows.reverse();
-    Ok(Some(create_snapshots(connection, &rows).await?))
+    Ok(Some(rows.into_iter().rev().map(Into::into).collect()))
 }
 
 /// For moderators: applies no visibility rule, and omits only deleted messages.
@@ -76,7 +73,7 @@ pub async fn load_message_snapshots(
 ) -> ApiResult<Vec<MessageSnapshot>> {
     let mut rows = load_message_rows(connection, message_ids).await?;
     rows.retain(|row| row.state != MessageState::Deleted);
-    Ok(create_snapshots(connection, &rows).await?)
+    Ok(rows.into_iter().map(Into::into).collect())
 }
 
 /// Hides or restores a message. Call this in a transaction, and publish the event after the
@@ -109,26 +106,15 @@ pub async fn set_message_hidden(
     Ok(Some(Event::MessageChanged(message_id)))
 }
 
-async fn create_snapshots(
-    connection: &mut DatabaseConnection,
-    rows: &[MessageRow],
-) -> QueryResult<Vec<MessageSnapshot>> {
-    let context = MessageContext::load(connection, rows.to_vec(), Vec::new()).await?;
-    Ok(rows
-        .iter()
-        .map(|row| create_snapshot(&context, row))
-        .collect())
-}
-
-fn create_snapshot(context: &MessageContext, row: &MessageRow) -> MessageSnapshot {
-    let (text, _) = context.render_text(row, usize::MAX, &[]);
-    MessageSnapshot {
-        id: row.id,
-        conversation_id: row.conversation_id,
-        sender_id: row.sender_id,
-        text,
-        image_ids: row.details.list_upload_ids(),
-        edited_at: row.edited_at,
-        created_at: row.created_at,
+impl From<MessageRow> for MessageSnapshot {
+    fn from(row: MessageRow) -> Self {
+        Self {
+            id: row.id,
+            sender_id: row.sender_id,
+            image_ids: row.details.list_upload_ids(),
+            text: row.text,
+            mentions: row.details.mentions,
+            created_at: row.created_at,
+        }
     }
 }

@@ -74,7 +74,7 @@ impl MessageContext {
     }
 
     /// Renders the first `max_length` characters, without the names of `hidden_user_ids`.
-    pub(super) fn render_text(
+    fn render_text(
         &self,
         row: &MessageRow,
         max_length: usize,
