@@ -156,6 +156,8 @@ impl JobWorker {
             .context("job timed out")
             .flatten();
 
+        // A recurring job backs off by its consecutive failures, not by its runs.
+        let failure_count = if result.is_ok() { 0 } else { attempt_count };
         let next_run_delay = match result {
             Ok(()) => handler.interval,
             Err(error) if attempt_count < MAX_ATTEMPT_COUNT || handler.interval.is_some() => {
@@ -175,7 +177,10 @@ impl JobWorker {
         match next_run_delay {
             Some(delay) => {
                 diesel::update(jobs::table.find(id))
-                    .set(jobs::run_at.eq(Utc::now() + delay))
+                    .set((
+                        jobs::run_at.eq(Utc::now() + delay),
+                        jobs::attempt_count.eq(failure_count),
+                    ))
                     .execute(&mut connection)
                     .await?
             }

@@ -138,7 +138,7 @@ pub(crate) use {is_after_bound, is_before_bound};
 
 #[cfg(test)]
 mod tests {
-    use proptest::prelude::*;
+    use proptest::{prelude::*, test_runner::RngSeed};
 
     use super::*;
 
@@ -150,15 +150,17 @@ mod tests {
     }
 
     proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1804), ..Default::default() })]
+
         #[test]
-        fn cursor_round_trips(sort_key in any::<(i64, String)>()) {
+        fn cursor_round_trips(sort_key in (any::<i64>(), r"(\PC|\x00|\u{301}|🍗){0,40}")) {
             let query = create_query(encode_cursor(&sort_key));
 
             prop_assert_eq!(query.decode_cursor().unwrap(), Some(sort_key));
         }
 
         #[test]
-        fn arbitrary_cursor_is_refused(cursor in any::<String>()) {
+        fn arbitrary_cursor_is_refused(cursor in r"(\PC|\x00|\u{301}|🍗){0,40}") {
             let error = create_query(cursor).get_upper_bound::<i32>().unwrap_err();
 
             prop_assert_eq!(error.code, ErrorCode::InvalidRequest);

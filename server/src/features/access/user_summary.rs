@@ -64,7 +64,10 @@ impl Queryable<diesel::dsl::SqlTypeOf<Columns>, diesel::pg::Pg> for UserSummary 
         Ok(Self {
             id,
             display_name,
-            photo_url: photo_id.map(format_thumbnail_url),
+            // A suspended user's files are not served.
+            photo_url: photo_id
+                .filter(|_| status == UserStatus::Active)
+                .map(format_thumbnail_url),
             is_owner: status == UserStatus::Active && active_listing_count > 0,
             is_deleted: false,
         })

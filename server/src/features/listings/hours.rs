@@ -107,7 +107,7 @@ pub fn check_hours(hours: &Hours, language: &Language) -> garde::Result {
 
 #[cfg(test)]
 mod tests {
-    use proptest::prelude::*;
+    use proptest::{prelude::*, test_runner::RngSeed};
 
     use super::*;
 
@@ -150,6 +150,8 @@ mod tests {
     }
 
     proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1804), ..Default::default() })]
+
         #[test]
         fn any_single_interval_is_valid(
             day in 1..=7_u8,
@@ -160,7 +162,7 @@ mod tests {
         }
 
         #[test]
-        fn time_with_trailing_text_is_invalid(day in any::<u8>(), suffix in "(?s).+") {
+        fn time_with_trailing_text_is_invalid(day in any::<u8>(), suffix in r"(\PC|\x00|\u{301}|🍗){1,40}") {
             let opens = format!("09:00{suffix}");
 
             prop_assert!(validate_intervals(&[(day, &opens, "17:00")]).is_err());

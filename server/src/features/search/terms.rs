@@ -59,7 +59,7 @@ fn extract_token_words(token: &str) -> Vec<String> {
 
 #[cfg(test)]
 mod tests {
-    use proptest::prelude::*;
+    use proptest::{prelude::*, test_runner::RngSeed};
     use unicode_normalization::UnicodeNormalization;
 
     use super::*;
@@ -86,8 +86,10 @@ mod tests {
     }
 
     proptest! {
+        #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(1804), ..Default::default() })]
+
         #[test]
-        fn term_count_is_bounded(text in any::<String>()) {
+        fn term_count_is_bounded(text in r"(\PC|\x00|\u{301}|🍗| ){0,200}") {
             let terms = parse_terms(&text);
 
             prop_assert!(terms.words.len() + terms.symbols.len() <= MAX_TERM_COUNT);

@@ -138,3 +138,20 @@ async fn group_that_everyone_left_is_deleted_with_its_files() {
     assert_eq!(app.query_value("SELECT count(*) FROM messages").await, 0);
     assert_eq!(app.count_stored_files(), 0);
 }
+
+#[actix_web::test]
+async fn renames_are_rate_limited() {
+    let app = TestApp::start_with_config(|config| config.rate_limit_multiplier = 0.001).await;
+    let user = app.create_user().await;
+    let path = format!(
+        "/conversations/{}",
+        get_id(post_group(&user, json!({})).await)
+    );
+    user.patch(&path, json!({ "name": "Rara" }))
+        .await
+        .expect_success();
+
+    let response = user.patch(&path, json!({ "name": "Konpa" })).await;
+
+    response.assert_error(429, "rate_limited");
+}

@@ -32,3 +32,13 @@ async fn two_instances_claim_each_job_once() {
         .await;
     assert_eq!(counts, json!([200, 200]));
 }
+
+#[actix_web::test]
+async fn success_resets_the_attempt_count_of_a_recurring_job() {
+    let app = TestApp::start().await;
+
+    app.run_jobs("purge_deleted_users").await;
+
+    let query = "SELECT attempt_count FROM jobs WHERE kind = 'purge_deleted_users'";
+    assert_eq!(app.query_value(query).await, 0);
+}

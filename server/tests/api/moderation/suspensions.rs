@@ -127,3 +127,18 @@ async fn moderator_cannot_be_suspended() {
 
     response.assert_error(403, "forbidden");
 }
+
+#[actix_web::test]
+async fn post_of_a_suspended_user_has_no_photo() {
+    let fixture = ReportFixture::create("thread").await;
+    let photo = fixture.author.upload_image("avatar").await;
+    fixture
+        .author
+        .update_settings(json!({ "photoId": photo["id"] }))
+        .await;
+
+    decide_author(&fixture, "suspend").await.expect_success();
+
+    let thread = fixture.moderator.get_thread(&fixture.target_id).await;
+    assert_eq!(thread.body["author"].get("photoUrl"), Some(&Value::Null));
+}

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use actix_web::{
     get, patch,
     web::{Json, Path},
@@ -23,11 +25,15 @@ use crate::{
         database::DatabaseConnection,
         error::ApiResult,
         pagination::Page,
+        rate_limit::RateLimit,
         schema::participants,
         state::{AppState, State},
         validation::JsonBody,
     },
 };
+
+// Each change makes every participant's devices load the group again.
+const GROUP_UPDATE_LIMIT: RateLimit = RateLimit::new("group_update", 60, Duration::from_hours(1));
 
 /// A conversation that the viewer takes part in.
 #[utoipa::path(responses((status = 200, body = ConversationDetail)))]
@@ -56,8 +62,14 @@ pub async fn update_conversation(
     body: JsonBody<UpdateConversationRequest>,
 ) -> ApiResult<Json<ConversationDetail>> {
     let request = body.validate()?;
+    let changes_group = request.name.is_some() || request.topic.is_some();
+    if changes_group {
+        GROUP_UPDATE_LIMIT
+            .count_request(&state, viewer.user_id)
+            .await?;
+    }
     let mut connection = state.database.get_connection().await?;
-    if request.name.is_some() || request.topic.is_some() {
+    if changes_group {
         connection
             .transaction(async |connection| {
                 update_group(connection, *id, viewer.user_id, &request).await
