@@ -22,6 +22,7 @@ div:has(> input[role='switch']) > div:first-child {
 }
 
 div:has(> input[role='switch']) > div:nth-child(2) {
+  top: 2px !important;
   left: 2px !important;
   width: 26px !important;
   height: 26px !important;

@@ -85,12 +85,15 @@ test('account deletion', async ({ backend, openDevice, t }) => {
   await pressButton(page, t('account:deletion.confirm'));
   await captureScreen(page, 'delete-account-submitting');
   await releaseDeletion();
-  await captureWithAlert(page, 'delete-account-error');
+  await expect(page.getByRole('status')).toBeVisible();
+  await captureScreen(page, 'delete-account-error');
+  await expect(page.getByRole('status')).toBeHidden();
 
   await restoreDeletion();
   await pressButton(page, t('account:deletion.submit'));
   await pressButton(page, t('account:deletion.confirm'));
-  await captureWithHeading(page, t('auth:welcome.title'), 'account-deleted');
+  await page.getByText(t('auth:welcome.accountDeleted', { count: 30 })).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'account-deleted');
 });
 
 test.describe('with the seed', () => {

@@ -13,7 +13,7 @@ test('add sheet', async ({ backend, openDevice, t }) => {
 test('crash screen', async ({ backend, openDevice, t }) => {
   const { page, consoleProblems } = await openDevice({ user: await backend.createUser() });
   await page.route('**/me/reviews*', (route) =>
-    route.fulfill({ json: { items: [{ id: 'malformed' }], nextCursor: null } }),
+    route.fulfill({ json: { items: [null], nextCursor: null } }),
   );
   await openTab(page, t, 'Profile');
 

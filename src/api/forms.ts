@@ -2,6 +2,19 @@ import { useRef } from 'react';
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 
 import { ApiError, getErrorMessage } from './errors';
+import type { ErrorBody } from './types';
+
+/** Refusals that concern one field, though the server lists no field error. */
+const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorBody['code'], string>> = {
+  email_taken: 'email',
+  invalid_code: 'code',
+};
+
+function getFieldErrors(error: unknown): ApiError['fieldErrors'] {
+  if (!(error instanceof ApiError)) return [];
+  const field = error.code && FIELDS_BY_ERROR_CODE[error.code];
+  return field ? [{ field, message: getErrorMessage(error) }] : error.fieldErrors;
+}
 
 /**
  * Shows a failed request in a form: each field error under its field, with the first one focused,
@@ -11,7 +24,7 @@ function applyFormError<Values extends FieldValues>(
   error: unknown,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
 ): void {
-  const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
+  const fieldErrors = getFieldErrors(error);
   const matchedErrors = fieldErrors.filter(
     ({ field }) => get(form.getValues(), field) !== undefined,
   );

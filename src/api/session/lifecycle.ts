@@ -8,7 +8,7 @@ import {
   writeStoredTokens,
   writeStoredUser,
 } from './storage';
-import { getCurrentUser, useSessionStore } from './store';
+import { getCurrentUser, useSessionStore, type SessionNotice } from './store';
 
 /** Restores the session from the device alone, so that the app starts offline. */
 export async function restoreSession(): Promise<void> {
@@ -35,8 +35,8 @@ export async function expireSession(): Promise<void> {
 }
 
 /** Ends the session on this device and erases everything that the user left on it. */
-export async function clearSession(): Promise<void> {
-  useSessionStore.setState({ tokens: null, user: null, notice: null });
+export async function clearSession(notice: SessionNotice | null = null): Promise<void> {
+  useSessionStore.setState({ tokens: null, user: null, notice });
   await clearStoredTokens();
   await clearUserData();
 }

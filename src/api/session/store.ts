@@ -10,11 +10,13 @@ export interface SessionTokens {
   receivedAtMs: number;
 }
 
+/** What the user has yet to be told about the session or the account. */
+export type SessionNotice = 'expired' | 'deleted' | 'restored';
+
 interface SessionState {
   user: CurrentUser | null;
   tokens: SessionTokens | null;
-  /** What the user has yet to be told: the server ended the session, or restored the account. */
-  notice: 'expired' | 'restored' | null;
+  notice: SessionNotice | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -21,9 +21,16 @@ export function FormSubmit<Values extends FieldValues, Output>({
   ...action
 }: FormSubmitProps<Values, Output>): ReactElement {
   const { errors, isSubmitting } = useFormState({ control });
+  const errorMessage = errors.root?.message;
+
+  // After a submit with the return key, the keyboard would cover the message.
+  useEffect(() => {
+    if (errorMessage) Keyboard.dismiss();
+  }, [errorMessage]);
+
   return (
     <View style={styles.container}>
-      {errors.root?.message ? <Banner tone="error" message={errors.root.message} /> : null}
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       <Button {...action} loading={isSubmitting || loading} />
     </View>
   );

@@ -78,8 +78,9 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.control - 3,
   },
-  selected: {
-    backgroundColor: scheme === 'dark' ? colors.background : colors.card,
-    boxShadow: '0px 1px 4px rgba(11, 22, 51, 0.18)',
-  },
+  // A shadow is invisible on the dark track, so an outline marks the selection there.
+  selected:
+    scheme === 'dark'
+      ? { backgroundColor: colors.divider, boxShadow: `inset 0px 0px 0px 1px ${colors.outline}` }
+      : { backgroundColor: colors.card, boxShadow: '0px 1px 4px rgba(11, 22, 51, 0.18)' },
 }));

@@ -13,7 +13,7 @@ export { Chip, ChipRow } from './Chip';
 export { confirmAndRun } from './confirmAndRun';
 export { requestConfirmation } from './ConfirmationDialog';
 export { CountBadge } from './CountBadge';
-export { CoverArt, WelcomePattern } from './CoverArt';
+export { CoverArt, CoverStrip, WelcomePattern } from './CoverArt';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -1,9 +1,9 @@
+export { deleteAccount, RESTORATION_PERIOD_DAYS } from './api/deleteAccount';
 export type { AccountChanges } from './api/updateAccount';
 export { AccountRestoredSheet } from './components/AccountRestoredSheet';
 export { AccountSync } from './components/AccountSync';
 export { ProfileFields } from './components/ProfileFields';
 export { UpdateAccountSheet } from './components/UpdateAccountSheet';
-export { useAccountDeletion } from './hooks/useAccountDeletion';
 export { useAccountFieldSync } from './hooks/useAccountFieldSync';
 export { useAccountToggle } from './hooks/useAccountToggle';
 export { useProfileForm } from './hooks/useProfileForm';

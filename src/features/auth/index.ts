@@ -4,7 +4,6 @@ export { BrandHero, BrandStatusBar } from './components/BrandHero';
 export * from './components/credentialFields';
 export { CredentialForm } from './components/CredentialForm';
 export { ResendCodeButton } from './components/ResendCodeButton';
-export { ScreenIntro } from './components/ScreenIntro';
 export { SignOutButton } from './components/SignOutButton';
 export { useSuggestedName } from './hooks/useSuggestedName';
 export * from './schemas';

@@ -5,7 +5,7 @@ import { createTextSchema, emailSchema } from '@/lib/validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-const CODE_LENGTH = 8;
+export const CODE_LENGTH = 8;
 
 const newPasswordSchema = createTextSchema({ min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH });
 const currentPasswordSchema = createTextSchema({ min: 1, max: MAX_PASSWORD_LENGTH });

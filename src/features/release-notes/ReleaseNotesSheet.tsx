@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
-import { Badge, Button, CoverArt, Sheet } from '@/components/ui';
+import { Badge, Button, CoverStrip, Sheet } from '@/components/ui';
 import { getAppVersion } from '@/lib/appVersion';
 import { createThemedStyles, fontFamilies, radii, spacing, typography } from '@/theme';
 
@@ -27,9 +27,11 @@ export function ReleaseNotesSheet({ onDismiss }: { onDismiss: () => void }): Rea
       onClose={onDismiss}
       footer={<Button label={t('dismiss')} onPress={onDismiss} />}
     >
-      <View style={styles.cover}>
-        <CoverArt category="other" seed={1} />
-        <Badge tone="scrim" label={t('settings:about.version', { version: getAppVersion() })} />
+      <View>
+        <CoverStrip seed={1} rowCount={2} style={styles.cover} />
+        <View style={styles.version}>
+          <Badge tone="scrim" label={t('settings:about.version', { version: getAppVersion() })} />
+        </View>
       </View>
       <Markdown rules={MARKDOWN_RULES} style={markdownStyles}>
         {t('markdown')}
@@ -39,14 +41,8 @@ export function ReleaseNotesSheet({ onDismiss }: { onDismiss: () => void }): Rea
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    minHeight: 96,
-    justifyContent: 'flex-end',
-    alignItems: 'flex-start',
-    padding: spacing.md,
-    borderRadius: radii.bubble,
-    overflow: 'hidden',
-  },
+  cover: { borderRadius: radii.bubble },
+  version: { position: 'absolute', left: spacing.md, bottom: spacing.md },
 });
 
 const useMarkdownStyles = createThemedStyles(({ colors }) => ({

@@ -174,7 +174,7 @@ describe('Delete account', () => {
     await user.press(getButton('Delete my account'));
     await user.press(getButton('Yes, delete it'));
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Kote Nou/);
+    expect(await screen.findByRole('status')).toHaveTextContent(/can’t reach Kote Nou/);
     expect(getCurrentUser()).not.toBeNull();
   });
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSessionStore } from '@/api';
 import { Banner, Button, ScrollScreen, Text } from '@/components/ui';
+import { RESTORATION_PERIOD_DAYS } from '@/features/account';
 import { AppleSignInButton, BrandHero, BrandStatusBar } from '@/features/auth';
 import { TermsNotice } from '@/features/legal';
 import { LanguageSelector } from '@/features/settings';
@@ -12,7 +13,7 @@ import { spacing } from '@/theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
-  const hasSessionExpired = useSessionStore((state) => state.notice === 'expired');
+  const notice = useSessionStore((state) => state.notice);
 
   return (
     <ScrollScreen edgeToEdge header={<BrandStatusBar />} contentStyle={styles.content}>
@@ -25,7 +26,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text color="foregroundSecondary">{t('welcome.subtitle')}</Text>
         </View>
         <LanguageSelector />
-        {hasSessionExpired && <Banner message={t('welcome.sessionExpired')} />}
+        {notice === 'expired' && <Banner message={t('welcome.sessionExpired')} />}
+        {notice === 'deleted' && (
+          <Banner
+            icon="time-outline"
+            message={t('welcome.accountDeleted', { count: RESTORATION_PERIOD_DAYS })}
+          />
+        )}
         <View style={styles.actions}>
           <Button label={t('welcome.signUp')} onPress={() => navigation.navigate('SignUp')} />
           <AppleSignInButton />

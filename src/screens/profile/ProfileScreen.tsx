@@ -26,6 +26,13 @@ export function ProfileScreen(): ReactElement {
       <OfflineBanner />
       {user.hidden && <Banner tone="warning" icon="eye-off-outline" message={t('hidden')} />}
       <ProfileCard />
+      {!user.emailConfirmed && (
+        <Banner
+          icon="mail-unread-outline"
+          message={t('confirmEmail.message')}
+          action={{ label: t('confirmEmail.action'), onPress: () => navigate('ConfirmEmail') }}
+        />
+      )}
       <RowGroup>
         <ListRow
           icon="heart-outline"
@@ -54,13 +61,6 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigate('Settings')}
         />
       </RowGroup>
-      {!user.emailConfirmed && (
-        <Banner
-          icon="mail-unread-outline"
-          message={t('confirmEmail.message')}
-          action={{ label: t('confirmEmail.action'), onPress: () => navigate('ConfirmEmail') }}
-        />
-      )}
     </ScrollScreen>
   );
 }

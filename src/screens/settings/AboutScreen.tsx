@@ -42,5 +42,10 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  identity: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 });

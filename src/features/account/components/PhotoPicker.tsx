@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentUser } from '@/api';
-import { Avatar, Icon, PressableScale, Text } from '@/components/ui';
+import { Avatar, CoverStrip, Icon, PressableScale, Text } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import type { ProfilePhoto } from '../hooks/useProfilePhoto';
@@ -24,31 +24,36 @@ export function PhotoPicker({ photo, displayName }: PhotoPickerProps): ReactElem
       : t('photo.uploading', { percent: Math.round(uploadProgress * 100) });
 
   return (
-    <PressableScale
-      aria-label={label}
-      disabled={uploadProgress !== null}
-      onPress={choosePhoto}
-      style={styles.picker}
-    >
-      <View>
-        <Avatar user={{ id, displayName, photoUrl: url }} size={96} />
-        <View style={styles.cameraBadge}>
-          <Icon name="camera" size={16} color="onAccent" />
+    <View>
+      <CoverStrip seed={id.charCodeAt(0)} style={styles.cover} />
+      <PressableScale
+        aria-label={label}
+        disabled={uploadProgress !== null}
+        onPress={choosePhoto}
+        style={styles.picker}
+      >
+        <View style={styles.avatarRing}>
+          <Avatar user={{ id, displayName, photoUrl: url }} size={88} />
+          <View style={styles.cameraBadge}>
+            <Icon name="camera" size={16} color="onAccent" />
+          </View>
         </View>
-      </View>
-      <Text variant="bodyStrong" color="accent" align="center">
-        {label}
-      </Text>
-    </PressableScale>
+        <Text variant="bodyStrong" color="accent" align="center">
+          {label}
+        </Text>
+      </PressableScale>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  picker: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
+  cover: { position: 'absolute', borderRadius: radii.bubble },
+  picker: { alignSelf: 'center', alignItems: 'center', gap: spacing.xs, marginTop: spacing.md },
+  avatarRing: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.background },
   cameraBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -spacing.xs,
+    right: 0,
+    bottom: 0,
     padding: 7,
     borderRadius: radii.pill,
     borderWidth: 3,

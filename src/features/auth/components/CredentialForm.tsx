@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
+import { FormSubmit, ScrollScreen, Text, type IconName } from '@/components/ui';
 import { spacing } from '@/theme';
 
-import { ScreenIntro, type ScreenIntroProps } from './ScreenIntro';
+import { BrandStatusBar } from './BrandHero';
+import { FormHero } from './FormHero';
 
-interface CredentialFormProps<Values extends FieldValues> extends ScreenIntroProps {
+interface CredentialFormProps<Values extends FieldValues> {
+  icon?: IconName;
+  title: string;
+  subtitle: string;
   control: Control<Values>;
   submitLabel: string;
   onSubmit: () => void;
@@ -18,23 +22,38 @@ interface CredentialFormProps<Values extends FieldValues> extends ScreenIntroPro
 
 /** The screen layout of the short forms that ask for an address, a password or a code. */
 export function CredentialForm<Values extends FieldValues>({
+  icon,
+  title,
+  subtitle,
   control,
   submitLabel,
   onSubmit,
   footer,
   children,
-  ...introProps
 }: CredentialFormProps<Values>): ReactElement {
   return (
-    <ScrollScreen header={<StackHeader />} contentStyle={styles.content}>
-      <ScreenIntro {...introProps} />
-      {children}
-      <FormSubmit control={control} label={submitLabel} onPress={onSubmit} />
-      {footer}
+    <ScrollScreen edgeToEdge header={<BrandStatusBar />} contentStyle={styles.content}>
+      <FormHero icon={icon} />
+      <View style={styles.body}>
+        <View style={styles.headline}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="foregroundSecondary">{subtitle}</Text>
+        </View>
+        {children}
+        <View style={styles.actions}>
+          <FormSubmit control={control} label={submitLabel} onPress={onSubmit} />
+          {footer}
+        </View>
+      </View>
     </ScrollScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  content: { gap: spacing.sm, padding: 0 },
+  body: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  headline: { gap: spacing.sm, marginBottom: spacing.xs },
+  actions: { gap: spacing.md, marginTop: spacing.sm },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
 
-import { MIN_PASSWORD_LENGTH } from '../schemas';
+import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from '../schemas';
 
 interface CredentialFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -82,6 +82,7 @@ export function CodeField<Values extends FieldValues>(
     <FormTextField
       {...VERBATIM_INPUT}
       label={t('fields.code')}
+      hint={t('fields.codeHint', { count: CODE_LENGTH })}
       icon="keypad-outline"
       inputMode="numeric"
       autoComplete="one-time-code"

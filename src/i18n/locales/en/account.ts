@@ -56,6 +56,5 @@ export const account = {
     confirmMessage: 'You will be signed out everywhere. It becomes final on {{date}}.',
     confirm: 'Yes, delete it',
     cancel: 'Keep my account',
-    done: 'Your account is deleted. You have until {{date}} to change your mind.',
   },
 } as const;

@@ -4,6 +4,8 @@ export const auth = {
     subtitle: 'Find them, review them, and talk with your community from Okap to Montréal.',
     signUp: 'Create account',
     signIn: 'Sign in with email',
+    accountDeleted:
+      'Your account is deleted. If you change your mind, sign in within {{count}} days.',
     sessionExpired: 'You were signed out. Sign in again: your drafts and unsent messages are kept.',
   },
   termsNotice:
@@ -15,6 +17,7 @@ export const auth = {
     newPassword: 'New password',
     passwordHint: 'At least {{count}} characters.',
     code: 'Code',
+    codeHint: 'It has {{count}} digits.',
     codeInvalid: 'Enter the {{count}} digits from the email.',
   },
   signUp: {

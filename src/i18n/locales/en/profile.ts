@@ -8,7 +8,7 @@ export const profile = {
     'After reports, your profile is left out of search and Active nearby until a moderator restores it.',
   moderationQueue: 'Moderator queue',
   confirmEmail: {
-    message: 'Confirm your email address to keep your account safe.',
+    message: 'Confirm your email to protect your account.',
     action: 'Confirm',
   },
 } as const;

@@ -60,6 +60,5 @@ export const account: Translation<'account'> = {
       'Toutes vos sessions seront fermées. La suppression sera définitive le {{date}}.',
     confirm: 'Oui, le supprimer',
     cancel: 'Garder mon compte',
-    done: 'Votre compte est supprimé. Vous avez jusqu’au {{date}} pour changer d’avis.',
   },
 };

@@ -7,6 +7,8 @@ export const auth: Translation<'auth'> = {
       'Trouvez-les, donnez votre avis et échangez avec votre communauté, du Cap à Montréal.',
     signUp: 'Créer un compte',
     signIn: 'Se connecter par e-mail',
+    accountDeleted:
+      'Votre compte est supprimé. Si vous changez d’avis, connectez-vous dans les {{count}} jours.',
     sessionExpired:
       'Votre session a pris fin. Reconnectez-vous : vos brouillons et vos messages non envoyés sont conservés.',
   },
@@ -19,6 +21,7 @@ export const auth: Translation<'auth'> = {
     newPassword: 'Nouveau mot de passe',
     passwordHint: 'Au moins {{count}} caractères.',
     code: 'Code',
+    codeHint: 'Il comporte {{count}} chiffres.',
     codeInvalid: 'Saisissez les {{count}} chiffres reçus par e-mail.',
   },
   signUp: {
@@ -49,7 +52,7 @@ export const auth: Translation<'auth'> = {
   apple: { signingIn: 'Connexion avec Apple' },
   signOut: {
     action: 'Se déconnecter',
-    title: 'Fermer la session ?',
+    title: 'Se déconnecter ?',
     message:
       'Vos brouillons, vos messages non envoyés et vos copies hors ligne seront effacés de ce téléphone.',
   },

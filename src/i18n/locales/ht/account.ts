@@ -38,7 +38,7 @@ export const account: Translation<'account'> = {
     message: 'Kont ou p ap efase ankò. Pwofil ou, biznis ou, evalyasyon ou ak favori ou yo tounen.',
   },
   suspended: {
-    title: 'Kont ou sispann',
+    title: 'Yo sispann kont ou',
     message:
       'Yon moderatè wè kont lan pa respekte règ kominote a. Pwofil ou, biznis ou ak evalyasyon ou yo kache.',
     appeal: 'Li règ yo, epi wè ki moun pou ekri si se yon erè.',
@@ -57,6 +57,5 @@ export const account: Translation<'account'> = {
     confirmMessage: 'W ap dekonekte toupatou. L ap efase nèt nan dat {{date}}.',
     confirm: 'Wi, efase l',
     cancel: 'Kenbe kont mwen',
-    done: 'Kont ou efase. Ou gen jiska {{date}} pou chanje lide.',
   },
 };

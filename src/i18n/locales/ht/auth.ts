@@ -6,6 +6,7 @@ export const auth: Translation<'auth'> = {
     subtitle: 'Jwenn yo, evalye yo, epi pale ak kominote ou depi Okap rive Monreyal.',
     signUp: 'Kreye yon kont',
     signIn: 'Konekte ak imèl',
+    accountDeleted: 'Kont ou efase. Si ou chanje lide, konekte anvan {{count}} jou pase.',
     sessionExpired:
       'Ou dekonekte. Konekte ankò: sa ou t ap ekri ak mesaj ki poko ale yo toujou la.',
   },
@@ -18,6 +19,7 @@ export const auth: Translation<'auth'> = {
     newPassword: 'Nouvo modpas',
     passwordHint: 'Omwen {{count}} karaktè.',
     code: 'Kòd',
+    codeHint: 'Li gen {{count}} chif.',
     codeInvalid: 'Mete {{count}} chif ki nan imèl la.',
   },
   signUp: {
