@@ -19,6 +19,12 @@ const TOOLING_IMPORT = {
   message: 'Production code must not import dev/, e2e/ or src/testing/.',
 };
 
+const LAUNCH_REDUCED_MOTION_IMPORT = {
+  name: 'react-native-reanimated',
+  importNames: ['useReducedMotion'],
+  message: 'It keeps the value from launch. Import useReducedMotion from @/theme.',
+};
+
 function createLayerConfig(directories, layerIndex) {
   const higherLayerImports = LAYERS.slice(0, layerIndex)
     .flat()
@@ -33,7 +39,13 @@ function createLayerConfig(directories, layerIndex) {
     files: directories.map((directory) => `src/${directory}/**`),
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORT, ...higherLayerImports] }],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: directories.includes('theme') ? [] : [LAUNCH_REDUCED_MOTION_IMPORT],
+          patterns: [TOOLING_IMPORT, ...higherLayerImports],
+        },
+      ],
     },
   };
 }

@@ -6,7 +6,7 @@ import { i18n } from './instance';
 import type { Language } from './languages';
 
 /** An ISO 8601 string, milliseconds since the epoch, or a Date. */
-export type Timestamp = string | number | Date;
+type Timestamp = string | number | Date;
 
 export interface DateFormatters {
   /** "June 3, 2026" */

@@ -2,4 +2,3 @@ export { buildAuthSession, buildCurrentUser, buildPage, buildUserSummary } from 
 export { createDeferred } from './deferred';
 export { failRequest, mockApi, refuseRequest, TEST_API_URL } from './mockApi';
 export { renderComponent, renderScreen, setOnline, type RenderOptions } from './render';
-export { memoryTokenStorage, signInUser } from './session';

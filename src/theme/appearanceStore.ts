@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { ColorScheme } from './colors';
 
-export type AppearancePreference = 'system' | ColorScheme;
+type AppearancePreference = 'system' | ColorScheme;
 
 interface AppearanceState {
   appearance: AppearancePreference;

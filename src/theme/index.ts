@@ -1,11 +1,12 @@
-export { useAppearanceStore, type AppearancePreference } from './appearanceStore';
+export { useAppearanceStore } from './appearanceStore';
 export { brandColors, categoryPalettes, type PaletteName } from './brandColors';
-export { tones, type ColorName, type Colors, type ColorScheme, type Tone } from './colors';
+export { tones, type ColorName, type ColorScheme, type Tone } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { getIdentityColor } from './identityColors';
 export { radii, sizes, spacing } from './metrics';
 export { ReducedMotionProvider, useReducedMotion } from './reducedMotion';
 export { fontFamilies, MAX_CONTROL_FONT_SCALE, typography, type TextVariant } from './typography';
 export { useIsLargeText } from './useIsLargeText';
-export { useTheme, type Theme } from './useTheme';
+export { useIsNarrowWindow } from './useIsNarrowWindow';
+export { useTheme } from './useTheme';
 export { useThemeReady } from './useThemeReady';

@@ -4,7 +4,7 @@ import type { ClientFrame, Connection, ServerFrame, SocketTransport } from './ty
 
 export const IDLE_TIMEOUT_MS = 25_000;
 export const PONG_TIMEOUT_MS = 10_000;
-export const HANDSHAKE_TIMEOUT_MS = 30_000;
+const HANDSHAKE_TIMEOUT_MS = 30_000;
 export const RECONNECT_BACKOFF: BackoffPolicy = { initialDelayMs: 500, maxDelayMs: 15_000 };
 
 /** The session has ended, or the account is suspended. */

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,6 +29,7 @@ export function Field({
   ref,
 }: FieldProps): ReactElement {
   const { t } = useTranslation('ui');
+  const isLargeText = useIsLargeText();
   useAnnouncement(error);
   const message = error || hint;
 
@@ -49,7 +50,9 @@ export function Field({
       {children}
       {message || counter ? (
         <View style={styles.messageRow}>
-          {error ? <Icon scalesWithText name="alert-circle" size={17} color="error" /> : null}
+          {error && !isLargeText ? (
+            <Icon scalesWithText name="alert-circle" size={17} color="error" />
+          ) : null}
           <Text
             role={error ? 'alert' : undefined}
             variant="caption"

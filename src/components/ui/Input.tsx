@@ -1,7 +1,9 @@
-import { startTransition, useOptimistic, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, fontFamilies, spacing, useTheme } from '@/theme';
+
+import { useDisplayedValue } from './useDisplayedValue';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInputInstance>;
@@ -11,12 +13,10 @@ export interface InputProps extends TextInputProps {
 export function Input({ value, onChangeText, style, ...props }: InputProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  // In a sheet, `value` passes through a portal and arrives one render late. Showing the old
-  // value meanwhile would move the caret and drop keystrokes.
-  const [displayedValue, setDisplayedValue] = useOptimistic(value);
+  const [displayedValue, setDisplayedValue] = useDisplayedValue(value);
 
   function handleChangeText(text: string): void {
-    startTransition(() => setDisplayedValue(text));
+    setDisplayedValue(text);
     onChangeText?.(text);
   }
 

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   wideMain: { minWidth: '75%' },
   inlineValue: { maxWidth: '45%', textAlign: 'right' },
-  trailing: { marginLeft: 'auto', paddingRight: spacing.md, paddingVertical: spacing.xs },
+  trailing: { marginLeft: 'auto', paddingRight: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -30,6 +30,8 @@ export function Overlay({
   onRequestClose,
 }: OverlayProps): ReactElement {
   const styles = useStyles();
+  // The portal host renders its overlays as an array, where they would otherwise share state.
+  const overlayKey = useId();
   const { isCovered } = useOverlayRegistration(true);
   const setFocusTarget = useLayerFocus(!isCovered);
 
@@ -47,6 +49,7 @@ export function Overlay({
   return (
     <Portal>
       <View
+        key={overlayKey}
         role={role}
         aria-label={label}
         aria-hidden={isCovered}

@@ -73,6 +73,7 @@ export function PagedList<Item>({
       {...listProps}
       contentContainerStyle={[
         padded && styles.padded,
+        data.length === 0 && styles.empty,
         { paddingBottom: insets.bottom + spacing.xxl },
         contentContainerStyle,
       ]}
@@ -101,5 +102,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactElement
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.lg },
+  empty: { flexGrow: 1 },
   footer: { margin: spacing.lg },
 });

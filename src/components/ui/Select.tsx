@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 import { useControlStyles } from './useControlStyles';
+import { useDisplayedValue } from './useDisplayedValue';
 
 const NO_SELECTION = '';
 
@@ -33,11 +34,17 @@ export function Select({
   const styles = useStyles();
   const controlStyles = useControlStyles();
   const [isWheelExpanded, setIsWheelExpanded] = useState(false);
+  const [displayedChoice, setDisplayedChoice] = useDisplayedValue(value ?? NO_SELECTION);
   // The iOS picker is an inline wheel, which expands under the box. The Android picker opens its
   // own dialog, so it lies transparent over the box and receives the touch.
   const isWheel = Platform.OS === 'ios';
   const choices = placeholder ? [{ value: NO_SELECTION, label: placeholder }, ...options] : options;
   const selectedLabel = options.find((option) => option.value === value)?.label ?? placeholder;
+
+  function handleValueChange(choice: string): void {
+    setDisplayedChoice(choice);
+    onChange(choice === NO_SELECTION ? null : choice);
+  }
 
   const box = (
     <View
@@ -59,8 +66,8 @@ export function Select({
       accessibilityLabel={label}
       prompt={label}
       enabled={!disabled}
-      selectedValue={value ?? NO_SELECTION}
-      onValueChange={(choice) => onChange(choice === NO_SELECTION ? null : choice)}
+      selectedValue={displayedChoice}
+      onValueChange={handleValueChange}
       style={!isWheel && [StyleSheet.absoluteFill, styles.transparent]}
       itemStyle={styles.wheelItem}
     >

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useSetFocusTarget } from './layerFocus';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
@@ -33,12 +34,14 @@ export function StackHeader({
 }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const setFocusTarget = useSetFocusTarget();
   const titleContent = (
     <>
       {leading}
       <View style={styles.text}>
         {title ? (
           <Text
+            ref={setFocusTarget}
             role="heading"
             variant="heading"
             numberOfLines={subtitle ? 1 : 2}

@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, useIsNarrowWindow } from '@/theme';
 
 import { Text } from './Text';
-
-// Below this width, the full-size title and two actions do not fit on one line.
-const MIN_REGULAR_WIDTH = 360;
 
 interface TabHeaderProps {
   title: string;
@@ -15,7 +12,7 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, leading, actions }: TabHeaderProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={styles.header}>
       <View style={styles.group}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countCharacters } from '@/lib/text';
+import { useIsLargeText } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -39,6 +40,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const controlStyles = useControlStyles();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const counter = maxCharacters !== undefined && (
@@ -62,7 +64,7 @@ export function TextField({
           inputProps.editable === false && controlStyles.disabled,
         ]}
       >
-        {icon && <Icon name={icon} color="foregroundSecondary" />}
+        {icon && !isLargeText && <Icon name={icon} color="foregroundSecondary" />}
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { renderComponent } from '@/testing';
 import { selectOption } from '@/testing/selectOption';
 
-import { Avatar, Button, Select, Stars, TextField } from '.';
+import { Avatar, Button, Select, Sheet, Stars, TextField } from '.';
 
 const COUNTRY_OPTIONS = [
   { value: 'HT', label: 'Haiti' },
@@ -60,6 +60,24 @@ test.each([
   await selectOption('Country', optionLabel);
 
   expect(onChange).toHaveBeenCalledWith(expectedValue);
+});
+
+test('a select in a sheet does not reset the native picker to its previous value', async () => {
+  function CountrySheet() {
+    const [country, setCountry] = useState<string | null>('HT');
+    return (
+      <Sheet visible onClose={jest.fn()}>
+        <Select label="Country" options={COUNTRY_OPTIONS} value={country} onChange={setCountry} />
+      </Sheet>
+    );
+  }
+  await renderComponent(<CountrySheet />);
+  // The reset is a native command, which the test renderer reports as an error.
+  const logError = jest.spyOn(console, 'error');
+
+  await selectOption('Country', 'France');
+
+  expect(logError).not.toHaveBeenCalled();
 });
 
 test('the owner icon of an avatar has a spoken name', async () => {

@@ -62,6 +62,23 @@ describe('Sheet', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Mèsi');
   });
 
+  test('inherits no state from the sheet that it replaces', async () => {
+    function PasswordSheets() {
+      const [stepIndex, setStepIndex] = useState(0);
+      return (
+        <Sheet key={stepIndex} visible title="Step" onClose={() => setStepIndex(1)}>
+          <TextField secureTextEntry label="Password" />
+        </Sheet>
+      );
+    }
+    const { user } = await renderComponent(<PasswordSheets />);
+    await user.press(screen.getByRole('button', { name: 'Show password' }));
+
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+  });
+
   test('scrolls to the focused input when the keyboard shrinks it', async () => {
     const input: Pick<HostInstance, 'measureLayout'> = {
       measureLayout: (_content, onSuccess) => onSuccess(0, 300, 200, 54),

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PressableScale, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowWindow } from '@/theme';
 
 interface TabSlotProps extends Omit<ComponentProps<typeof PressableScale>, 'children'> {
   label: string;
@@ -15,6 +15,7 @@ interface TabSlotProps extends Omit<ComponentProps<typeof PressableScale>, 'chil
  * size; iOS shows it enlarged on a long press instead.
  */
 export function TabSlot({ label, isSelected, children, ...props }: TabSlotProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <PressableScale
       haptic
@@ -31,7 +32,7 @@ export function TabSlot({ label, isSelected, children, ...props }: TabSlotProps)
         color={isSelected ? 'accent' : 'foregroundSecondary'}
         align="center"
         maxFontSizeMultiplier={1}
-        style={styles.label}
+        style={[styles.label, isNarrow && styles.narrowLabel]}
       >
         {label}
       </Text>
@@ -44,4 +45,5 @@ const styles = StyleSheet.create({
   icon: { height: 28, alignSelf: 'center', justifyContent: 'flex-end' },
   // The longest label is wider than its slot on a 320-point screen.
   label: { fontSize: 11, lineHeight: 14, marginHorizontal: -spacing.sm },
+  narrowLabel: { fontSize: 10 },
 });

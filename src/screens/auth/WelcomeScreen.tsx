@@ -23,16 +23,16 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text role="heading" variant="display">
             {t('welcome.title')}
           </Text>
-          <Text color="foregroundSecondary">{t('welcome.subtitle')}</Text>
+          {notice === null && <Text color="foregroundSecondary">{t('welcome.subtitle')}</Text>}
+          {notice === 'expired' && <Banner message={t('welcome.sessionExpired')} />}
+          {notice === 'deleted' && (
+            <Banner
+              icon="time-outline"
+              message={t('welcome.accountDeleted', { count: RESTORATION_PERIOD_DAYS })}
+            />
+          )}
         </View>
         <LanguageSelector />
-        {notice === 'expired' && <Banner message={t('welcome.sessionExpired')} />}
-        {notice === 'deleted' && (
-          <Banner
-            icon="time-outline"
-            message={t('welcome.accountDeleted', { count: RESTORATION_PERIOD_DAYS })}
-          />
-        )}
         <View style={styles.actions}>
           <Button label={t('welcome.signUp')} onPress={() => navigation.navigate('SignUp')} />
           <AppleSignInButton />

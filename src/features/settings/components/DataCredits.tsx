@@ -7,7 +7,7 @@ const CREDITS = [
   { key: 'geoNames', name: 'GeoNames', url: 'https://www.geonames.org' },
   { key: 'simpleMaps', name: 'SimpleMaps', url: 'https://simplemaps.com/data/world-cities' },
   { key: 'license', name: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' },
-  { key: 'map', name: '© Mapbox, © OpenStreetMap', url: 'https://www.mapbox.com/about/maps' },
+  { key: 'map', name: 'Mapbox', url: 'https://www.mapbox.com/about/maps' },
 ] as const;
 
 export function DataCredits(): ReactElement {
