@@ -50,13 +50,6 @@ export function PagedList<Item>({
     }
   }
 
-  const fallback = (
-    <QueryFallback
-      query={query}
-      skeleton={<View style={!padded && styles.padded}>{skeleton}</View>}
-    />
-  );
-
   return (
     <FlashList
       data={data}
@@ -68,7 +61,8 @@ export function PagedList<Item>({
       // FlashList would otherwise keep new first items above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={gap > 0 ? renderSeparator : undefined}
-      ListEmptyComponent={query.data ? empty : fallback}
+      ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponentStyle={[styles.empty, !padded && styles.padded]}
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}
       contentContainerStyle={[
