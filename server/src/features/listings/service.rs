@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::{
     Listing, ListingStatus, input::ListingInput, load_listing, lock_own_listing, rows::build_rows,
+    status::lock_listing_owner,
 };
 use crate::{
     features::{
@@ -17,7 +18,7 @@ use crate::{
         database::DatabaseConnection,
         error::ApiResult,
         language::Language,
-        schema::{listing_details, listings, users, verification_requests},
+        schema::{listing_details, listings, reviews, users, verification_requests},
     },
 };
 
@@ -141,6 +142,8 @@ pub async fn remove_listing(
     viewer: &Viewer,
     listing_id: i32,
 ) -> ApiResult<()> {
+    lock_listing_owner(connection, listing_id).await?;
+    lock_reviews(connection, viewer, listing_id).await?;
     let listing = lock_own_listing(connection, viewer, listing_id).await?;
     release_uploads(connection, &listing.get_photo_ids()).await?;
     withdraw_verification_requests(connection, listing_id).await?;
@@ -148,6 +151,24 @@ pub async fn remove_listing(
         .execute(connection)
         .await?;
     Ok(())
+}
+
+// A change to a review locks it before its listing, so a deletion must use the same order.
+async fn lock_reviews(
+    connection: &mut DatabaseConnection,
+    viewer: &Viewer,
+    listing_id: i32,
+) -> QueryResult<usize> {
+    let own_listing_id = listings::table
+        .find(listing_id)
+        .filter(listings::owner_id.eq(viewer.user_id))
+        .select(listings::id);
+    reviews::table
+        .filter(reviews::listing_id.eq_any(own_listing_id))
+        .select(reviews::id)
+        .for_update()
+        .execute(connection)
+        .await
 }
 
 // A proof document supports the name that the listing had when it was sent.

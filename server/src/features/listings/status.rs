@@ -10,7 +10,7 @@ use crate::{
     infrastructure::{
         database::DatabaseConnection,
         error::{ApiError, ApiResult, ErrorCode},
-        schema::{listing_details, listings},
+        schema::{listing_details, listings, users},
     },
 };
 
@@ -95,10 +95,26 @@ pub async fn restore_listing(
     Ok(true)
 }
 
+/// Call this before locking a listing whose status may change. That change updates the owner, and
+/// a suspension or deletion locks the owner before the listing, so the reverse order deadlocks.
+pub async fn lock_listing_owner(
+    connection: &mut DatabaseConnection,
+    listing_id: i32,
+) -> QueryResult<usize> {
+    let owner_id = listings::table.find(listing_id).select(listings::owner_id);
+    users::table
+        .filter(users::id.eq_any(owner_id))
+        .select(users::id)
+        .for_no_key_update()
+        .execute(connection)
+        .await
+}
+
 async fn lock_listing(
     connection: &mut DatabaseConnection,
     listing_id: i32,
 ) -> ApiResult<LockedListing> {
+    lock_listing_owner(connection, listing_id).await?;
     listings::table
         .find(listing_id)
         .select(LockedListing::as_select())

@@ -91,3 +91,28 @@ async fn pending_listing_cannot_be_saved() {
         .await
         .assert_error(404, "not_found");
 }
+
+#[actix_web::test]
+async fn favorite_301_is_refused() {
+    let ListingFixture {
+        app,
+        member,
+        listing_id,
+        ..
+    } = ListingFixture::create().await;
+    let columns =
+        "owner_id, name, category, affiliation, city, region, country, time_zone, lat, lng, status";
+    app.execute_sql(&format!(
+        "WITH copies AS (
+             INSERT INTO listings ({columns})
+             SELECT {columns} FROM listings, generate_series(1, 300) RETURNING id
+         )
+         INSERT INTO favorites SELECT '{}', id FROM copies",
+        member.id
+    ))
+    .await;
+
+    let response = add_favorite(&member, listing_id).await;
+
+    response.assert_error(409, "favorite_limit_reached");
+}

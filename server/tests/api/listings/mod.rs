@@ -1,5 +1,6 @@
 mod creation;
 mod editing;
 mod favorites;
+mod lock_order;
 mod verification;
 mod visibility;

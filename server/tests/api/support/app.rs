@@ -135,18 +135,31 @@ impl TestApp {
         statements: &str,
         request: impl Future<Output = ApiResponse>,
     ) -> ApiResponse {
+        self.interleave_transaction(statements, request, "").await
+    }
+
+    /// Like `commit_during_request`, and runs `last_statements` while `request` waits.
+    pub async fn interleave_transaction(
+        &self,
+        first_statements: &str,
+        request: impl Future<Output = ApiResponse>,
+        last_statements: &str,
+    ) -> ApiResponse {
         // A mail job could otherwise be the one that waits.
         self.run_jobs("send_mail").await;
         let mut connection = self.open_connection().await;
         connection
-            .batch_execute(&format!("BEGIN; {statements}"))
+            .batch_execute(&format!("BEGIN; {first_statements}"))
             .await
             .unwrap();
         let commit = async {
             let waiting_count_query = "SELECT count(*) FROM pg_stat_activity
                 WHERE datname = current_database() AND wait_event_type = 'Lock'";
             wait_until(async || self.query_value(waiting_count_query).await == 1).await;
-            connection.batch_execute("COMMIT").await.unwrap();
+            connection
+                .batch_execute(&format!("{last_statements}; COMMIT"))
+                .await
+                .unwrap();
         };
         tokio::join!(request, commit).0
     }
