@@ -15,6 +15,7 @@ use crate::{
         access::AnyStatusViewer,
         apple::revoke_apple_authorization,
         auth::{RESTORATION_PERIOD, end_user_sessions},
+        chat::invalidate_cached_images,
         mail::{Mail, enqueue_mail},
         reports::purge_user_snapshots,
         uploads::release_user_uploads,
@@ -105,6 +106,7 @@ async fn purge_next_user(connection: &mut DatabaseConnection) -> ApiResult<bool>
         return Ok(false);
     };
     purge_user_snapshots(connection, user_id).await?;
+    invalidate_cached_images(connection, user_id).await?;
     release_user_uploads(connection, user_id).await?;
     // Foreign keys delete or anonymize the user's other rows.
     diesel::delete(users::table.find(user_id))

@@ -15,7 +15,7 @@ mod writes;
 pub use conversations::DeleteEmptyConversations;
 pub use frames::{ClientFrame, ServerFrame};
 pub use messages::{
-    MessageSnapshot, StoredMention, find_visible_message, load_last_direct_messages,
+    StoredMention, find_visible_message, invalidate_cached_images, load_last_direct_messages,
     load_message_snapshots, render_mentions, set_message_hidden,
 };
 pub use socket::ChatServer;

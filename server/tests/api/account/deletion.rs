@@ -77,22 +77,28 @@ async fn sign_in_on_day_29_restores_the_account_and_its_reviews() {
 }
 
 #[actix_web::test]
-async fn deletion_and_restoration_are_mailed() {
+async fn deletion_is_mailed() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
 
     delete_account(&app, &user, 0).await;
+
+    let subject = "Your account is deleted";
+    let mail = app.smtp_server.wait_for_mail(&user.email, subject).await;
+    assert!(mail.text.contains("30 days"));
+}
+
+#[actix_web::test]
+async fn restoration_is_mailed() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    delete_account(&app, &user, 0).await;
+
     app.sign_in(&user.email, PASSWORD).await;
 
-    let deletion_mail = app
-        .smtp_server
-        .wait_for_mail(&user.email, "Your account is deleted")
-        .await;
-    let restoration_mail = app
-        .smtp_server
-        .wait_for_mail(&user.email, "Your account is restored")
-        .await;
-    assert!(deletion_mail.text.contains("30 days") && restoration_mail.text.contains("canceled"));
+    let subject = "Your account is restored";
+    let mail = app.smtp_server.wait_for_mail(&user.email, subject).await;
+    assert!(mail.text.contains("canceled"));
 }
 
 #[actix_web::test]

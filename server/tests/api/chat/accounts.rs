@@ -150,3 +150,15 @@ async fn purged_user_cannot_be_messaged() {
         "conversation_unavailable",
     );
 }
+
+#[actix_web::test]
+async fn purge_invalidates_cached_history_that_has_the_users_images() {
+    let (app, mut rose, jude) = start_direct_chat().await;
+    rose.send_image().await;
+    rose.delete("/me").await.expect_success();
+    let old_version = jude.get_history_version().await;
+
+    app.purge_user(&rose).await;
+
+    assert!(jude.get_history_version().await > old_version);
+}

@@ -37,19 +37,26 @@ async fn suspended_user_who_signs_in_again_cannot_post() {
 }
 
 #[actix_web::test]
-async fn suspension_and_its_end_are_mailed() {
+async fn suspension_is_mailed() {
+    let fixture = create_suspended_author("user").await;
+
+    let text = fixture
+        .wait_for_author_mail("Your account is suspended")
+        .await;
+
+    assert!(text.contains("sign in to delete your account"));
+}
+
+#[actix_web::test]
+async fn unsuspension_is_mailed() {
     let fixture = create_suspended_author("user").await;
 
     decide_author(&fixture, "unsuspend").await;
 
-    let start_text = fixture
-        .wait_for_author_mail("Your account is suspended")
-        .await;
-    let end_text = fixture
+    let text = fixture
         .wait_for_author_mail("Your suspension has ended")
         .await;
-    assert!(start_text.contains("sign in to delete your account"));
-    assert!(end_text.contains("use Kote Nou again"));
+    assert!(text.contains("use Kote Nou again"));
 }
 
 #[actix_web::test]

@@ -5,6 +5,7 @@ mod handlers;
 mod mentions;
 mod models;
 mod moderation;
+mod purge;
 mod queries;
 mod rendering;
 mod row;
@@ -13,9 +14,9 @@ pub use context::{MessageContext, Redactions};
 pub use mentions::{StoredMention, extract_mentions, render_mentions};
 pub use models::{Message, MessageState, MessageSummary};
 pub use moderation::{
-    MessageSnapshot, find_visible_message, load_last_direct_messages, load_message_snapshots,
-    set_message_hidden,
+    find_visible_message, load_last_direct_messages, load_message_snapshots, set_message_hidden,
 };
+pub use purge::invalidate_cached_images;
 pub use queries::{
     find_readable_message, is_sender_unblocked, load_message_rows, save_message_rows,
 };
