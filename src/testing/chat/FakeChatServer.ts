@@ -38,6 +38,10 @@ export class FakeChatServer {
     };
   }
 
+  listFrames(type: ClientFrame['type']): ClientFrame[] {
+    return this.receivedFrames.filter((frame) => frame.type === type);
+  }
+
   closeConnections(code?: number): void {
     this.sockets.forEach((socket) => socket.onClose(code));
   }

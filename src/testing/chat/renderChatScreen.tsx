@@ -12,6 +12,8 @@ import { renderScreen, type RenderOptions } from '../render';
 import { FakeChatServer } from './FakeChatServer';
 import { FakeWebSocket } from './FakeWebSocket';
 
+export const CHAT_ROUTE = { name: 'Chat', params: { conversationId: CONVERSATION_ID } };
+
 /** Serves `conversations` over the mocked API, and their messages over the fake socket too. */
 export function mockChatServer(conversations: ConversationDetail[] = [buildDirectChat()]) {
   const server = new FakeChatServer();
