@@ -12,6 +12,7 @@ import {
   SkeletonGroup,
   Text,
 } from '@/components/ui';
+import { formatFirstName } from '@/features/users';
 import { radii, spacing } from '@/theme';
 
 import { ActiveNearbyEmptyState } from './ActiveNearbyNotices';
@@ -21,17 +22,21 @@ const AVATAR_SIZE = 58;
 
 /** Renders nothing when the list cannot load: the forum below it shows the error. */
 export function ActiveNearbyStrip(): ReactElement | null {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation(['community', 'common', 'ui']);
   const { navigate } = useNavigation();
   const { homeCity } = useCurrentUser();
   const { items: users, query } = useActiveNearby();
   if (getLoadError(query)) return null;
 
+  const seeAllAction = {
+    label: t('common:actions.seeAll'),
+    onPress: () => navigate('ActiveNearby'),
+  };
   return (
     <View style={styles.section}>
       <SectionHeader
         title={homeCity ? t('nearby.titleWithCity', { city: homeCity }) : t('nearby.title')}
-        action={{ label: t('common:actions.seeAll'), onPress: () => navigate('ActiveNearby') }}
+        action={homeCity ? seeAllAction : undefined}
       />
       {query.isPending && <AvatarSkeletons />}
       {query.data && users.length === 0 && <ActiveNearbyEmptyState inline />}
@@ -46,12 +51,13 @@ export function ActiveNearbyStrip(): ReactElement | null {
             <PressableScale
               key={user.id}
               aria-label={user.displayName}
+              accessibilityHint={user.isOwner ? t('ui:owner') : undefined}
               onPress={() => navigate('MemberProfile', { userId: user.id })}
               style={styles.user}
             >
               <Avatar user={user} size={AVATAR_SIZE} />
               <Text variant="caption" numberOfLines={1}>
-                {user.displayName.split(' ')[0]}
+                {formatFirstName(user)}
               </Text>
             </PressableScale>
           ))}

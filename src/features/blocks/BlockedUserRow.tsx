@@ -5,12 +5,11 @@ import type { Schemas } from '@/api';
 import { Avatar, Button, ListRow } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 
-import { useUnblockUser } from './blockHooks';
+import { confirmUnblock } from './blockActions';
 
 export function BlockedUserRow({ block }: { block: Schemas['BlockedUser'] }): ReactElement {
   const { t } = useTranslation('community');
   const { formatDate } = useFormatters();
-  const unblockUser = useUnblockUser();
   const displayName = block.user?.displayName ?? t('blocks.unavailableMember');
 
   return (
@@ -24,7 +23,7 @@ export function BlockedUserRow({ block }: { block: Schemas['BlockedUser'] }): Re
           size="compact"
           label={t('blocks.unblock')}
           aria-label={t('blocks.unblockUser', { name: displayName })}
-          onPress={() => void unblockUser({ id: block.id, displayName })}
+          onPress={() => void confirmUnblock(block.id, displayName)}
         />
       }
     />

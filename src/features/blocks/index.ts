@@ -1,2 +1,3 @@
+export { confirmBlock } from './blockActions';
 export { BlockedUserRow } from './BlockedUserRow';
-export { useBlockedUsers, useBlockUser } from './blockHooks';
+export { useBlockedUsers } from './useBlockedUsers';

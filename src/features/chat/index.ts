@@ -9,7 +9,6 @@ export { GroupFields } from './components/groups/GroupFields';
 export { GroupSummary } from './components/groups/GroupSummary';
 export { InviteesField } from './components/groups/InviteesField';
 export { ParticipantRow } from './components/groups/ParticipantRow';
-export { MemberSearchEmptyState } from './components/MemberSearchEmptyState';
 export { ChatView } from './components/messages/ChatView';
 export { MessageSkeletons } from './components/messages/MessageSkeletons';
 export { ChatSettingsSection } from './components/settings/ChatSettingsSection';

@@ -1,12 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
-import { Button } from '@/components/ui';
+import { Button, type ButtonProps } from '@/components/ui';
 
 import { useSetFollowed } from './useSetFollowed';
 
-interface FollowButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'style'> {
+interface FollowButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
   user: Schemas['UserCard'];
 }
 

@@ -2,13 +2,10 @@ import moment from 'moment';
 
 import type { Schemas } from '@/api';
 import type { requestConfirmation } from '@/components/ui';
+import { formatUserName } from '@/features/users';
 import { i18n } from '@/i18n';
 
 const AGE_UNITS = ['years', 'months', 'days'] as const;
-
-export function formatUserName(user: Schemas['UserSummary']): string {
-  return user.isDeleted ? i18n.t('deletedUser') : user.displayName;
-}
 
 /** The account's age in its largest whole unit, or null when it is under a day. */
 export function formatAccountAge(createdAt: string): string | null {

@@ -1,7 +1,12 @@
 export { AuthorLine } from './components/AuthorLine';
+export { COVER_AVATAR_SIZE, CoverCard, CoverCardSkeleton } from './components/CoverCard';
 export { HiddenBadge } from './components/HiddenBadge';
 export { ProfileHeader } from './components/ProfileHeader';
+export { UserList } from './components/UserList';
 export { UserRow } from './components/UserRow';
-export { useUserProfile, useUserSearch } from './hooks/userQueries';
+export { UserSearchEmptyState } from './components/UserSearchEmptyState';
 export { useHomeLabel } from './hooks/useHomeLabel';
+export { useUserProfile } from './hooks/useUserProfile';
+export { useUserSearch, type UserSearch } from './hooks/useUserSearch';
 export { userKeys } from './userKeys';
+export { formatFirstName, formatLastActive, formatUserName, matchesName } from './userText';

@@ -1,7 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 
 export const userKeys = {
-  all: ['users'],
   lists: ['users', 'list'],
   activeNearby: ['users', 'list', 'activeNearby'],
   profile: (userId: string): QueryKey => ['users', 'profile', userId],

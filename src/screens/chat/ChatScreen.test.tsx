@@ -1,18 +1,22 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync, useAudioPlayer, type AudioPlayer } from 'expo-audio';
+import moment from 'moment';
+import { AccessibilityInfo } from 'react-native';
 
 import { MessageBubble } from '@/features/chat/components/messages/MessageBubble';
-import { buildCurrentUser, buildPage, buildUserSummary, mockApi } from '@/testing';
+import { buildCurrentUser, buildPage, buildUserSummary, mockApi, setOnline } from '@/testing';
 import {
   buildDirectChat,
   buildGroup,
   buildParticipant,
   CONVERSATION_ID,
   OWN_USER,
+  PEER_USER,
 } from '@/testing/builders/chat';
 import { buildUpload, mockPickedImages } from '@/testing/builders/uploads';
 import type { FakeChatServer } from '@/testing/chat/FakeChatServer';
+import { FakeWebSocket } from '@/testing/chat/FakeWebSocket';
 import { mockChatServer, renderChatScreen } from '@/testing/chat/renderChatScreen';
 import { pressButton } from '@/testing/pressButton';
 
@@ -49,8 +53,11 @@ beforeEach(() => {
 describe('rendering', () => {
   beforeEach(async () => {
     server.log.pageSize = 5_000;
-    server.log.seedMessages(5_000);
+    server.log.seedMessages(4_999);
     await renderChatScreen(ChatScreen);
+    await screen.findByText('Message 4999');
+    // The list mounts the rows around its viewport at its first update.
+    await act(async () => server.sendMessage({ text: 'Message 5000' }));
     await screen.findByText('Message 5000');
     await waitForFrame({ type: 'read', sequence: 5_000 });
     jest.mocked(MessageBubble).mockClear();
@@ -74,6 +81,58 @@ describe('rendering', () => {
   });
 });
 
+describe('presence', () => {
+  test.each([
+    { isOnline: true, lastActiveAt: null, expectedText: 'Online' },
+    {
+      isOnline: false,
+      lastActiveAt: moment().subtract(150, 'minutes').toISOString(),
+      expectedText: 'Active 2 h ago',
+    },
+    {
+      isOnline: false,
+      lastActiveAt: '2025-06-03T12:00:00',
+      expectedText: 'Active on June 3, 2025',
+    },
+  ])('the header says "$expectedText"', async ({ expectedText, ...presence }) => {
+    mockChatServer([buildDirectChat({ presence })]);
+
+    await renderChatScreen(ChatScreen);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a peer with chat visibility off has no status', async () => {
+    await renderChatScreen(ChatScreen);
+
+    await screen.findByText('Wilner Pierre');
+    expect(screen.queryByText(/^(Online|Active)/)).not.toBeOnTheScreen();
+  });
+
+  test('an unavailable chat shows no typing status', async () => {
+    server = mockChatServer([buildDirectChat({ peer: null, isAvailable: false })]);
+    await renderChatScreen(ChatScreen);
+    await screen.findByText('Unavailable');
+
+    await act(async () =>
+      server.broadcastFrame({ type: 'typing', conversationId: CONVERSATION_ID, user: PEER_USER }),
+    );
+
+    expect(screen.queryByText('typing…')).not.toBeOnTheScreen();
+  });
+
+  test('"Online" disappears when the device loses its connection', async () => {
+    mockChatServer([buildDirectChat({ presence: { isOnline: true, lastActiveAt: null } })]);
+    await renderChatScreen(ChatScreen);
+    await screen.findByText('Online');
+    FakeWebSocket.acceptConnection = () => ({ sendFrame: jest.fn(), close: jest.fn() });
+
+    await setOnline(false);
+
+    expect(screen.queryByText('Online')).not.toBeOnTheScreen();
+  });
+});
+
 describe('composer', () => {
   test('a message is sent trimmed and composed', async () => {
     await renderChatScreen(ChatScreen);
@@ -91,6 +150,17 @@ describe('composer', () => {
 
     expect(screen.getByText('This message is 1 character too long.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  test('a screen reader is told that a message is too long', async () => {
+    await renderChatScreen(ChatScreen);
+
+    await typeMessage('a'.repeat(4_001));
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'This message is 1 character too long.',
+      expect.anything(),
+    );
   });
 
   test('"@nadege" offers Nadège, and the mention is sent as her id', async () => {
@@ -139,6 +209,18 @@ describe('composer', () => {
     expect(screen.getByDisplayValue('Unsent')).toBeOnTheScreen();
   });
 
+  test('deleting the message that is being edited ends the edit', async () => {
+    server.log.addMessage({ sender: OWN_USER, text: 'Bonjou' });
+    await renderChatScreen(ChatScreen);
+    await runMessageAction('Bonjou', 'Edit');
+
+    await runMessageAction('Bonjou', 'Delete');
+    await pressButton('Delete');
+
+    await screen.findByText('Message deleted');
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
   test('an unavailable chat offers Report and Block in place of the composer', async () => {
     mockChatServer([buildDirectChat({ peer: null, isAvailable: false })]);
 
@@ -167,6 +249,17 @@ describe('messages', () => {
       );
     },
   );
+
+  test('a screen reader speaks an incoming message', async () => {
+    await renderChatScreen(ChatScreen);
+    await screen.findByText('No messages yet');
+
+    await act(async () => server.sendMessage({ text: 'Bonjou' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Wilner Pierre: Bonjou',
+    );
+  });
 
   test('a refused message shows the reason and is sent by a tap', async () => {
     server.queuedErrors = [{ code: 'forbidden', message: 'Not now.' }];
@@ -224,7 +317,7 @@ describe('messages', () => {
     await act(async () => server.sendMessage({ text: 'Bonjou' }));
 
     await screen.findByText('Bonjou');
-    expect(server.receivedFrames.map(({ type }) => type)).not.toContain('read');
+    expect(server.listFrames('read')).toEqual([]);
   });
 
   test('returning from the background checks the socket', async () => {

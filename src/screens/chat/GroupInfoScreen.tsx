@@ -30,20 +30,16 @@ export function GroupInfoScreen({ route }: ScreenProps<'GroupInfo'>): ReactEleme
   const refreshControl = useRefreshControl(participantsQuery.refetch);
   if (!conversation) return <ConversationFallback query={query} skeleton={<RowSkeletons />} />;
 
-  const participants = participantsQuery.data?.items ?? [];
-  const participantIds = participants.map(({ user }) => user.id);
   return (
     <Screen header={<StackHeader title={t('group.info')} />}>
       <FlashList
-        data={participants}
+        data={participantsQuery.data?.items ?? []}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item }) => <ParticipantRow conversation={conversation} participant={item} />}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
-        ListHeaderComponent={
-          <GroupSummary conversation={conversation} participantIds={participantIds} />
-        }
+        ListHeaderComponent={<GroupSummary conversation={conversation} />}
         ListEmptyComponent={
           <View style={styles.fallback}>
             <QueryFallback query={participantsQuery} skeleton={<RowSkeletons count={3} />} />

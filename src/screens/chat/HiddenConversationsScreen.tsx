@@ -2,19 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, EmptyState, PagedList, RowSkeletons, Screen, StackHeader } from '@/components/ui';
+import {
+  Banner,
+  EmptyState,
+  OfflineBanner,
+  PagedList,
+  RowSkeletons,
+  Screen,
+  StackHeader,
+} from '@/components/ui';
 import { HiddenConversationRow, useConversationQuery } from '@/features/chat';
 import { spacing } from '@/theme';
 
 export function HiddenConversationsScreen(): ReactElement {
   const { t } = useTranslation('chat');
   const { items, query } = useConversationQuery('hidden');
-  const explanation = (
-    <Banner
-      icon="notifications-off-outline"
-      message={t('hidden.explanation')}
-      style={styles.banner}
-    />
+  const banners = (
+    <>
+      <OfflineBanner style={styles.banner} />
+      <Banner
+        icon="notifications-off-outline"
+        message={t('hidden.explanation')}
+        style={styles.banner}
+      />
+    </>
   );
 
   return (
@@ -25,7 +36,7 @@ export function HiddenConversationsScreen(): ReactElement {
         padded={false}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HiddenConversationRow conversation={item} />}
-        ListHeaderComponent={items.length > 0 ? explanation : null}
+        ListHeaderComponent={items.length > 0 ? banners : null}
         skeleton={<RowSkeletons count={3} />}
         empty={
           <EmptyState

@@ -37,6 +37,7 @@ export function MessagesScreen(): ReactElement {
   const [filter, setFilter] = useState<VisibleFilter>('all');
   const [searchText, setSearchText] = useState('');
   const { items, query } = useConversations(filter, searchText);
+  const hasNoChats = query.isSuccess && items.length === 0 && filter === 'all' && searchText === '';
   useScrollToTop(listRef);
 
   // The system's prompt appears here, after the tutorial, where its purpose is evident.
@@ -59,26 +60,30 @@ export function MessagesScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('list.title')} actions={newChatButton} />}>
-      <View style={styles.controls}>
-        <SearchField
-          label={t('list.search')}
-          placeholder={t('list.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.search}
-        />
-        <ChipRow>
-          {FILTERS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`list.filters.${value}`)}
-              selected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      {!hasNoChats && (
+        <View style={styles.controls}>
+          <SearchField
+            label={t('list.search')}
+            placeholder={t('list.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+            style={styles.search}
+          />
+          <View role="radiogroup" aria-label={t('list.filtersLabel')}>
+            <ChipRow>
+              {FILTERS.map((value) => (
+                <Chip
+                  key={value}
+                  role="radio"
+                  label={t(`list.filters.${value}`)}
+                  selected={value === filter}
+                  onPress={() => setFilter(value)}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        </View>
+      )}
       <ConnectionBanner />
       <PagedList
         ref={listRef}
@@ -101,6 +106,6 @@ export function MessagesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingBottom: spacing.xs },
+  controls: { gap: spacing.md, paddingBottom: spacing.xs },
   search: { marginHorizontal: spacing.lg },
 });

@@ -2,38 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import {
-  IconDisc,
-  ListRow,
-  PagedList,
-  RowSkeletons,
-  Screen,
-  SearchField,
-  StackHeader,
-  Text,
-} from '@/components/ui';
-import { MemberSearchEmptyState, useContactSearch, useStartDirectChat } from '@/features/chat';
-import { UserRow } from '@/features/users';
+import { IconDisc, ListRow, Screen, SearchField, StackHeader, Text } from '@/components/ui';
+import { useContactSearch, useStartDirectChat } from '@/features/chat';
+import { UserList, UserRow, UserSearchEmptyState } from '@/features/users';
 import type { ScreenProps } from '@/lib/routes';
-import { spacing, useTheme } from '@/theme';
+import { sizes, spacing, useTheme } from '@/theme';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {
   const { t } = useTranslation(['chat', 'ui']);
   const { colors } = useTheme();
   const [searchText, setSearchText] = useState('');
-  const { items, query } = useContactSearch(searchText);
+  const search = useContactSearch(searchText);
   const { startChat, pendingUserId } = useStartDirectChat({ replaceScreen: true });
 
   const spinner = <ActivityIndicator aria-label={t('ui:loading')} color={colors.accent} />;
   const contactsHeader = (
     <>
       <ListRow
-        leading={<IconDisc icon="people" size={48} />}
+        leading={<IconDisc icon="people" size={sizes.touchTarget} />}
         title={t('group.new')}
         subtitle={t('newChat.groupDescription')}
         onPress={() => navigation.replace('NewGroup')}
       />
-      {items.length > 0 && (
+      {search.items.length > 0 && (
         <Text
           role="heading"
           variant="captionStrong"
@@ -55,21 +46,17 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
         onChangeText={setSearchText}
         style={styles.inset}
       />
-      <PagedList
-        query={query}
-        items={items}
-        padded={false}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+      <UserList
+        list={search}
+        renderRow={(user) => (
           <UserRow
-            user={item}
-            trailing={item.id === pendingUserId && spinner}
-            onPress={() => startChat(item)}
+            user={user}
+            trailing={user.id === pendingUserId && spinner}
+            onPress={() => startChat(user)}
           />
         )}
-        ListHeaderComponent={searchText.trim() === '' ? contactsHeader : null}
-        skeleton={<RowSkeletons />}
-        empty={<MemberSearchEmptyState searchText={searchText} />}
+        header={search.searchText === '' && contactsHeader}
+        empty={<UserSearchEmptyState search={search} />}
       />
     </Screen>
   );

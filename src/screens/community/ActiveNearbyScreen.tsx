@@ -3,37 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCurrentUser } from '@/api';
-import { PagedList, RowSkeletons, Screen, StackHeader } from '@/components/ui';
+import { Screen, StackHeader } from '@/components/ui';
 import {
   ActiveNearbyEmptyState,
   useActiveNearby,
   VisibilityBanner,
 } from '@/features/active-nearby';
 import { FollowableUserRow } from '@/features/follows';
-import { useHomeLabel } from '@/features/users';
-import { useFormatters } from '@/i18n';
-import { spacing } from '@/theme';
+import { formatLastActive, useHomeLabel, UserList } from '@/features/users';
+import { spacing, useIsLargeText } from '@/theme';
 
 export function ActiveNearbyScreen(): ReactElement {
   const { t } = useTranslation('community');
-  const { formatRelativeTime } = useFormatters();
   const homeLabel = useHomeLabel(useCurrentUser());
-  const { query } = useActiveNearby();
+  // A subtitle limits the title to one line.
+  const subtitle = useIsLargeText() ? undefined : homeLabel;
+  const list = useActiveNearby();
 
   return (
-    <Screen header={<StackHeader title={t('nearby.title')} subtitle={homeLabel} />}>
-      <PagedList
-        query={query}
-        padded={false}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item }) => (
-          <FollowableUserRow
-            user={item}
-            subtitle={t('nearby.lastActive', { time: formatRelativeTime(item.lastActiveAt) })}
-          />
+    <Screen header={<StackHeader title={t('nearby.title')} subtitle={subtitle} />}>
+      <UserList
+        list={list}
+        renderRow={(user) => (
+          <FollowableUserRow user={user} subtitle={formatLastActive(user.lastActiveAt)} />
         )}
-        ListHeaderComponent={homeLabel ? <VisibilityBanner style={styles.banner} /> : null}
-        skeleton={<RowSkeletons />}
+        header={homeLabel ? <VisibilityBanner style={styles.banner} /> : null}
         empty={<ActiveNearbyEmptyState />}
       />
     </Screen>

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, RowSkeletons, Screen, StackHeader } from '@/components/ui';
+import { EmptyState, Screen, StackHeader } from '@/components/ui';
 import { BlockedUserRow, useBlockedUsers } from '@/features/blocks';
+import { UserList } from '@/features/users';
 
 export function BlockedUsersScreen(): ReactElement {
   const { t } = useTranslation('community');
-  const { query } = useBlockedUsers();
+  const list = useBlockedUsers();
 
   return (
     <Screen header={<StackHeader title={t('blocks.title')} />}>
-      <PagedList
-        query={query}
-        padded={false}
-        keyExtractor={(block) => block.id}
-        renderItem={({ item }) => <BlockedUserRow block={item} />}
-        skeleton={<RowSkeletons count={3} />}
+      <UserList
+        list={list}
+        renderRow={(block) => <BlockedUserRow block={block} />}
         empty={
           <EmptyState
             icon="ban-outline"

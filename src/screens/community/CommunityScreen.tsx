@@ -1,8 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Schemas } from '@/api';
 import {
   CardSkeletons,
   EmptyState,
@@ -26,6 +28,8 @@ export function CommunityScreen(): ReactElement {
   const refreshControl = useRefreshControl(() =>
     Promise.all([threadsQuery.refetch(), nearbyQuery.refetch()]),
   );
+  const listRef = useRef<FlashListRef<Schemas['ThreadCard']>>(null);
+  useScrollToTop(listRef);
   const newThreadAction = { label: t('newThread'), onPress: (): void => navigate('NewThread') };
 
   return (
@@ -47,6 +51,7 @@ export function CommunityScreen(): ReactElement {
       }
     >
       <PagedList
+        ref={listRef}
         query={threadsQuery}
         gap={spacing.md}
         refreshControl={refreshControl}
@@ -54,7 +59,7 @@ export function CommunityScreen(): ReactElement {
         renderItem={({ item }) => <ThreadCard thread={item} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <OfflineBanner />
+            {threadsQuery.data && <OfflineBanner />}
             <ActiveNearbyStrip />
             <SectionHeader title={t('title')} />
           </View>

@@ -2,16 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  PagedList,
-  RowSkeletons,
-  Screen,
-  SegmentedControl,
-  StackHeader,
-} from '@/components/ui';
+import { EmptyState, Screen, SegmentedControl, StackHeader } from '@/components/ui';
 import { FollowableUserRow, useFollowList } from '@/features/follows';
-import { useUserProfile } from '@/features/users';
+import { UserList, useUserProfile } from '@/features/users';
 import type { ScreenProps } from '@/lib/routes';
 import { spacing } from '@/theme';
 
@@ -22,7 +15,7 @@ export function FollowListScreen({ navigation, route }: ScreenProps<'FollowList'
   const { userId } = route.params;
   const [relation, setRelation] = useState(route.params.relation);
   const profile = useUserProfile(userId).data;
-  const { query } = useFollowList(userId, relation);
+  const list = useFollowList(userId, relation);
 
   return (
     <Screen header={<StackHeader title={profile?.displayName} />}>
@@ -34,13 +27,10 @@ export function FollowListScreen({ navigation, route }: ScreenProps<'FollowList'
           onChange={setRelation}
         />
       </View>
-      <PagedList
+      <UserList
         key={relation}
-        query={query}
-        padded={false}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item }) => <FollowableUserRow user={item} />}
-        skeleton={<RowSkeletons />}
+        list={list}
+        renderRow={(user) => <FollowableUserRow user={user} />}
         empty={
           <EmptyState
             icon="people-outline"

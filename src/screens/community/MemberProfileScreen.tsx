@@ -7,22 +7,28 @@ import { isNotFoundError, useCurrentUser, type Schemas } from '@/api';
 import {
   Badge,
   Button,
-  CardSkeletons,
   GoneState,
   ListRow,
   OfflineBanner,
+  PopupMenu,
   QueryFallback,
   RowGroup,
   ScrollScreen,
   StackHeader,
+  type MenuAction,
 } from '@/components/ui';
-import { useBlockUser } from '@/features/blocks';
+import { confirmBlock } from '@/features/blocks';
 import { useStartDirectChat } from '@/features/chat';
 import { FollowButton, FollowCounts } from '@/features/follows';
 import { ListingRow } from '@/features/listings';
 import { openReportSheet } from '@/features/reports';
-import { ProfileHeader, useHomeLabel, useUserProfile } from '@/features/users';
-import { useFormatters } from '@/i18n';
+import {
+  CoverCardSkeleton,
+  formatLastActive,
+  ProfileHeader,
+  useHomeLabel,
+  useUserProfile,
+} from '@/features/users';
 import type { ScreenProps } from '@/lib/routes';
 import { spacing } from '@/theme';
 
@@ -33,16 +39,24 @@ interface ProfileProps {
 export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): ReactElement {
   const { t } = useTranslation(['community', 'profile']);
   const query = useUserProfile(route.params.userId);
+  const isSelf = useCurrentUser().id === route.params.userId;
+  const isGone = isNotFoundError(query.error);
+  const profile = isGone ? undefined : query.data;
 
   function renderContent(): ReactElement {
-    if (isNotFoundError(query.error)) return <GoneState title={t('profile.gone')} />;
-    if (!query.data) return <QueryFallback query={query} skeleton={<CardSkeletons count={2} />} />;
-    return <ProfileContent profile={query.data} />;
+    if (isGone) return <GoneState title={t('profile.gone')} />;
+    if (!profile) return <QueryFallback query={query} skeleton={<CoverCardSkeleton />} />;
+    return <ProfileContent profile={profile} isSelf={isSelf} />;
   }
 
   return (
     <ScrollScreen
-      header={<StackHeader title={t('profile:title')} />}
+      header={
+        <StackHeader
+          title={t('profile:title')}
+          actions={profile && !isSelf && <SafetyMenu profile={profile} />}
+        />
+      }
       onRefresh={query.refetch}
       contentStyle={styles.content}
     >
@@ -51,12 +65,10 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
   );
 }
 
-function ProfileContent({ profile }: ProfileProps): ReactElement {
+function ProfileContent({ profile, isSelf }: ProfileProps & { isSelf: boolean }): ReactElement {
   const { t } = useTranslation('community');
-  const { formatRelativeTime } = useFormatters();
   const navigation = useNavigation();
   const homeLabel = useHomeLabel(profile);
-  const isSelf = useCurrentUser().id === profile.id;
 
   return (
     <>
@@ -67,11 +79,7 @@ function ProfileContent({ profile }: ProfileProps): ReactElement {
         accessory={profile.isFollower && <Badge tone="neutral" label={t('profile.followsYou')} />}
       >
         {profile.lastActiveAt ? (
-          <Badge
-            tone="positive"
-            icon="time"
-            label={t('nearby.lastActive', { time: formatRelativeTime(profile.lastActiveAt) })}
-          />
+          <Badge tone="positive" icon="time" label={formatLastActive(profile.lastActiveAt)} />
         ) : null}
         <FollowCounts userId={profile.id} />
         {isSelf ? (
@@ -92,7 +100,7 @@ function ProfileContent({ profile }: ProfileProps): ReactElement {
           ))}
         </RowGroup>
       )}
-      {!isSelf && <SafetyActions profile={profile} />}
+      {!isSelf && <SafetyRows profile={profile} />}
     </>
   );
 }
@@ -116,31 +124,42 @@ function ContactActions({ profile }: ProfileProps): ReactElement {
   );
 }
 
-function SafetyActions({ profile }: ProfileProps): ReactElement {
+function useSafetyActions(profile: Schemas['UserProfile']): MenuAction[] {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const blockUser = useBlockUser();
 
   async function blockAndLeave(): Promise<void> {
-    const isBlocked = await blockUser(profile);
+    const isBlocked = await confirmBlock(profile.id, profile.displayName);
     if (isBlocked && navigation.isFocused()) navigation.goBack();
   }
 
+  return [
+    {
+      label: t('profile.report'),
+      icon: 'flag-outline',
+      onPress: () => openReportSheet({ targetType: 'user', targetId: profile.id }),
+    },
+    {
+      label: t('blocks.blockMember'),
+      icon: 'ban-outline',
+      destructive: true,
+      onPress: blockAndLeave,
+    },
+  ];
+}
+
+/** Repeats `SafetyRows` in the header, because an owner's businesses push them out of view. */
+function SafetyMenu({ profile }: ProfileProps): ReactElement {
+  return <PopupMenu variant="plain" actions={useSafetyActions(profile)} />;
+}
+
+function SafetyRows({ profile }: ProfileProps): ReactElement {
+  const actions = useSafetyActions(profile);
   return (
     <RowGroup>
-      <ListRow
-        icon="flag-outline"
-        title={t('profile.report')}
-        chevron={false}
-        onPress={() => openReportSheet({ targetType: 'user', targetId: profile.id })}
-      />
-      <ListRow
-        destructive
-        icon="ban-outline"
-        title={t('blocks.blockMember')}
-        chevron={false}
-        onPress={blockAndLeave}
-      />
+      {actions.map(({ label, ...rowProps }) => (
+        <ListRow key={label} {...rowProps} title={label} chevron={false} />
+      ))}
     </RowGroup>
   );
 }

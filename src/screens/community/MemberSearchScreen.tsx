@@ -2,25 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  EmptyState,
-  PagedList,
-  RowSkeletons,
-  Screen,
-  SearchField,
-  StackHeader,
-} from '@/components/ui';
+import { Screen, SearchField, StackHeader } from '@/components/ui';
 import { FollowableUserRow } from '@/features/follows';
-import { useUserSearch } from '@/features/users';
+import { UserList, UserSearchEmptyState, useUserSearch } from '@/features/users';
 import { spacing } from '@/theme';
-
-const MIN_SEARCH_LENGTH = 2;
 
 export function MemberSearchScreen(): ReactElement {
   const { t } = useTranslation('community');
   const [text, setText] = useState('');
-  const { query } = useUserSearch(text);
-  const emptyKind = text.trim().length < MIN_SEARCH_LENGTH ? 'prompt' : 'empty';
+  const search = useUserSearch(text);
 
   return (
     <Screen avoidKeyboard header={<StackHeader title={t('search.title')} />}>
@@ -32,19 +22,10 @@ export function MemberSearchScreen(): ReactElement {
         onChangeText={setText}
         style={styles.searchField}
       />
-      <PagedList
-        query={query}
-        padded={false}
-        keyExtractor={(user) => user.id}
-        renderItem={({ item }) => <FollowableUserRow user={item} />}
-        skeleton={<RowSkeletons />}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title={t(`search.${emptyKind}Title`)}
-            message={t(`search.${emptyKind}Message`)}
-          />
-        }
+      <UserList
+        list={search}
+        renderRow={(user) => <FollowableUserRow user={user} />}
+        empty={<UserSearchEmptyState search={search} />}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCurrentUser,
@@ -8,12 +8,16 @@ import {
   mockApi,
   refuseRequest,
   renderScreen,
+  setOnline,
 } from '@/testing';
-import { buildThread, buildUserProfile } from '@/testing/builders/community';
+import { buildThread, buildUserCard, buildUserProfile } from '@/testing/builders/community';
+import { pressButton } from '@/testing/pressButton';
+import { selectMenuItem } from '@/testing/selectMenuItem';
 
 import { ActiveNearbyScreen } from './ActiveNearbyScreen';
 import { CommunityScreen } from './CommunityScreen';
 import { MemberProfileScreen } from './MemberProfileScreen';
+import { MemberSearchScreen } from './MemberSearchScreen';
 
 function renderProfile(response = buildUserProfile()) {
   mockApi.get('/users/{id}', response);
@@ -38,6 +42,22 @@ test('a failed follow is rolled back', async () => {
 
   await screen.findByText(/can’t reach Kote Nou/);
   expect(await screen.findByRole('button', { name: 'Follow Wilner Pierre' })).toBeOnTheScreen();
+});
+
+test('a profile shows when a visible member was last active', async () => {
+  await renderProfile(buildUserProfile({ lastActiveAt: new Date().toISOString() }));
+
+  expect(await screen.findByText('Active just now')).toBeOnTheScreen();
+});
+
+test('blocking from the header menu leaves the profile', async () => {
+  mockApi.put('/blocks/{userId}');
+  const { getCurrentRoute } = await renderProfile();
+
+  await selectMenuItem('More options', 'Block member');
+  await pressButton('Block');
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
 });
 
 test('a profile that is not found shows the gone state', async () => {
@@ -68,4 +88,51 @@ test.each([
   await renderScreen(ActiveNearbyScreen, { currentUser: buildCurrentUser(userFields) });
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a list of members shows the Offline banner', async () => {
+  const activeUser = { ...buildUserCard(), lastActiveAt: new Date().toISOString() };
+  mockApi.get('/users/active-nearby', buildPage([activeUser]));
+  await renderScreen(ActiveNearbyScreen);
+  await screen.findByText('Wilner Pierre');
+
+  await setOnline(false);
+
+  expect(screen.getByText('Offline.')).toBeOnTheScreen();
+});
+
+describe('member search before the server answers', () => {
+  async function renderSearch() {
+    mockApi.get('/users/{id}/following', buildPage([buildUserCard()]));
+    const searchUsers = mockApi.get('/users', () => new Promise<never>(() => undefined));
+    await renderScreen(MemberSearchScreen);
+    await screen.findByText('Wilner Pierre');
+    return searchUsers;
+  }
+
+  test('a followed member who matches stays listed', async () => {
+    await renderSearch();
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'pierre');
+
+    expect(screen.getByText('Wilner Pierre')).toBeOnTheScreen();
+  });
+
+  test('another name shows the loading state', async () => {
+    const searchUsers = await renderSearch();
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'nadege');
+
+    await waitFor(() => expect(searchUsers).toHaveBeenCalled());
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('another name shows a connection error offline', async () => {
+    await renderSearch();
+    await setOnline(false);
+
+    await fireEvent.changeText(screen.getByRole('searchbox'), 'nadege');
+
+    expect(await screen.findByText(/can’t reach Kote Nou/)).toBeOnTheScreen();
+  });
 });

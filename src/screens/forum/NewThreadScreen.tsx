@@ -17,6 +17,7 @@ export function NewThreadScreen({ navigation }: ScreenProps<'NewThread'>): React
       footer={<FormSubmit control={form.control} label={t('form.submit')} onPress={submitForm} />}
     >
       <FormTextField
+        autoFocus
         control={form.control}
         name="title"
         label={t('form.title')}

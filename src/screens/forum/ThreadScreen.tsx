@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { isNotFoundError, type Schemas } from '@/api';
 import {
@@ -13,6 +14,7 @@ import {
   ScrollScreen,
   showToast,
   StackHeader,
+  useRefreshControl,
 } from '@/components/ui';
 import {
   CommentCard,
@@ -36,14 +38,22 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>): Reac
   const shouldScrollToEnd = useRef(false);
   const thread = threadQuery.data;
   const isGone = isNotFoundError(threadQuery.error) || isNotFoundError(commentsQuery.error);
+  const refreshControl = useRefreshControl(refetchAll);
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([threadQuery.refetch(), commentsQuery.refetch()]);
+  }
 
   if (isGone || !thread) {
     return (
       <ScrollScreen headerBar header={<StackHeader title={t('thread.title')} />}>
         {isGone ? (
-          <GoneState title={t('thread.gone')} />
+          <GoneState title={t('thread.gone')} message={t('thread.goneMessage')} />
         ) : (
-          <QueryFallback query={threadQuery} skeleton={<CardSkeletons />} />
+          <QueryFallback
+            query={{ ...threadQuery, refetch: refetchAll }}
+            skeleton={<CardSkeletons />}
+          />
         )}
       </ScrollScreen>
     );
@@ -55,9 +65,12 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>): Reac
   }
 
   function handleCommentPosted(): void {
-    if (commentsQuery.hasNextPage)
+    if (commentsQuery.hasNextPage) {
       showToast({ tone: 'success', message: t('comment.postedAtEnd') });
-    else shouldScrollToEnd.current = true;
+    } else {
+      shouldScrollToEnd.current = true;
+      AccessibilityInfo.announceForAccessibility(t('comment.posted'));
+    }
   }
 
   function revealPostedComment(): void {
@@ -80,8 +93,9 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>): Reac
         ref={listRef}
         query={commentsQuery}
         gap={spacing.sm}
+        refreshControl={refreshControl}
         keyExtractor={(comment) => comment.id}
-        renderItem={({ item }) => <CommentCard comment={item} />}
+        renderItem={({ item }) => <CommentCard comment={item} threadAuthorId={thread.author.id} />}
         onContentSizeChange={revealPostedComment}
         ListHeaderComponent={<ThreadPost thread={thread} />}
         skeleton={<CardSkeletons count={2} />}

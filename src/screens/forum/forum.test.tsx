@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { queryClient } from '@/api';
+import { forumKeys } from '@/features/forum/api/forumKeys';
 import {
   buildPage,
   buildUserSummary,
@@ -7,6 +9,7 @@ import {
   mockApi,
   refuseRequest,
   renderScreen,
+  setOnline,
 } from '@/testing';
 import { buildComment, buildThread } from '@/testing/builders/community';
 
@@ -44,6 +47,40 @@ test('a failed comment stays in the composer with an error', async () => {
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Mèsi anpil');
 });
 
+test('emptying the composer after a comment shows no error', async () => {
+  mockApi.post('/threads/{id}/comments', ({ body }) => buildComment(body));
+  const { user } = await renderThread();
+  await sendComment(user, 'Mèsi anpil');
+
+  for (const text of ['W', ''])
+    await fireEvent.changeText(screen.getByLabelText('Write a comment'), text);
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('a comment appears although the list had failed to load', async () => {
+  mockApi.post('/threads/{id}/comments', buildComment());
+  mockApi.get('/threads/{id}', buildThread());
+  const { user } = await renderScreen(ThreadScreen, { params: { threadId: 'thread-1' } });
+  await screen.findByRole('button', { name: 'Retry' });
+  mockApi.get('/threads/{id}/comments', buildPage([buildComment()]));
+
+  await sendComment(user, 'Try Church Avenue.');
+
+  expect(await screen.findByText('Try Church Avenue.')).toBeOnTheScreen();
+});
+
+test('a comment on a thread that was removed meanwhile shows the gone state', async () => {
+  const { user } = await renderThread();
+  await screen.findByText('No comments yet');
+  mockApi.get('/threads/{id}', refuseRequest(404, { code: 'not_found' }));
+  mockApi.post('/threads/{id}/comments', refuseRequest(404, { code: 'not_found' }));
+
+  await sendComment(user, 'Mèsi');
+
+  expect(await screen.findByText('This discussion is no longer available')).toBeOnTheScreen();
+});
+
 test('a retry reuses the comment id until the text changes', async () => {
   const postComment = mockApi.post('/threads/{id}/comments', failRequest('timeout'));
   const { user } = await renderThread();
@@ -61,6 +98,34 @@ test('a comment by a deleted account is shown as from "Deleted user"', async () 
   ]);
 
   expect(await screen.findByText('Deleted user')).toBeOnTheScreen();
+});
+
+test('only the comments of the thread author are labeled "Author"', async () => {
+  const otherComment = buildComment({ id: 'comment-2', author: buildUserSummary({ id: 'other' }) });
+
+  await renderThread([buildComment(), otherComment]);
+
+  expect(await screen.findAllByText('Author')).toHaveLength(1);
+});
+
+test('a thread from the forum list opens offline', async () => {
+  queryClient.setQueryData(forumKeys.threads, { pages: [buildPage([buildThread()])] });
+  await setOnline(false);
+
+  await renderThread();
+
+  expect(await screen.findByText('My mother arrives on Saturday.')).toBeOnTheScreen();
+});
+
+test('pull to refresh updates the comment count', async () => {
+  await renderThread();
+  await screen.findByText('No comments yet');
+  mockApi.get('/threads/{id}', buildThread({ commentCount: 1 }));
+  const [list] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+
+  await act(async () => list!.props.refreshControl.props.onRefresh());
+
+  expect(await screen.findByText('1 comment')).toBeOnTheScreen();
 });
 
 test('a removed thread shows the gone state', async () => {

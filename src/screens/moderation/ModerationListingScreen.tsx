@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, QueryFallback, ScrollScreen, StackHeader } from '@/components/ui';
 import { getLoadError } from '@/api';
+import { Banner, QueryFallback, ScrollScreen, StackHeader } from '@/components/ui';
 import {
   ListingDetailContent,
   ListingDetailFrame,

@@ -23,6 +23,11 @@ export function ModerationQueueScreen(): ReactElement {
   const selection = useReportSelection();
   const [section, setSection] = useState(SECTIONS.find((name) => counts?.[name]) ?? 'reports');
   const hasSelection = section === 'reports' && selection.selectedIds.length > 0;
+  const nextSection = SECTIONS.find((name) => name !== section && counts?.[name]);
+  const nextAction = nextSection && {
+    label: t('nextSection', { name: t(`sections.${nextSection}`) }),
+    onPress: (): void => setSection(nextSection),
+  };
 
   // A decision can change what any other screen shows. One refresh on leaving covers them all.
   useEffect(() => () => void queryClient.invalidateQueries(), []);
@@ -44,9 +49,9 @@ export function ModerationQueueScreen(): ReactElement {
       footer={hasSelection && <BulkDismissBar selection={selection} />}
     >
       <SectionChips sections={SECTIONS} counts={counts} value={section} onChange={setSection} />
-      {section === 'reports' && <ReportGroupList selection={selection} />}
-      {section === 'listings' && <PendingListingList />}
-      {section === 'verificationRequests' && <VerificationList />}
+      {section === 'reports' && <ReportGroupList selection={selection} nextAction={nextAction} />}
+      {section === 'listings' && <PendingListingList nextAction={nextAction} />}
+      {section === 'verificationRequests' && <VerificationList nextAction={nextAction} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import moment from 'moment';
+import { BackHandler, ScrollView } from 'react-native';
 
 import type { Schemas } from '@/api';
 import {
@@ -36,8 +37,9 @@ async function renderQueue(
   mockApi.get('/moderation/reports', ({ query }) =>
     query?.cursor ? buildPage(secondPage ?? []) : buildPage(firstPage, secondPage && 'cursor'),
   );
-  await renderScreen(ModerationQueueScreen, { currentUser });
+  const result = await renderScreen(ModerationQueueScreen, { currentUser });
   await screen.findByText('Most urgent first');
+  return result;
 }
 
 function renderReports(...reports: Partial<Schemas['QueuedReport']>[]) {
@@ -88,6 +90,16 @@ test('the messages that a report carries are shown', async () => {
   expect(screen.getByText(message.text)).toBeOnTheScreen();
 });
 
+test('an owner reply that two reports of a listing carry is shown once, as a reply', async () => {
+  const reply = { id: 'review-1', text: 'Mèsi', imageIds: [], createdAt: '2026-06-03T15:00:00Z' };
+  const snapshot = buildSnapshot({ messages: [reply] });
+  const reports = ['report-1', 'report-2'].map((id) => buildQueuedReport({ id, snapshot }));
+
+  await renderQueue([buildReportGroup({ targetType: 'listing', reports })]);
+
+  expect(screen.getAllByText(/^Reply to a review/)).toHaveLength(1);
+});
+
 test('an empty page is followed by the next one', async () => {
   await renderQueue([], [buildReportGroup()]);
 
@@ -101,6 +113,47 @@ test('a dismissed item leaves the queue', async () => {
   await pressButton('Dismiss');
 
   expect(await screen.findByText('No open reports')).toBeOnTheScreen();
+});
+
+test('a cleared list leads to the next one that has items', async () => {
+  mockApi.post('/moderation/reports/{id}/dismiss', undefined);
+  await renderQueue();
+  mockApi.get('/moderation/counts', { reports: 0, listings: 0, verificationRequests: 2 });
+  await pressButton('Dismiss');
+
+  await pressButton('Next: Verification');
+
+  expect(screen.getByRole('radio', { name: /^Verification/ })).toBeChecked();
+});
+
+test('the chip of the selected list scrolls into view', async () => {
+  await renderHistory('Suspended');
+
+  await fireEvent(screen.getByRole('radio', { name: 'Suspended' }).parent!, 'layout', {
+    nativeEvent: { layout: { x: 432 } },
+  });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 400, animated: true });
+});
+
+test('a reported listing opens its preview', async () => {
+  const { getCurrentRoute } = await renderQueue([
+    buildReportGroup({ targetType: 'listing', targetId: '7' }),
+  ]);
+
+  await pressButton('View the listing');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ModerationListing', params: { listingId: 7 } });
+});
+
+test('the back button of Android clears the selection', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderQueue();
+  await pressButton('Select all');
+
+  await act(async () => addBackListener.mock.lastCall![1]());
+
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
 
 test('hiding can be undone from its toast', async () => {
@@ -173,7 +226,7 @@ test('an unsuspended member leaves the suspended list', async () => {
   mockApi.post('/moderation/users/{id}/unsuspend', undefined);
   await renderHistory('Suspended');
 
-  await pressButton('Unsuspend');
+  await pressButton('Unsuspend Wilner Pierre');
 
   expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });

@@ -4,14 +4,21 @@ import { buildUserSummary } from './common';
 
 const CREATED_AT = '2026-06-03T15:04:00Z';
 
-export function buildUserProfile(
-  overrides: Partial<Schemas['UserProfile']> = {},
-): Schemas['UserProfile'] {
+export function buildUserCard(overrides: Partial<Schemas['UserCard']> = {}): Schemas['UserCard'] {
   return {
     ...buildUserSummary(),
     homeCity: 'Brooklyn',
     homeCountry: 'US',
     isFollowed: false,
+    ...overrides,
+  };
+}
+
+export function buildUserProfile(
+  overrides: Partial<Schemas['UserProfile']> = {},
+): Schemas['UserProfile'] {
+  return {
+    ...buildUserCard(),
     isFollower: false,
     followerCount: 7,
     followingCount: 3,
@@ -44,21 +51,6 @@ export function buildComment(overrides: Partial<Schemas['Comment']> = {}): Schem
     text: 'Try Church Avenue.',
     status: 'visible',
     createdAt: CREATED_AT,
-    ...overrides,
-  };
-}
-
-export function buildReview(overrides: Partial<Schemas['Review']> = {}): Schemas['Review'] {
-  return {
-    id: 'review-1',
-    listingId: 1,
-    author: buildUserSummary(),
-    stars: 4,
-    text: 'Good food, long line.',
-    status: 'visible',
-    reply: null,
-    createdAt: CREATED_AT,
-    editedAt: null,
     ...overrides,
   };
 }

@@ -11,6 +11,7 @@ import {
 } from '@/api';
 
 import { getChatClient } from '../store/chatClientStore';
+import { deleteComposerDrafts } from '../store/composerDrafts';
 import type { ConversationDetail } from '../types';
 import {
   conversationKeys,
@@ -21,6 +22,7 @@ import {
 
 function deleteLocalConversation(conversationId: string): void {
   getChatClient()?.deleteConversation(conversationId);
+  deleteComposerDrafts(conversationId);
   queryClient.removeQueries({ queryKey: conversationKeys.participants(conversationId) });
   removeListedConversation(conversationId);
 }

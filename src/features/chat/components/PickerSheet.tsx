@@ -32,9 +32,13 @@ export function PickerSheet<Item extends { id: string }>({
         renderItem={({ item }) => renderRow(item)}
         onEndReached={loadMore}
         ListEmptyComponent={
-          <View style={styles.inset}>
-            {query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />}
-          </View>
+          query.data ? (
+            empty
+          ) : (
+            <View style={styles.inset}>
+              <QueryFallback query={query} skeleton={<RowSkeletons />} />
+            </View>
+          )
         }
       />
     </Sheet>

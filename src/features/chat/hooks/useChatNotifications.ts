@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { getCurrentUser, queryClient } from '@/api';
+import { formatUserName } from '@/features/users';
 import { i18n } from '@/i18n';
 import { useServices } from '@/services';
 import type { PushService } from '@/services/push';
@@ -13,7 +14,7 @@ import { createConversationQuery } from '../api/conversations';
 import { registerDevice } from '../api/registerDevice';
 import type { ChatClient } from '../client/ChatClient';
 import { summarizeMessage } from '../client/history';
-import { formatMessagePreview, formatUserName } from '../lib/messageText';
+import { formatMessagePreview } from '../lib/messageText';
 import { getChatClient, useChatClient } from '../store/chatClientStore';
 import type { Message } from '../types';
 

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { useCursorQuery, type CursorQuery, type ResponseBody } from '@/api';
-import { foldText, normalizeText } from '@/lib/text';
+import { matchesName } from '@/features/users';
+import { normalizeText } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { conversationKeys, type ConversationFilter } from '../api/conversationCache';
 import { fetchConversations } from '../api/conversations';
 import { formatConversationTitle } from '../lib/conversationText';
 import { useChatState } from '../store/chatClientStore';
-import type { Conversation } from '../types';
 
 const SEARCH_DELAY_MS = 300;
 
@@ -27,13 +27,6 @@ export function useConversationQuery(
     enabled,
     meta: filter === 'all' && searchText === '' ? { persist: 'cache' } : undefined,
   });
-}
-
-function matchesSearch(conversation: Conversation, searchText: string): boolean {
-  const title = foldText(formatConversationTitle(conversation));
-  return foldText(searchText)
-    .split(' ')
-    .every((word) => title.includes(word));
 }
 
 /**
@@ -57,7 +50,10 @@ export function useConversations(filter: VisibleFilter, searchText: string): Con
     return [...conversationsById.values()]
       .filter(({ type }) => filter !== 'groups' || type === 'group')
       .filter(({ id }) => filter !== 'unread' || unreadStates[id]?.count)
-      .filter((conversation) => searchText === '' || matchesSearch(conversation, searchText))
+      .filter(
+        (conversation) =>
+          searchText === '' || matchesName(formatConversationTitle(conversation), searchText),
+      )
       .sort((first, second) => Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt));
   }, [recent.items, matching.items, filter, searchText, unreadStates]);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MenuAction } from '@/components/ui';
-import { useBlockUser } from '@/features/blocks';
+import { confirmBlock } from '@/features/blocks';
 import { openReportSheet } from '@/features/reports';
 
 import type { Conversation } from '../types';
@@ -9,7 +9,6 @@ import type { Conversation } from '../types';
 /** Report and Block for a direct chat. Both remain when the chat is unavailable. */
 export function usePeerActions({ peerId, peer }: Conversation): MenuAction[] {
   const { t } = useTranslation(['chat', 'common']);
-  const blockUser = useBlockUser();
   if (!peerId) return [];
 
   return [
@@ -23,7 +22,7 @@ export function usePeerActions({ peerId, peer }: Conversation): MenuAction[] {
       label: t('direct.block'),
       icon: 'ban-outline',
       destructive: true,
-      onPress: () => void blockUser({ id: peerId, displayName: peer?.displayName }),
+      onPress: () => void confirmBlock(peerId, peer?.displayName),
     },
   ];
 }

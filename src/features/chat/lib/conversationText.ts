@@ -1,7 +1,7 @@
-import { getFormatters, i18n } from '@/i18n';
+import { formatFirstName, formatLastActive, formatUserName } from '@/features/users';
+import { i18n } from '@/i18n';
 
 import type { Conversation, OpenConversation, Presence, UserSummary } from '../types';
-import { formatFirstName, formatUserName } from './messageText';
 
 export function formatConversationTitle({ name, peer }: Conversation): string {
   return name ?? (peer ? formatUserName(peer) : i18n.t('chat:unavailableUser'));
@@ -13,20 +13,16 @@ export function formatTypingStatus({ type }: Conversation, typingUsers: UserSumm
   return i18n.t('chat:status.usersTyping', { names, count: typingUsers.length });
 }
 
-function formatPresence({ isOnline, lastActiveAt }: Presence): string {
+export function formatPresence({ isOnline, lastActiveAt }: Presence): string {
   if (isOnline) return i18n.t('ui:online');
-  if (!lastActiveAt) return '';
-  const time = getFormatters().formatRelativeTime(lastActiveAt);
-  return i18n.t('chat:status.lastActive', { time });
+  return lastActiveAt ? formatLastActive(lastActiveAt) : '';
 }
 
-/** A group's topic and size, or the peer's presence when the peer shares it. */
-export function formatConversationSubtitle(conversation: OpenConversation): string {
-  const { topic, participantCount, presence } = conversation;
+/** A group's topic, and its size once the detail has loaded. */
+export function formatGroupSubtitle({ topic, participantCount }: OpenConversation): string {
   const parts = [
     topic && i18n.t(`chat:topics.${topic}`),
-    topic && participantCount && i18n.t('chat:group.memberCount', { count: participantCount }),
-    presence && formatPresence(presence),
+    participantCount && i18n.t('chat:group.memberCount', { count: participantCount }),
   ];
   return parts.filter(Boolean).join(' · ');
 }

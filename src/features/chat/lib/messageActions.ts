@@ -3,7 +3,7 @@ import { openReportSheet } from '@/features/reports';
 import { i18n } from '@/i18n';
 
 import { getChatClient } from '../store/chatClientStore';
-import { startEdit, startReply } from '../store/composerDrafts';
+import { cancelEdit, startEdit, startReply } from '../store/composerDrafts';
 import type { Message } from '../types';
 import { copyText } from './copyText';
 import { formatMessageText } from './messageText';
@@ -22,7 +22,9 @@ async function confirmDeletion(message: Message): Promise<void> {
     confirmLabel: i18n.t('actions.delete'),
     destructive: true,
   });
-  if (isConfirmed) getChatClient()?.commands.deleteMessage(message);
+  if (!isConfirmed) return;
+  cancelEdit(message);
+  getChatClient()?.commands.deleteMessage(message);
 }
 
 /** Whether the server holds the content, so that it can be quoted, forwarded or edited. */

@@ -1,6 +1,7 @@
+import { formatUserName } from '@/features/users';
 import { i18n } from '@/i18n';
 
-import type { Mention, Message, MessageSummary, UserSummary } from '../types';
+import type { Mention, Message, MessageSummary } from '../types';
 import { findLinks } from './links';
 
 const MAX_EXCERPT_LENGTH = 32;
@@ -9,14 +10,6 @@ export interface TextSegment {
   text: string;
   url?: string;
   mention?: Mention;
-}
-
-export function formatUserName(user: UserSummary): string {
-  return user.isDeleted ? i18n.t('deletedUser') : user.displayName;
-}
-
-export function formatFirstName(user: UserSummary): string {
-  return user.isDeleted ? formatUserName(user) : user.displayName.replace(/\s.*/, '');
 }
 
 function splitLinks(text: string): TextSegment[] {

@@ -41,10 +41,18 @@ function applyEntry(message: Message, entry: OutboxEntry | undefined): Message {
   return entry && !isFailedDelete ? entry.message : message;
 }
 
-/** Undefined while earlier unread messages may be outside the loaded range. */
-function findFirstUnread({ userId, history, initialUnread }: TimelineInput): Message | undefined {
+/** Undefined once the user has answered, or while earlier unread messages may not be loaded. */
+function findFirstUnread(input: TimelineInput): Message | undefined {
+  const { userId, history, entries, initialUnread } = input;
   if (!history || !initialUnread?.count) return undefined;
   const { count, readSequence, throughSequence } = initialUnread;
+  const hasAnswered =
+    entries.some(({ frame, status }) => frame.type === 'message.send' && status === 'sending') ||
+    history.messages.some(
+      ({ senderId, sequence }) => senderId === userId && sequence > throughSequence,
+    );
+  if (hasAnswered) return undefined;
+
   const candidates = history.messages.filter(
     ({ senderId, sequence, state }) =>
       senderId !== userId &&

@@ -55,6 +55,12 @@ export function clearComposerDraft(conversationId: string): void {
   clearDraft(getActiveKey(conversationId));
 }
 
+/** Erases both the unsent message and the edit. */
+export function deleteComposerDrafts(conversationId: string): void {
+  clearDraft(getEditKey(conversationId));
+  clearDraft(getMessageKey(conversationId));
+}
+
 export function startReply(message: Message): void {
   clearDraft(getEditKey(message.conversationId));
   updateComposerDraft(message.conversationId, { replyTo: summarizeMessage(message) });
@@ -67,4 +73,9 @@ export function startEdit(message: Message): void {
     mentionedUsers: message.mentions.flatMap(({ user }) => (user ? [user] : [])),
     editedMessage: message,
   } satisfies ComposerDraft);
+}
+
+/** Ends the edit of `message`, if that is the one being edited. */
+export function cancelEdit({ id, conversationId }: Message): void {
+  if (getComposerDraft(conversationId).editedMessage?.id === id) clearComposerDraft(conversationId);
 }

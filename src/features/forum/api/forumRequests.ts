@@ -1,5 +1,13 @@
-import { api, queryClient, updateCursorItems, type CursorPage, type Schemas } from '@/api';
 import type { InfiniteData } from '@tanstack/react-query';
+
+import {
+  api,
+  isNotFoundError,
+  queryClient,
+  updateCursorItems,
+  type CursorPage,
+  type Schemas,
+} from '@/api';
 
 import { forumKeys } from './forumKeys';
 import { postOnce } from './postOnce';
@@ -26,12 +34,17 @@ export async function deleteThread(id: string): Promise<void> {
   updateCursorItems<Schemas['ThreadCard']>(forumKeys.threads, (threads) =>
     threads.filter((thread) => thread.id !== id),
   );
+  queryClient.removeQueries({ queryKey: forumKeys.thread(id) });
+  queryClient.removeQueries({ queryKey: forumKeys.comments(id) });
 }
 
 export async function createComment(threadId: string, text: string): Promise<void> {
   const comment = await postOnce(threadId, { text }, (body) =>
     api.post('/threads/{id}/comments', { path: { id: threadId }, body }),
-  );
+  ).catch((error: unknown) => {
+    if (isNotFoundError(error)) refreshThread(threadId);
+    throw error;
+  });
   // The comment belongs on the last page, which is cached only after scrolling to it.
   queryClient.setQueryData<InfiniteData<CursorPage<Comment>>>(
     forumKeys.comments(threadId),
@@ -45,6 +58,11 @@ export async function createComment(threadId: string, text: string): Promise<voi
         ),
       },
   );
+  // A first page that failed, or that is still in flight, does not include the comment.
+  void queryClient.resetQueries({
+    queryKey: forumKeys.comments(threadId),
+    predicate: ({ state }) => state.data === undefined,
+  });
   refreshThread(threadId);
 }
 

@@ -10,11 +10,14 @@ import { Banner, IconButton, Input } from '@/components/ui';
 import { getDraft, useFormDraft } from '@/lib/drafts';
 import { normalizeText } from '@/lib/text';
 import { createTextSchema } from '@/lib/validation';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { createComment } from '../api/forumRequests';
 
-const commentSchema = z.object({ text: createTextSchema({ min: 1, max: 2000 }) });
+const MAX_COMMENT_LENGTH = 2000;
+
+// An empty composer is not an error: it only disables Send.
+const commentSchema = z.object({ text: createTextSchema({ max: MAX_COMMENT_LENGTH }) });
 
 interface CommentComposerProps {
   threadId: string;
@@ -49,6 +52,7 @@ export function CommentComposer({ threadId, onPosted }: CommentComposerProps): R
           multiline
           aria-label={t('comment.label')}
           placeholder={t('comment.label')}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           value={value}
           onChangeText={onChange}
           style={styles.input}
@@ -70,8 +74,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   composer: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   input: {
-    maxHeight: 140,
+    minHeight: sizes.touchTarget,
+    maxHeight: 132,
     paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+    lineHeight: 22,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.field,
   },

@@ -11,7 +11,10 @@ import { radii, spacing } from '@/theme';
 export function ThreadCard({ thread }: { thread: Schemas['ThreadCard'] }): ReactElement {
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
-  const commentCount = t('commentCount', { count: thread.commentCount });
+  const commentCount =
+    thread.commentCount > 0
+      ? t('commentCount', { count: thread.commentCount })
+      : t('comment.emptyTitle');
 
   return (
     <Card style={styles.card}>

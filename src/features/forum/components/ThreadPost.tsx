@@ -7,6 +7,8 @@ import { OfflineBanner, SectionHeader, Text } from '@/components/ui';
 import { AuthorLine, HiddenBadge } from '@/features/users';
 import { spacing } from '@/theme';
 
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 /** The opening post above a thread's comments. */
 export function ThreadPost({ thread }: { thread: Schemas['Thread'] }): ReactElement {
   const { t } = useTranslation('forum');
@@ -16,10 +18,17 @@ export function ThreadPost({ thread }: { thread: Schemas['Thread'] }): ReactElem
       <OfflineBanner />
       <AuthorLine author={thread.author} time={thread.createdAt} />
       <HiddenBadge status={thread.status} />
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant={thread.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+      >
         {thread.title}
       </Text>
-      {thread.body ? <Text selectable>{thread.body}</Text> : null}
+      {thread.body ? (
+        <Text selectable style={styles.body}>
+          {thread.body}
+        </Text>
+      ) : null}
       {thread.commentCount > 0 && (
         <SectionHeader
           title={t('commentCount', { count: thread.commentCount })}
@@ -32,5 +41,6 @@ export function ThreadPost({ thread }: { thread: Schemas['Thread'] }): ReactElem
 
 const styles = StyleSheet.create({
   post: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  body: { fontSize: 16, lineHeight: 24 },
   commentsHeader: { marginTop: spacing.md },
 });

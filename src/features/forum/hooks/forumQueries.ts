@@ -1,10 +1,29 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
 
-import { api, useCursorQuery, type CursorPage, type CursorQuery, type Schemas } from '@/api';
+import {
+  api,
+  queryClient,
+  useCursorQuery,
+  type CursorPage,
+  type CursorQuery,
+  type Schemas,
+} from '@/api';
 
 import { forumKeys } from '../api/forumKeys';
 
 const COMMENT_PAGE_SIZE = 50;
+const MAX_EXCERPT_LENGTH = 200;
+
+type ThreadPages = InfiniteData<CursorPage<Schemas['ThreadCard']>>;
+
+/** The forum list's copy of a thread, with the excerpt as its body. */
+function findListedThread(threadId: string): Schemas['Thread'] | undefined {
+  const pages = queryClient.getQueryData<ThreadPages>(forumKeys.threads)?.pages ?? [];
+  const card = pages.flatMap(({ items }) => items).find(({ id }) => id === threadId);
+  if (!card) return undefined;
+  const isComplete = [...card.excerpt].length < MAX_EXCERPT_LENGTH;
+  return { ...card, body: isComplete ? card.excerpt : `${card.excerpt}…` };
+}
 
 export function useThreads(): CursorQuery<CursorPage<Schemas['ThreadCard']>> {
   return useCursorQuery({
@@ -15,9 +34,11 @@ export function useThreads(): CursorQuery<CursorPage<Schemas['ThreadCard']>> {
 }
 
 export function useThread(id: string): UseQueryResult<Schemas['Thread']> {
-  return useQuery({
+  return useQuery<Schemas['Thread']>({
     queryKey: forumKeys.thread(id),
     queryFn: ({ signal }) => api.get('/threads/{id}', { path: { id }, signal }),
+    placeholderData: () => findListedThread(id),
+    meta: { persist: 'cache' },
   });
 }
 
@@ -30,5 +51,6 @@ export function useComments(id: string): CursorQuery<CursorPage<Schemas['Comment
         query: { cursor, limit: COMMENT_PAGE_SIZE },
         signal,
       }),
+    meta: { persist: 'cache' },
   });
 }

@@ -38,7 +38,9 @@ export function ContentQuote({
       ) : null}
       {title ? <Text variant="bodyStrong">{title}</Text> : null}
       {stars ? <Stars rating={stars} /> : null}
-      {text ? <Text selectable>{isTruncated ? t('excerpt', { excerpt }) : text}</Text> : null}
+      {text ? (
+        <Text selectable>{isTruncated ? t('excerpt', { excerpt: excerpt.trimEnd() }) : text}</Text>
+      ) : null}
       {isTruncated && (
         <Button
           variant="text"

@@ -1,14 +1,12 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, type ButtonProps } from '@/components/ui';
 import { spacing } from '@/theme';
 
-export type DecisionButton = ComponentProps<typeof Button>;
-
 interface DecisionButtonsProps {
-  buttons: DecisionButton[];
-  size?: DecisionButton['size'];
+  buttons: ButtonProps[];
+  size?: ButtonProps['size'];
 }
 
 /** The choices for one item. While one is loading, the others are disabled. */

@@ -8,6 +8,7 @@ import {
   EmptyState,
   OfflineBanner,
   PagedList,
+  type Action,
   type IconName,
 } from '@/components/ui';
 import { spacing } from '@/theme';
@@ -25,7 +26,12 @@ const EMPTY_ICONS = {
 
 export type SectionName = keyof typeof EMPTY_ICONS;
 
-interface QueueListProps<Item> {
+export interface SectionProps {
+  /** Leads from the empty list to another that has items. */
+  nextAction?: Action;
+}
+
+interface QueueListProps<Item> extends SectionProps {
   section: SectionName;
   list: CursorQuery<CursorPage<Item>>;
   renderCard: (item: Item) => ReactElement;
@@ -38,12 +44,13 @@ export function QueueList<Item extends { id: QueueItemId }>({
   list: { items, query },
   renderCard,
   header,
+  nextAction,
 }: QueueListProps<Item>): ReactElement {
   const { t } = useTranslation('moderation');
   const listHeader = (
     <>
-      <OfflineBanner style={styles.banner} />
-      {header}
+      {query.data && <OfflineBanner style={styles.banner} />}
+      {items.length > 0 && header}
     </>
   );
   const emptyState = (
@@ -51,6 +58,7 @@ export function QueueList<Item extends { id: QueueItemId }>({
       icon={EMPTY_ICONS[section]}
       title={t(`empty.${section}.title`)}
       message={t(`empty.${section}.message`)}
+      action={nextAction}
       secondaryAction={{ label: t('actions.refresh'), onPress: () => void query.refetch() }}
     />
   );
@@ -62,7 +70,7 @@ export function QueueList<Item extends { id: QueueItemId }>({
       keyExtractor={({ id }) => String(id)}
       // The key keeps a recycled cell from passing a pending decision on to another item.
       renderItem={({ item }) => <View key={item.id}>{renderCard(item)}</View>}
-      ListHeaderComponent={items.length > 0 ? listHeader : null}
+      ListHeaderComponent={listHeader}
       contentContainerStyle={items.length > 0 && styles.content}
       gap={spacing.md}
       skeleton={<CardSkeletons />}

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui';
-import { spacing } from '@/theme';
+import { Chip } from '@/components/ui';
+import { spacing, useReducedMotion } from '@/theme';
 
 import type { SectionName } from './QueueList';
 
@@ -21,6 +21,15 @@ export function SectionChips<Section extends SectionName>({
   counts,
 }: SectionChipsProps<Section>): ReactElement {
   const { t } = useTranslation('moderation');
+  const animated = !useReducedMotion();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Section, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  // The screen also selects a section by itself, whose chip may be out of view.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - spacing.xxl, 0), animated });
+  }, [selectedOffset, animated]);
 
   function formatLabel(section: SectionName, itemCount = 0): string {
     const name = t(`sections.${section}`);
@@ -29,21 +38,33 @@ export function SectionChips<Section extends SectionName>({
 
   return (
     <View role="radiogroup" aria-label={t('sectionsLabel')} style={styles.container}>
-      <ChipRow>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
         {sections.map((section) => (
-          <Chip
+          <View
             key={section}
-            role="radio"
-            label={formatLabel(section, counts?.[section])}
-            selected={section === value}
-            onPress={() => onChange(section)}
-          />
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((previous) => ({ ...previous, [section]: layout.x }))
+            }
+          >
+            <Chip
+              role="radio"
+              label={formatLabel(section, counts?.[section])}
+              selected={section === value}
+              onPress={() => onChange(section)}
+            />
+          </View>
         ))}
-      </ChipRow>
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingBottom: spacing.md },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { Avatar, Text } from '@/components/ui';
+import { formatUserName } from '@/features/users';
 import { spacing, useIsLargeText } from '@/theme';
-
-import { formatUserName } from '../texts';
 
 interface UserHeaderProps {
   user: Schemas['UserSummary'];

@@ -1,7 +1,7 @@
 import { useMutation, type QueryKey } from '@tanstack/react-query';
 
 import { getErrorMessage, hasErrorCode, isNotFoundError } from '@/api';
-import { showToast } from '@/components/ui';
+import { showToast, type Action } from '@/components/ui';
 
 import { removeQueueItems, type QueueItemId } from '../api/queueCache';
 
@@ -10,7 +10,7 @@ interface DecisionOptions<Input> {
   itemId: QueueItemId;
   sendRequest: (input: Input) => Promise<unknown>;
   successMessage: string;
-  undoAction?: { label: string; onPress: () => void };
+  undoAction?: Action;
   /** Called when the item leaves its list, by this decision or by someone else's. */
   onRemoved?: () => void;
   /** Called for a failure that leaves the item in its list. */

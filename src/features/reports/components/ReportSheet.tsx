@@ -11,7 +11,7 @@ import {
   FormSubmit,
   FormTextField,
   RadioGroup,
-  requestConfirmation,
+  requestDiscardConfirmation,
   Sheet,
   showToast,
 } from '@/components/ui';
@@ -39,7 +39,7 @@ export function ReportSheetHost(): ReactElement | null {
 }
 
 function ReportSheet({ targetType, targetId }: ReportTarget): ReactElement {
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation('reports');
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: { note: '' } });
   const reasonOptions = REASONS.map((reason) => ({
     value: reason,
@@ -54,16 +54,8 @@ function ReportSheet({ targetType, targetId }: ReportTarget): ReactElement {
   });
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      form.getValues('note').trim() === '' ||
-      (await requestConfirmation({
-        title: t('discardTitle'),
-        message: t('common:discard.message'),
-        confirmLabel: t('common:discard.confirm'),
-        cancelLabel: t('common:discard.cancel'),
-        destructive: true,
-      }));
-    if (canClose) closeReportSheet();
+    const hasNote = form.getValues('note').trim() !== '';
+    if (!hasNote || (await requestDiscardConfirmation(t('discardTitle')))) closeReportSheet();
   }
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Overlay, Text } from '@/components/ui';
+import { Button, Overlay, Text, useAnnouncement, useSetFocusTarget } from '@/components/ui';
 import { createThemedStyles, radii, spacing, useIsLargeText, useReducedMotion } from '@/theme';
 
 import { ILLUSTRATIONS } from './illustrations';
@@ -96,20 +96,36 @@ function TutorialPage({ name, width, isCurrent }: TutorialPageProps): ReactEleme
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const Illustration = ILLUSTRATIONS[name];
+  const title = t(`pages.${name}.title`);
+  const message = t(`pages.${name}.message`);
+  const setFocusTarget = useSetFocusTarget();
+  const isFirst = name === PAGE_NAMES[0];
+  // A screen reader starts on the first page, then stays on Next while the pages change.
+  useAnnouncement(isCurrent && !isFirst ? `${title}. ${message}` : undefined);
 
   return (
-    <ScrollView aria-hidden={!isCurrent} bounces={false} style={{ width }}>
+    <ScrollView
+      aria-hidden={!isCurrent}
+      bounces={false}
+      style={{ width }}
+      contentContainerStyle={isLargeText && styles.centeredPage}
+    >
       {!isLargeText && (
         <View aria-hidden style={styles.illustration}>
           <Illustration />
         </View>
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="heading" align="center">
-          {t(`pages.${name}.title`)}
+        <Text
+          ref={isFirst ? setFocusTarget : undefined}
+          role="heading"
+          variant="heading"
+          align="center"
+        >
+          {title}
         </Text>
         <Text color="foregroundSecondary" align="center">
-          {t(`pages.${name}.message`)}
+          {message}
         </Text>
       </View>
     </ScrollView>
@@ -125,6 +141,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   pager: { flexGrow: 0 },
+  centeredPage: { flexGrow: 1, justifyContent: 'center' },
   illustration: {
     justifyContent: 'center',
     gap: spacing.md,
@@ -132,7 +149,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xl,
     backgroundColor: colors.accentContainer,
   },
-  text: { gap: spacing.sm, padding: spacing.xl, paddingBottom: 0 },
+  text: { gap: spacing.sm, paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.lg, padding: spacing.lg },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.divider },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api';
@@ -8,15 +7,18 @@ import { Avatar, Text } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 import { spacing } from '@/theme';
 
+import { formatUserName } from '../userText';
+
 interface AuthorLineProps {
   author: Schemas['UserSummary'];
   time: string;
+  /** Shown after the name. */
+  roleLabel?: string;
   trailing?: ReactNode;
 }
 
 /** The first line of a post or review. Touches outside its controls reach the view below it. */
-export function AuthorLine({ author, time, trailing }: AuthorLineProps): ReactElement {
-  const { t } = useTranslation();
+export function AuthorLine({ author, time, roleLabel, trailing }: AuthorLineProps): ReactElement {
   const { formatRelativeTime } = useFormatters();
   const navigation = useNavigation();
 
@@ -29,8 +31,13 @@ export function AuthorLine({ author, time, trailing }: AuthorLineProps): ReactEl
       />
       <View style={styles.texts}>
         <Text variant="bodyStrong" style={styles.name}>
-          {author.isDeleted ? t('deletedUser') : author.displayName}
+          {formatUserName(author)}
         </Text>
+        {roleLabel ? (
+          <Text variant="captionStrong" color="accent">
+            {roleLabel}
+          </Text>
+        ) : null}
         <Text variant="caption" color="foregroundSecondary">
           {formatRelativeTime(time)}
         </Text>

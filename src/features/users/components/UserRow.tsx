@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { Avatar, ListRow } from '@/components/ui';
 
 import { useHomeLabel, type HomeLocation } from '../hooks/useHomeLabel';
+import { formatUserName } from '../userText';
 
 interface UserRowProps {
   user: Schemas['UserSummary'] & HomeLocation;
@@ -17,7 +17,6 @@ interface UserRowProps {
 }
 
 export function UserRow({ user, subtitle, trailing, onPress }: UserRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const homeLabel = useHomeLabel(user);
 
@@ -28,7 +27,7 @@ export function UserRow({ user, subtitle, trailing, onPress }: UserRowProps): Re
   return (
     <ListRow
       leading={<Avatar user={user.isDeleted ? null : user} />}
-      title={user.isDeleted ? t('deletedUser') : user.displayName}
+      title={formatUserName(user)}
       subtitle={subtitle ?? homeLabel}
       trailing={trailing}
       onPress={onPress ?? openProfile}

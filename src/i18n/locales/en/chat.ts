@@ -16,6 +16,7 @@ export const chat = {
     unreadCount_other: '{{count}} unread messages',
     markRead: 'Mark as read',
     showAll: 'Show all chats',
+    filtersLabel: 'Chats to show',
     empty: {
       all: {
         title: 'No chats yet',
@@ -41,12 +42,13 @@ export const chat = {
     typing: 'typing…',
     usersTyping_one: '{{names}} is typing…',
     usersTyping_other: '{{names}} are typing…',
-    lastActive: 'Last active {{time}}',
   },
   history: {
     emptyTitle: 'No messages yet',
     directIntro: 'Your chat starts here. Bonjou!',
     groupIntro: 'The group starts here. Byenvini!',
+    aloneTitle: 'Your group is ready',
+    aloneMessage: 'You are its only member for now.',
     addedBy: '{{name}} added you. You see the messages sent since then.',
     unreadMarker: 'Unread messages',
     jumpToLatest: 'Go to the latest message',
@@ -114,14 +116,6 @@ export const chat = {
   },
   picker: {
     search: 'Search members by name',
-    noContacts: {
-      title: 'Find someone by name',
-      message: 'People you follow or chat with will appear here.',
-    },
-    noMatch: {
-      title: 'No member has that name',
-      message: 'Check the spelling, or try the first name alone.',
-    },
   },
   invitePrompt: {
     title: 'Invite code needed',
@@ -145,7 +139,7 @@ export const chat = {
     info: 'Group info',
     edit: 'Edit name and topic',
     name: 'Group name',
-    namePlaceholder: 'Flatbush Neighbors',
+    namePlaceholder: 'E.g. Flatbush Neighbors',
     topic: 'Topic',
     members: 'Members',
     memberCount_one: '{{count}} member',
@@ -178,12 +172,12 @@ export const chat = {
     restored: 'The chat is back in Messages.',
     explanation: 'These chats stay silent until you restore them.',
     emptyTitle: 'No hidden chats',
-    emptyMessage: 'Press and hold a chat in Messages to hide it.',
+    emptyMessage: 'To hide a chat, press and hold it in Messages.',
   },
   settings: {
     inviteGate: 'Invite code',
     inviteGateDescription:
-      'New people need your code to start a chat. Current followers and chats don’t.',
+      'New people need your code to write to you. Current followers and contacts don’t.',
     yourCode: 'Your code',
     ownerNotice: 'Customers who tap “Message owner” on your business need this code too.',
     regenerate: 'New code',
@@ -191,6 +185,8 @@ export const chat = {
     regenerateMessage: 'The old code will stop working. Your chats stay as they are.',
     sound: 'Sounds',
     soundDescription: 'When you send or receive a message.',
+    notifications: 'Notifications',
+    notificationsDescription: 'Turn them on or off in your phone’s settings.',
     replayTutorial: 'Replay the tutorial',
   },
   notifications: {

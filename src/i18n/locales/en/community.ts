@@ -1,6 +1,8 @@
 export const community = {
   title: 'Community',
   hiddenContent: 'Hidden from other members',
+  lastActive: 'Active {{time}}',
+  lastActiveOn: 'Active on {{date}}',
   search: {
     title: 'Find members',
     placeholder: 'Search by name',
@@ -12,7 +14,6 @@ export const community = {
   nearby: {
     title: 'Active nearby',
     titleWithCity: 'Active in {{city}}',
-    lastActive: 'Active {{time}}',
     noCityTitle: 'Where do you live?',
     noCityMessage: 'Set your home city to see who is active around you.',
     setCity: 'Set home city',
@@ -55,6 +56,7 @@ export const community = {
     unblockUser: 'Unblock {{name}}',
     unblockTitle: 'Unblock {{name}}?',
     unblockMessage: 'They will be able to see your profile and message you again.',
+    unblocked: 'Member unblocked',
     unavailableMember: 'Unavailable member',
     since: 'Blocked {{date}}',
     emptyTitle: 'You haven’t blocked anyone',

@@ -10,6 +10,7 @@ export const moderation = {
     suspendedUsers: 'Suspended',
   },
   sectionWithCount: '{{name}} · {{itemCount}}',
+  nextSection: 'Next: {{name}}',
   captionPair: '{{first}} · {{second}}',
   excerpt: '{{excerpt}}…',
   targets: {
@@ -28,6 +29,7 @@ export const moderation = {
     suspend: 'Suspend',
     restore: 'Restore',
     unsuspend: 'Unsuspend',
+    unsuspendNamed: 'Unsuspend {{name}}',
     readAll: 'Read all',
     refresh: 'Check again',
   },
@@ -50,7 +52,9 @@ export const moderation = {
     editedVersion: 'After an edit',
     note: '“{{note}}”',
     messageCaption: 'Message received {{time}}',
+    replyCaption: 'Reply to a review · {{date}}',
     openPhoto: 'Open reported photo {{number}}',
+    openListing: 'View the listing',
   },
   accountAge: {
     new: 'New account',

@@ -17,7 +17,7 @@ export const tutorial = {
     },
     offline: {
       title: 'No signal? Keep writing',
-      message: 'Your messages wait on your phone and leave when the connection is back.',
+      message: 'Your messages wait on your phone and go out when the connection is back.',
     },
     privacy: {
       title: 'You decide who writes to you',

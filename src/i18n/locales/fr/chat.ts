@@ -18,6 +18,7 @@ export const chat: Translation<'chat'> = {
     unreadCount_other: '{{count}} messages non lus',
     markRead: 'Marquer comme lue',
     showAll: 'Tout afficher',
+    filtersLabel: 'Conversations à afficher',
     empty: {
       all: {
         title: 'Pas encore de conversation',
@@ -44,18 +45,18 @@ export const chat: Translation<'chat'> = {
     typing: 'écrit…',
     usersTyping_one: '{{names}} écrit…',
     usersTyping_other: '{{names}} écrivent…',
-    lastActive: 'En ligne {{time}}',
   },
   history: {
     emptyTitle: 'Pas encore de message',
     directIntro: 'Votre conversation commence ici. Bonjou !',
     groupIntro: 'Le groupe commence ici. Byenvini !',
-    addedBy:
-      'Vous avez rejoint le groupe à l’invitation de {{name}}. Vous voyez les messages envoyés depuis.',
+    aloneTitle: 'Votre groupe est prêt',
+    aloneMessage: 'Pour l’instant, il n’y a que vous.',
+    addedBy: '{{name}} vous a fait entrer dans le groupe. Vous voyez les messages envoyés depuis.',
     unreadMarker: 'Messages non lus',
     jumpToLatest: 'Aller au dernier message',
     loadOlder: 'Charger les messages précédents',
-    originalTooOld: 'Ce message est plus ancien. Touchez à nouveau pour continuer.',
+    originalTooOld: 'Ce message est plus ancien. Touchez à nouveau pour le chercher.',
   },
   message: {
     edited: 'modifié',
@@ -118,14 +119,6 @@ export const chat: Translation<'chat'> = {
   },
   picker: {
     search: 'Nom du membre',
-    noContacts: {
-      title: 'Cherchez quelqu’un par son nom',
-      message: 'Les personnes que vous suivez ou à qui vous écrivez apparaîtront ici.',
-    },
-    noMatch: {
-      title: 'Aucun membre ne porte ce nom',
-      message: 'Vérifiez l’orthographe ou essayez le prénom seul.',
-    },
   },
   invitePrompt: {
     title: 'Code d’invitation requis',
@@ -149,11 +142,11 @@ export const chat: Translation<'chat'> = {
     info: 'Infos du groupe',
     edit: 'Modifier le nom et le thème',
     name: 'Nom du groupe',
-    namePlaceholder: 'Konpa Laval',
+    namePlaceholder: 'Ex. Konpa Laval',
     topic: 'Thème',
     members: 'Membres',
-    memberCount_one: '{{count}} membre',
-    memberCount_other: '{{count}} membres',
+    memberCount_one: '{{count}} membre',
+    memberCount_other: '{{count}} membres',
     admin: 'Admin',
     invite: 'Inviter des membres',
     add: 'Ajouter',
@@ -189,7 +182,7 @@ export const chat: Translation<'chat'> = {
   settings: {
     inviteGate: 'Code d’invitation',
     inviteGateDescription:
-      'Les nouvelles personnes ont besoin de votre code pour vous écrire, mais pas vos abonnés ni vos contacts actuels.',
+      'Il faut votre code pour vous écrire, sauf pour vos abonnés et contacts actuels.',
     yourCode: 'Votre code',
     ownerNotice:
       'Les clients qui veulent vous écrire depuis votre fiche ont aussi besoin de ce code.',
@@ -198,6 +191,8 @@ export const chat: Translation<'chat'> = {
     regenerateMessage: 'L’ancien code ne fonctionnera plus. Vos conversations ne changent pas.',
     sound: 'Sons',
     soundDescription: 'À l’envoi et à la réception d’un message.',
+    notifications: 'Notifications',
+    notificationsDescription: 'À activer ou à couper dans les réglages du téléphone.',
     replayTutorial: 'Revoir le tutoriel',
   },
   notifications: {

@@ -3,9 +3,11 @@ import type { Translation } from '@/i18n/types';
 export const community: Translation<'community'> = {
   title: 'Communauté',
   hiddenContent: 'Masqué pour les autres membres',
+  lastActive: 'En ligne {{time}}',
+  lastActiveOn: 'En ligne le {{date}}',
   search: {
     title: 'Trouver des membres',
-    placeholder: 'Rechercher un nom',
+    placeholder: 'Nom du membre',
     promptTitle: 'Qui cherchez-vous ?',
     promptMessage: 'Saisissez au moins deux lettres d’un nom. Les accents sont facultatifs.',
     emptyTitle: 'Aucun membre ne porte ce nom',
@@ -14,11 +16,10 @@ export const community: Translation<'community'> = {
   nearby: {
     title: 'Actifs près de chez vous',
     titleWithCity: 'Actifs à {{city}}',
-    lastActive: 'En ligne {{time}}',
     noCityTitle: 'Où habitez-vous ?',
     noCityMessage: 'Indiquez votre ville pour voir qui est actif autour de vous.',
     setCity: 'Indiquer ma ville',
-    emptyTitle: 'Personne n’a été actif près de chez vous aujourd’hui',
+    emptyTitle: 'Personne dans les environs aujourd’hui',
     emptyMessage: 'Seuls les membres qui choisissent d’être visibles apparaissent ici.',
     invisible:
       'Les autres ne voient pas votre activité. Activez la visibilité pour apparaître ici.',
@@ -53,11 +54,12 @@ export const community: Translation<'community'> = {
     confirmTitleUnnamed: 'Bloquer ce membre ?',
     confirmMessage:
       'Vous ne pourrez plus vous voir, vous écrire ni vous suivre. Cette personne n’en sera pas avertie.',
-    blocked: 'Membre bloqué. Vous pouvez annuler dans les paramètres.',
+    blocked: 'Membre bloqué. Vous pouvez le débloquer dans les paramètres.',
     unblock: 'Débloquer',
     unblockUser: 'Débloquer {{name}}',
     unblockTitle: 'Débloquer {{name}} ?',
     unblockMessage: 'Cette personne pourra de nouveau voir votre profil et vous écrire.',
+    unblocked: 'Membre débloqué',
     unavailableMember: 'Membre indisponible',
     since: 'Bloqué le {{date}}',
     emptyTitle: 'Vous n’avez bloqué personne',

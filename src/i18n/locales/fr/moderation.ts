@@ -12,6 +12,7 @@ export const moderation: Translation<'moderation'> = {
     suspendedUsers: 'Suspendus',
   },
   sectionWithCount: '{{name}} · {{itemCount}}',
+  nextSection: 'Suite : {{name}}',
   captionPair: '{{first}} · {{second}}',
   excerpt: '{{excerpt}}…',
   targets: {
@@ -30,6 +31,7 @@ export const moderation: Translation<'moderation'> = {
     suspend: 'Suspendre',
     restore: 'Rétablir',
     unsuspend: 'Réactiver',
+    unsuspendNamed: 'Réactiver {{name}}',
     readAll: 'Tout lire',
     refresh: 'Actualiser',
   },
@@ -52,7 +54,9 @@ export const moderation: Translation<'moderation'> = {
     editedVersion: 'Après modification',
     note: '« {{note}} »',
     messageCaption: 'Message reçu le {{time}}',
+    replyCaption: 'Réponse à un avis · {{date}}',
     openPhoto: 'Ouvrir la photo signalée {{number}}',
+    openListing: 'Voir la fiche',
   },
   accountAge: {
     new: 'Nouveau compte',

@@ -13,7 +13,7 @@ export const tutorial: Translation<'tutorial'> = {
     actions: {
       title: 'Appuyez longuement',
       message:
-        'Maintenez un message pour le transférer ou le copier, ou pour modifier ou supprimer les vôtres.',
+        'Gardez le doigt sur un message pour le transférer ou le copier, ou pour modifier ou supprimer les vôtres.',
     },
     mention: {
       title: 'Mentionnez quelqu’un',

@@ -18,6 +18,7 @@ export const chat: Translation<'chat'> = {
     unreadCount_other: '{{count}} mesaj ou poko li',
     markRead: 'Make l kòm deja li',
     showAll: 'Montre tout',
+    filtersLabel: 'Konvèsasyon pou montre',
     empty: {
       all: {
         title: 'Poko gen konvèsasyon',
@@ -43,13 +44,14 @@ export const chat: Translation<'chat'> = {
     typing: 'ap ekri…',
     usersTyping_one: '{{names}} ap ekri…',
     usersTyping_other: '{{names}} ap ekri…',
-    lastActive: 'Te anliy {{time}}',
   },
   history: {
     emptyTitle: 'Poko gen mesaj',
-    directIntro: 'Konvèsasyon nou kòmanse la a. Bonjou!',
+    directIntro: 'Konvèsasyon nou an kòmanse la a. Bonjou!',
     groupIntro: 'Gwoup la kòmanse la a. Byenvini!',
-    addedBy: '{{name}} ajoute w. W ap wè mesaj ki voye depi lè sa a.',
+    aloneTitle: 'Gwoup ou a pare',
+    aloneMessage: 'Pou kounye a, se ou sèl ki ladan l.',
+    addedBy: '{{name}} ajoute w. W ap wè mesaj yo voye depi lè sa a.',
     unreadMarker: 'Mesaj ou poko li',
     jumpToLatest: 'Ale nan dènye mesaj la',
     loadOlder: 'Chaje mesaj anvan yo',
@@ -88,7 +90,7 @@ export const chat: Translation<'chat'> = {
     tooLong_other: 'Mesaj sa a twò long. Retire {{count}} karaktè.',
     replyingTo: 'W ap reponn {{name}}',
     cancelReply: 'Anile repons lan',
-    editing: 'W ap modifye mesaj ou',
+    editing: 'W ap modifye mesaj ou a',
     cancelEdit: 'Anile chanjman an',
     removePreview: 'Retire apèsi lyen an',
     mentionList: 'Manm ou ka mansyone',
@@ -116,14 +118,6 @@ export const chat: Translation<'chat'> = {
   },
   picker: {
     search: 'Non manm nan',
-    noContacts: {
-      title: 'Chèche yon moun ak non li',
-      message: 'Moun ou swiv oswa ou konn pale avè yo ap parèt la a.',
-    },
-    noMatch: {
-      title: 'Pa gen manm ki gen non sa a',
-      message: 'Tcheke jan ou ekri l, oswa eseye prenon an sèlman.',
-    },
   },
   invitePrompt: {
     title: 'Ou bezwen yon kòd envitasyon',
@@ -147,7 +141,7 @@ export const chat: Translation<'chat'> = {
     info: 'Enfòmasyon sou gwoup la',
     edit: 'Modifye non an ak sijè a',
     name: 'Non gwoup la',
-    namePlaceholder: 'Vwazinaj Dèlma 33',
+    namePlaceholder: 'Egz. Vwazen Dèlma 33',
     topic: 'Sijè',
     members: 'Manm yo',
     memberCount_one: '{{count}} manm',
@@ -192,6 +186,8 @@ export const chat: Translation<'chat'> = {
     regenerateMessage: 'Ansyen kòd la p ap mache ankò. Konvèsasyon ou yo ap rete jan yo ye a.',
     sound: 'Son',
     soundDescription: 'Lè ou voye oswa resevwa yon mesaj.',
+    notifications: 'Notifikasyon',
+    notificationsDescription: 'Aktive yo oswa koupe yo nan paramèt telefòn ou.',
     replayTutorial: 'Gade ti gid la ankò',
   },
   notifications: {

@@ -2,10 +2,12 @@ import type { Translation } from '@/i18n/types';
 
 export const community: Translation<'community'> = {
   title: 'Kominote',
-  hiddenContent: 'Kache pou lòt manm yo',
+  hiddenContent: 'Lòt manm yo pa wè sa',
+  lastActive: 'Aktif {{time}}',
+  lastActiveOn: 'Te aktif {{date}}',
   search: {
     title: 'Chèche manm',
-    placeholder: 'Chèche yon non',
+    placeholder: 'Non manm nan',
     promptTitle: 'Ki moun w ap chèche?',
     promptMessage: 'Ekri omwen de lèt nan yon non. Ou pa bezwen mete aksan.',
     emptyTitle: 'Pa gen manm ki gen non sa a',
@@ -14,7 +16,6 @@ export const community: Translation<'community'> = {
   nearby: {
     title: 'Aktif nan zòn ou',
     titleWithCity: 'Aktif nan {{city}}',
-    lastActive: 'Aktif {{time}}',
     noCityTitle: 'Ki kote ou rete?',
     noCityMessage: 'Mete vil ou pou w wè kiyès ki aktif nan zòn ou.',
     setCity: 'Mete vil mwen',
@@ -56,6 +57,7 @@ export const community: Translation<'community'> = {
     unblockUser: 'Debloke {{name}}',
     unblockTitle: 'Ou vle debloke {{name}}?',
     unblockMessage: 'Moun sa a ap ka wè pwofil ou epi ekri ou ankò.',
+    unblocked: 'Ou debloke manm nan',
     unavailableMember: 'Manm ki pa disponib',
     since: 'Bloke depi {{date}}',
     emptyTitle: 'Ou pa bloke pèsonn',

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInputInstance } from 'react-native';
 
 import { useCurrentUser } from '@/api';
-import { BottomBar, IconButton, Input, showToast, Text } from '@/components/ui';
+import { BottomBar, IconButton, Input, showToast, Text, useAnnouncement } from '@/components/ui';
 import { pickImages } from '@/features/uploads';
 import { countCharacters } from '@/lib/text';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, sizes, spacing } from '@/theme';
 
 import { useMentionSuggestions } from '../../hooks/useMentionSuggestions';
 import {
@@ -36,6 +36,9 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   const mentions = useMentionSuggestions(conversationId, draft);
   const { text, images, replyTo, editedMessage } = draft;
   const excessCharacterCount = countCharacters(text) - MAX_MESSAGE_LENGTH;
+  const lengthError =
+    excessCharacterCount > 0 ? t('composer.tooLong', { count: excessCharacterCount }) : undefined;
+  useAnnouncement(lengthError);
 
   const targetId = (editedMessage ?? replyTo)?.id;
   useEffect(() => {
@@ -67,11 +70,17 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
         <DraftTarget conversationId={conversationId} draft={draft} />
         <DraftLinkPreview conversationId={conversationId} draft={draft} />
         <DraftImages conversationId={conversationId} images={images} />
-        {excessCharacterCount > 0 && (
-          <Text role="alert" variant="caption" color="error" align="center">
-            {t('composer.tooLong', { count: excessCharacterCount })}
+        {lengthError ? (
+          <Text
+            role="alert"
+            variant="caption"
+            color="error"
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {lengthError}
           </Text>
-        )}
+        ) : null}
         <View style={styles.controls}>
           {!editedMessage && (
             <IconButton
@@ -87,7 +96,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
             multiline
             aria-label={t('composer.label')}
             placeholder={t('composer.label')}
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             value={text}
             onChangeText={changeText}
             onSelectionChange={({ nativeEvent }) =>

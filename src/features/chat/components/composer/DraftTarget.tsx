@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatUserName } from '@/features/users';
+
 import { summarizeMessage } from '../../client/history';
-import { formatMessagePreview, formatUserName } from '../../lib/messageText';
+import { formatMessagePreview } from '../../lib/messageText';
 import { useChatState } from '../../store/chatClientStore';
-import {
-  clearComposerDraft,
-  updateComposerDraft,
-  type ComposerDraft,
-} from '../../store/composerDrafts';
+import { cancelEdit, updateComposerDraft, type ComposerDraft } from '../../store/composerDrafts';
 import { DraftAttachment } from './DraftAttachment';
 
 interface DraftTargetProps {
@@ -32,7 +30,7 @@ export function DraftTarget({ conversationId, draft }: DraftTargetProps): ReactE
         title={t('composer.editing')}
         subtitle={formatMessagePreview(summarizeMessage(editedMessage))}
         removeLabel={t('composer.cancelEdit')}
-        onRemove={() => clearComposerDraft(conversationId)}
+        onRemove={() => cancelEdit(editedMessage)}
       />
     );
   }

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api';
 import { Icon, Text, type IconName } from '@/components/ui';
-import { spacing, type ColorName } from '@/theme';
+import { formatFirstName } from '@/features/users';
+import { spacing, useIsLargeText, type ColorName } from '@/theme';
 
 import { summarizeMessage } from '../../client/history';
 import type { OutboxEntry } from '../../client/outboxEntries';
 import { formatTypingStatus } from '../../lib/conversationText';
-import { formatFirstName, formatMessagePreview } from '../../lib/messageText';
+import { formatMessagePreview } from '../../lib/messageText';
 import { useChatState, useOutboxEntries } from '../../store/chatClientStore';
 import { useComposerDraft } from '../../store/composerDrafts';
 import type { Conversation, MessageSummary } from '../../types';
@@ -41,7 +42,9 @@ function usePreview(conversation: Conversation): Preview {
     return t('list.previewWithSender', { name, text });
   }
 
-  if (typingUsers) return { text: formatTypingStatus(conversation, typingUsers), color: 'accent' };
+  if (typingUsers && conversation.isAvailable) {
+    return { text: formatTypingStatus(conversation, typingUsers), color: 'accent' };
+  }
   if (entries.some(({ status }) => status === 'failed')) {
     return { text: t('message.status.failed'), icon: 'alert-circle', color: 'error' };
   }
@@ -65,12 +68,13 @@ export function ConversationPreview({
   conversation,
   isUnread,
 }: ConversationPreviewProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const defaultColor = isUnread ? 'foreground' : 'foregroundSecondary';
   const { text, icon, color = defaultColor } = usePreview(conversation);
   return (
     <View style={styles.preview}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text color={color} numberOfLines={1} style={styles.text}>
+      <Text color={color} numberOfLines={isLargeText ? 2 : 1} style={styles.text}>
         {text}
       </Text>
     </View>

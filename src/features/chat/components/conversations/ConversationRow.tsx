@@ -8,13 +8,14 @@ import {
   PressableScale,
   showActionSheet,
   Text,
+  triggerHaptic,
   type MenuAction,
 } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 import { spacing, useIsLargeText } from '@/theme';
 
+import { useHideAction } from '../../hooks/useHideAction';
 import { createAccessibilityActions } from '../../lib/accessibilityActions';
-import { hideConversation } from '../../lib/conversationActions';
 import { formatConversationTitle } from '../../lib/conversationText';
 import { getChatClient, useUnreadCount } from '../../store/chatClientStore';
 import type { Conversation } from '../../types';
@@ -32,11 +33,10 @@ export const ConversationRow = memo(function ConversationRow({
   const isLargeText = useIsLargeText();
   const { id, lastMessage, lastMessageAt } = conversation;
   const unreadCount = useUnreadCount(id);
+  const { hideAction, isHiding } = useHideAction(id);
   const title = formatConversationTitle(conversation);
 
-  const actions: MenuAction[] = [
-    { label: t('hidden.hide'), icon: 'eye-off-outline', onPress: () => void hideConversation(id) },
-  ];
+  const actions: MenuAction[] = [hideAction];
   if (unreadCount > 0 && lastMessage) {
     actions.unshift({
       label: t('list.markRead'),
@@ -45,13 +45,19 @@ export const ConversationRow = memo(function ConversationRow({
     });
   }
 
+  function openMenu(): void {
+    triggerHaptic('impact');
+    showActionSheet({ title, actions });
+  }
+
   return (
     <PressableScale
       feedback="highlight"
+      aria-busy={isHiding}
       {...createAccessibilityActions(actions)}
       onPress={() => navigation.navigate('Chat', { conversationId: id })}
-      onLongPress={() => showActionSheet({ title, actions })}
-      style={styles.row}
+      onLongPress={openMenu}
+      style={[styles.row, isLargeText && styles.tallRow, isHiding && styles.hiding]}
     >
       <ConversationAvatar conversation={conversation} size={isLargeText ? 40 : 52} />
       <View style={styles.text}>
@@ -88,6 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  tallRow: { alignItems: 'flex-start' },
+  hiding: { opacity: 0.5 },
   text: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, fontSize: 16 },

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmit } from '@/api';
-import { FormSubmit, Sheet } from '@/components/ui';
+import { FormSubmit, requestDiscardConfirmation, Sheet } from '@/components/ui';
 
 import { updateConversation } from '../../api/conversations';
 import { groupSchema, type GroupValues } from '../../lib/groupForm';
@@ -26,12 +26,17 @@ export function EditGroupSheet({ conversation, onClose }: EditGroupSheetProps): 
     await updateConversation(conversation.id, values);
     onClose();
   });
+  const { isDirty } = form.formState;
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await requestDiscardConfirmation())) onClose();
+  }
 
   return (
     <Sheet
       visible
       title={t('group.edit')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <FormSubmit control={form.control} label={t('common:actions.save')} onPress={submitForm} />
       }

@@ -1,49 +1,45 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '@/api';
-import { ListRow, OfflineBanner, RowGroup, SectionHeader, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { ListRow, OfflineBanner, RowGroup, SectionHeader } from '@/components/ui';
+import { COVER_AVATAR_SIZE, CoverCard } from '@/features/users';
+import { spacing, useTheme } from '@/theme';
 
-import { confirmLeave, hideConversation } from '../../lib/conversationActions';
-import { formatConversationSubtitle } from '../../lib/conversationText';
+import { useHideAction } from '../../hooks/useHideAction';
+import { useReturnToMessages } from '../../hooks/useReturnToMessages';
+import { confirmLeave } from '../../lib/conversationActions';
+import { formatConversationTitle, formatGroupSubtitle } from '../../lib/conversationText';
 import type { OpenConversation } from '../../types';
 import { ConversationAvatar } from '../ConversationAvatar';
 import { EditGroupSheet } from './EditGroupSheet';
 import { InviteSheet } from './InviteSheet';
 
-interface GroupSummaryProps {
-  conversation: OpenConversation;
-  participantIds: string[];
-}
-
 /** The part of Group info above the member list: the group's identity and its actions. */
-export function GroupSummary({ conversation, participantIds }: GroupSummaryProps): ReactElement {
-  const { t } = useTranslation('chat');
-  const navigation = useNavigation();
+export function GroupSummary({ conversation }: { conversation: OpenConversation }): ReactElement {
+  const { t } = useTranslation(['chat', 'ui']);
+  const { colors } = useTheme();
+  const returnToMessages = useReturnToMessages();
   const userId = useCurrentUser().id;
   const [openSheet, setOpenSheet] = useState<'invite' | 'edit' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const { id, name, role } = conversation;
+  const { id, role } = conversation;
+  const { hideAction, isHiding } = useHideAction(id, returnToMessages);
 
-  async function exitAfter(action: Promise<boolean>): Promise<void> {
-    if (await action) navigation.navigate('Tabs', { screen: 'Messages' });
+  async function leaveGroup(): Promise<void> {
+    if (await confirmLeave(id, userId)) returnToMessages();
   }
 
   return (
     <View style={styles.container}>
       <OfflineBanner />
-      <View style={styles.identity}>
-        <ConversationAvatar conversation={conversation} size={88} />
-        <Text role="heading" variant="title" align="center">
-          {name}
-        </Text>
-        <Text color="foregroundSecondary" align="center">
-          {formatConversationSubtitle(conversation)}
-        </Text>
-      </View>
+      <CoverCard
+        id={id}
+        avatar={<ConversationAvatar conversation={conversation} size={COVER_AVATAR_SIZE} />}
+        title={formatConversationTitle(conversation)}
+        subtitle={formatGroupSubtitle(conversation)}
+      />
       <RowGroup>
         <ListRow
           icon="person-add-outline"
@@ -58,29 +54,29 @@ export function GroupSummary({ conversation, participantIds }: GroupSummaryProps
           />
         )}
         <ListRow
-          icon="eye-off-outline"
-          title={t('hidden.hide')}
+          icon={hideAction.icon}
+          title={hideAction.label}
+          trailing={
+            isHiding && <ActivityIndicator aria-label={t('ui:loading')} color={colors.accent} />
+          }
           chevron={false}
-          onPress={() => void exitAfter(hideConversation(id))}
+          onPress={hideAction.onPress}
         />
         <ListRow
           icon="exit-outline"
           title={t('group.leave')}
           destructive
           chevron={false}
-          onPress={() => void exitAfter(confirmLeave(id, userId))}
+          onPress={() => void leaveGroup()}
         />
       </RowGroup>
       <SectionHeader title={t('group.members')} />
-      {openSheet === 'invite' && (
-        <InviteSheet conversationId={id} participantIds={participantIds} onClose={closeSheet} />
-      )}
+      {openSheet === 'invite' && <InviteSheet conversationId={id} onClose={closeSheet} />}
       {openSheet === 'edit' && <EditGroupSheet conversation={conversation} onClose={closeSheet} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-  identity: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  container: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -5,22 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, showToast } from '@/components/ui';
 
 import { inviteParticipants } from '../../api/conversations';
+import { useParticipants } from '../../hooks/useConversation';
 import { formatInviteError } from '../../lib/groupForm';
 import type { UserSummary } from '../../types';
 import { MemberPickerSheet } from './MemberPickerSheet';
 
 interface InviteSheetProps {
   conversationId: string;
-  participantIds: string[];
   onClose: () => void;
 }
 
-export function InviteSheet({
-  conversationId,
-  participantIds,
-  onClose,
-}: InviteSheetProps): ReactElement {
+export function InviteSheet({ conversationId, onClose }: InviteSheetProps): ReactElement {
   const { t } = useTranslation('chat');
+  const participants = useParticipants(conversationId).data?.items ?? [];
   const [users, setUsers] = useState<UserSummary[]>([]);
   const invitation = useMutation({
     mutationFn: (invitees: UserSummary[]) =>
@@ -39,7 +36,7 @@ export function InviteSheet({
     <MemberPickerSheet
       users={users}
       onChange={setUsers}
-      participantIds={participantIds}
+      participantIds={participants.map(({ user }) => user.id)}
       onClose={onClose}
       footer={
         <>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, showToast } from '@/components/ui';
+import { UserSearchEmptyState } from '@/features/users';
 import { spacing } from '@/theme';
 
 import { useContactSearch } from '../../hooks/useContactSearch';
 import { MAX_PARTICIPANT_COUNT } from '../../lib/groupForm';
 import { toggleItem } from '../../lib/toggleItem';
 import type { UserSummary } from '../../types';
-import { MemberSearchEmptyState } from '../MemberSearchEmptyState';
 import { PickerSheet } from '../PickerSheet';
 import { SelectableRow } from '../SelectableRow';
 import { SelectedUserChips, type UserSelection } from './SelectedUserChips';
@@ -61,7 +61,7 @@ export function MemberPickerSheet({
       search={{ label: t('picker.search'), value: searchText, onChangeText: setSearchText }}
       results={results}
       renderRow={renderRow}
-      empty={<MemberSearchEmptyState searchText={searchText} />}
+      empty={<UserSearchEmptyState search={results} />}
       // The selection is in the footer, so that the rows do not shift at the first tap.
       footer={
         <>

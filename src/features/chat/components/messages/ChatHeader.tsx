@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconButton, PopupMenu, StackHeader, type MenuAction } from '@/components/ui';
+import { IconButton, PopupMenu, StackHeader } from '@/components/ui';
+import { spacing, useIsLargeText } from '@/theme';
 
+import { useHideAction } from '../../hooks/useHideAction';
 import { usePeerActions } from '../../hooks/usePeerActions';
-import { hideConversation } from '../../lib/conversationActions';
+import { usePresence } from '../../hooks/usePresence';
+import { useReturnToMessages } from '../../hooks/useReturnToMessages';
 import {
-  formatConversationSubtitle,
   formatConversationTitle,
+  formatGroupSubtitle,
+  formatPresence,
   formatTypingStatus,
 } from '../../lib/conversationText';
 import { useChatState } from '../../store/chatClientStore';
@@ -18,8 +23,11 @@ import { ConversationAvatar } from '../ConversationAvatar';
 export function ChatHeader({ conversation }: { conversation: OpenConversation }): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { id: conversationId, type, peer } = conversation;
   const typingUsers = useChatState((state) => state.typingUsers[conversationId]);
+  const presence = usePresence(conversation);
+  const { hideAction, isHiding } = useHideAction(conversationId, useReturnToMessages());
   const peerActions = usePeerActions(conversation);
   const hasDetails = type === 'group' || peer?.isDeleted === false;
 
@@ -28,24 +36,24 @@ export function ChatHeader({ conversation }: { conversation: OpenConversation })
     else navigation.navigate('GroupInfo', { conversationId });
   }
 
-  const hideAction: MenuAction = {
-    label: t('hidden.hide'),
-    icon: 'eye-off-outline',
-    onPress: async () => {
-      if (await hideConversation(conversationId))
-        navigation.navigate('Tabs', { screen: 'Messages' });
-    },
-  };
+  function formatSubtitle(): string {
+    if (!conversation.isAvailable) return '';
+    if (typingUsers) return formatTypingStatus(conversation, typingUsers);
+    if (type === 'group') return formatGroupSubtitle(conversation);
+    return presence ? formatPresence(presence) : '';
+  }
 
   return (
     <StackHeader
       title={formatConversationTitle(conversation)}
-      subtitle={
-        typingUsers
-          ? formatTypingStatus(conversation, typingUsers)
-          : formatConversationSubtitle(conversation)
+      subtitle={formatSubtitle()}
+      leading={
+        !isLargeText && (
+          <View style={peer?.isOwner && styles.ownerAvatar}>
+            <ConversationAvatar conversation={conversation} size={peer?.isOwner ? 36 : 40} />
+          </View>
+        )
       }
-      leading={<ConversationAvatar conversation={conversation} size={40} />}
       onTitlePress={hasDetails ? openDetails : undefined}
       actions={
         type === 'group' ? (
@@ -56,9 +64,14 @@ export function ChatHeader({ conversation }: { conversation: OpenConversation })
             onPress={openDetails}
           />
         ) : (
-          <PopupMenu variant="plain" actions={[hideAction, ...peerActions]} />
+          <PopupMenu variant="plain" loading={isHiding} actions={[hideAction, ...peerActions]} />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the owner icon clear of the header's divider.
+  ownerAvatar: { marginBottom: spacing.sm },
+});

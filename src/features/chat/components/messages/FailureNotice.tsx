@@ -40,7 +40,6 @@ export function FailureNotice({ entry }: { entry: OutboxEntry }): ReactElement {
 const styles = StyleSheet.create({
   notice: {
     alignSelf: 'flex-end',
-    maxWidth: '88%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

@@ -3,17 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, openWebPage, Text, type Action, type IconName } from '@/components/ui';
+import { formatUserName } from '@/features/users';
 import { useFormatters } from '@/i18n';
 import { fontFamilies, spacing } from '@/theme';
 
 import { summarizeMessage } from '../../client/history';
 import { createAccessibilityActions } from '../../lib/accessibilityActions';
-import {
-  formatMessagePreview,
-  formatUserName,
-  splitMessageText,
-  type TextSegment,
-} from '../../lib/messageText';
+import { formatMessagePreview, splitMessageText, type TextSegment } from '../../lib/messageText';
 import type { TimelineItem } from '../../lib/timeline';
 
 const STATUS_ICONS = {

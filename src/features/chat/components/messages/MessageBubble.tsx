@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon, PressableScale, showActionSheet, Text, triggerHaptic } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { listMessageActions } from '../../lib/messageActions';
 import { formatMessageExcerpt } from '../../lib/messageText';
@@ -27,6 +27,7 @@ interface MessageBubbleProps {
 export function MessageBubble({ item, context }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { message, entry, isOwn, startsRun } = item;
   const { replyTo, linkPreview } = message;
   const hasImages = message.images.length > 0 || Boolean(entry?.images.length);
@@ -56,6 +57,7 @@ export function MessageBubble({ item, context }: MessageBubbleProps): ReactEleme
         isOwn ? styles.own : styles.other,
         !startsRun && (isOwn ? styles.ownContinued : styles.otherContinued),
         (hasImages || linkPreview !== null) && styles.wide,
+        isLargeText && styles.largeText,
       ]}
     >
       {context.isGroup && !isOwn && startsRun && message.state === 'sent' && (
@@ -114,5 +116,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ownContinued: { borderTopRightRadius: JOINED_CORNER_RADIUS },
   otherContinued: { borderTopLeftRadius: JOINED_CORNER_RADIUS },
   wide: { width: 280 },
+  largeText: { maxWidth: '94%' },
   forwarded: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -63,6 +63,11 @@ export function MessageList({
     if (!olderPage.isPending) olderPage.mutate();
   }
 
+  const jumpLabels = [
+    t('history.jumpToLatest'),
+    unreadCount > 0 && t('list.unreadCount', { count: unreadCount }),
+  ];
+
   return (
     <View onLayout={handleLayout} style={styles.container}>
       <FlashList
@@ -101,7 +106,7 @@ export function MessageList({
       {!isAtLatest && (
         <IconButton
           icon="chevron-down"
-          label={t('history.jumpToLatest')}
+          label={jumpLabels.filter(Boolean).join(', ')}
           badgeCount={unreadCount}
           onPress={scrollToLatest}
           style={styles.jumpButton}

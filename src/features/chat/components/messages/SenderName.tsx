@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Text, type TextProps } from '@/components/ui';
+import { formatUserName } from '@/features/users';
 import { getIdentityColor, useTheme } from '@/theme';
 
-import { formatUserName } from '../../lib/messageText';
 import type { UserSummary } from '../../types';
 
 /** A sender's name, in the color of their avatar unless `color` is given. */

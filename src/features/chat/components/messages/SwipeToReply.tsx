@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { Icon, triggerHaptic } from '@/components/ui';
+import { IconDisc, triggerHaptic } from '@/components/ui';
 import { spacing, useReducedMotion } from '@/theme';
 
 const ACTIVATION_DISTANCE = 14;
@@ -55,15 +55,23 @@ export function SwipeToReply({ enabled, onReply, children }: SwipeToReplyProps):
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>
-        <Animated.View style={[styles.icon, iconStyle]}>
-          <Icon name="arrow-undo" color="accent" />
-        </Animated.View>
         <Animated.View style={contentStyle}>{children}</Animated.View>
+        {/* Above the bubble, which does not move aside under reduced motion. */}
+        <Animated.View style={[styles.icon, iconStyle]}>
+          <IconDisc icon="arrow-undo" size={36} />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute', top: 0, bottom: 0, left: spacing.xl, justifyContent: 'center' },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

@@ -4,14 +4,19 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/i18n';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, MAX_CONTROL_FONT_SCALE, radii, spacing } from '@/theme';
 
 export function DaySeparator({ timestamp }: { timestamp: string }): ReactElement {
   const { formatDay } = useFormatters();
   const styles = useStyles();
   return (
     <View style={styles.day}>
-      <Text role="heading" variant="captionStrong" color="foregroundSecondary">
+      <Text
+        role="heading"
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        color="foregroundSecondary"
+      >
         {formatDay(timestamp)}
       </Text>
     </View>
@@ -23,7 +28,13 @@ export function UnreadMarker(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.unread}>
-      <Text role="heading" variant="captionStrong" color="accent" align="center">
+      <Text
+        role="heading"
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        color="accent"
+        align="center"
+      >
         {t('history.unreadMarker')}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { openSettings } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,12 @@ export function ChatSettingsSection(): ReactElement {
           subtitle={t('settings.soundDescription')}
           value={sound.value}
           onChange={sound.setValue}
+        />
+        <ListRow
+          icon="notifications-outline"
+          title={t('settings.notifications')}
+          subtitle={t('settings.notificationsDescription')}
+          onPress={() => void openSettings()}
         />
         <ListRow
           icon="eye-off-outline"

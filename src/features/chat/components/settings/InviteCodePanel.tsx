@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { api, getErrorMessage, setCurrentUser } from '@/api';
-import { Banner, Button, requestConfirmation, showToast, Text } from '@/components/ui';
+import { api, setCurrentUser } from '@/api';
+import { Banner, Button, confirmAndRun, Text } from '@/components/ui';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { copyText } from '../../lib/copyText';
@@ -21,19 +20,14 @@ export function InviteCodePanel({ code, isOwner }: InviteCodePanelProps): ReactE
   const styles = useStyles();
   const formattedCode = `${code.slice(0, CODE_BLOCK_LENGTH)} ${code.slice(CODE_BLOCK_LENGTH)}`;
   const spelledCode = [...code].join(' ');
-  const { mutate: regenerateCode, isPending } = useMutation({
-    mutationFn: () => api.post('/me/invite-code'),
-    onSuccess: setCurrentUser,
-    onError: (error) => showToast({ tone: 'error', message: getErrorMessage(error) }),
-  });
 
   async function confirmRegeneration(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const confirmation = {
       title: t('settings.regenerateTitle'),
       message: t('settings.regenerateMessage'),
       confirmLabel: t('settings.regenerate'),
-    });
-    if (isConfirmed) regenerateCode();
+    };
+    await confirmAndRun(confirmation, () => api.post('/me/invite-code').then(setCurrentUser));
   }
 
   return (
@@ -60,7 +54,6 @@ export function InviteCodePanel({ code, isOwner }: InviteCodePanelProps): ReactE
           size="compact"
           icon="refresh"
           label={t('settings.regenerate')}
-          loading={isPending}
           onPress={() => void confirmRegeneration()}
           style={styles.action}
         />

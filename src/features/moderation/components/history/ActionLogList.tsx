@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { api, type Schemas } from '@/api';
 import { Card, IconDisc, Text, type IconName } from '@/components/ui';
+import { formatUserName } from '@/features/users';
 import { useFormatters } from '@/i18n';
 import { spacing, useIsLargeText, type Tone } from '@/theme';
 
 import { moderationKeys } from '../../api/moderationKeys';
 import { useQueueQuery } from '../../hooks/queries';
-import { formatUserName } from '../../texts';
 import { cardStyles } from '../cardStyles';
 import { ContentQuote } from '../ContentQuote';
 import { QueueList } from '../QueueList';

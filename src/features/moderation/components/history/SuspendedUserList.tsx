@@ -44,6 +44,7 @@ function SuspendedUserCard({ user }: { user: Schemas['SuspendedUser'] }): ReactE
             variant="tonal"
             size="compact"
             label={t('actions.unsuspend')}
+            aria-label={t('actions.unsuspendNamed', { name: user.displayName })}
             loading={unsuspension.isPending}
             onPress={unsuspension.submit}
           />

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Chip, ChipRow, FormTextField, Sheet } from '@/components/ui';
+import { Button, Chip, ChipRow, FormTextField, Sheet, type ButtonProps } from '@/components/ui';
 import { createTextSchema } from '@/lib/validation';
 
 import type { Decision } from '../../hooks/useDecision';
-import { DecisionButtons, type DecisionButton } from '../DecisionButtons';
+import { DecisionButtons } from '../DecisionButtons';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -23,7 +23,7 @@ interface ApprovalControlsProps {
   subject: keyof typeof REASON_TEMPLATES;
   approval: Decision;
   rejection: Decision<string>;
-  size?: DecisionButton['size'];
+  size?: ButtonProps['size'];
 }
 
 /** Approve, and Reject with the sheet that asks for its reason. Closing the sheet keeps the text. */

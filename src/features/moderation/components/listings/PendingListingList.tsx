@@ -7,10 +7,10 @@ import { Button, Text } from '@/components/ui';
 
 import { moderationKeys } from '../../api/moderationKeys';
 import { useQueueQuery } from '../../hooks/queries';
-import { QueueList } from '../QueueList';
+import { QueueList, type SectionProps } from '../QueueList';
 import { SubmissionCard } from './SubmissionCard';
 
-export function PendingListingList(): ReactElement {
+export function PendingListingList({ nextAction }: SectionProps): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
   const list = useQueueQuery(moderationKeys.listings, (options) =>
@@ -21,6 +21,7 @@ export function PendingListingList(): ReactElement {
     <QueueList
       section="listings"
       list={list}
+      nextAction={nextAction}
       renderCard={(listing) => (
         <SubmissionCard listing={listing} submittedAt={listing.updatedAt}>
           {listing.description ? (

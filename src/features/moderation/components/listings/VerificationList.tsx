@@ -11,7 +11,7 @@ import { useQueueQuery } from '../../hooks/queries';
 import { useDecision } from '../../hooks/useDecision';
 import { ContentQuote } from '../ContentQuote';
 import { PrivateImages } from '../PrivateImages';
-import { QueueList } from '../QueueList';
+import { QueueList, type SectionProps } from '../QueueList';
 import { ApprovalControls } from './ApprovalControls';
 import { SubmissionCard } from './SubmissionCard';
 
@@ -19,7 +19,7 @@ interface RequestProps {
   request: Schemas['PendingVerification'];
 }
 
-export function VerificationList(): ReactElement {
+export function VerificationList({ nextAction }: SectionProps): ReactElement {
   const list = useQueueQuery(moderationKeys.verificationRequests, (options) =>
     api.get('/moderation/verification-requests', options),
   );
@@ -27,6 +27,7 @@ export function VerificationList(): ReactElement {
     <QueueList
       section="verificationRequests"
       list={list}
+      nextAction={nextAction}
       renderCard={(request) => <VerificationCard request={request} />}
     />
   );

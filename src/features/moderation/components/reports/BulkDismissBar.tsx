@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import { api } from '@/api';
 import { confirmAndRun, showToast } from '@/components/ui';
@@ -13,19 +14,33 @@ import { DecisionButtons } from '../DecisionButtons';
 export function BulkDismissBar({ selection }: { selection: ReportSelection }): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
   const { selectedIds, selectGroups } = selection;
+  const isFocused = useIsFocused();
   const count = selectedIds.length;
 
-  const dismissal = useMutation({
-    mutationFn: (ids: string[]) => api.post('/moderation/reports/dismiss', { body: { ids } }),
-    onSuccess: ({ dismissedIds }, ids) => {
-      // The ids that the server skipped were decided by another moderator.
-      removeQueueItems(moderationKeys.reports, ids);
-      showToast({
-        tone: 'success',
-        message: t('selection.dismissed', { count: dismissedIds.length }),
-      });
-    },
+  function clearSelection(): void {
+    selectGroups(() => false);
+  }
+
+  // Android's back button ends the selection before it leaves the screen.
+  const handleBackPress = useEffectEvent(() => {
+    if (isFocused) clearSelection();
+    return isFocused;
   });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return (): void => subscription.remove();
+  }, []);
+
+  async function dismissSelection(): Promise<void> {
+    const body = { ids: selectedIds };
+    const { dismissedIds } = await api.post('/moderation/reports/dismiss', { body });
+    // The ids that the server skipped were decided by another moderator.
+    removeQueueItems(moderationKeys.reports, selectedIds);
+    showToast({
+      tone: 'success',
+      message: t('selection.dismissed', { count: dismissedIds.length }),
+    });
+  }
 
   async function confirmDismissal(): Promise<void> {
     const prompt = {
@@ -33,7 +48,7 @@ export function BulkDismissBar({ selection }: { selection: ReportSelection }): R
       message: t('selection.confirmMessage'),
       confirmLabel: t('actions.dismiss'),
     };
-    await confirmAndRun(prompt, () => dismissal.mutateAsync(selectedIds));
+    await confirmAndRun(prompt, dismissSelection);
   }
 
   return (
@@ -43,11 +58,10 @@ export function BulkDismissBar({ selection }: { selection: ReportSelection }): R
         {
           label: t('common:actions.cancel'),
           variant: 'secondary',
-          onPress: () => selectGroups(() => false),
+          onPress: clearSelection,
         },
         {
           label: t('selection.dismiss', { count }),
-          loading: dismissal.isPending,
           onPress: confirmDismissal,
         },
       ]}

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, type Schemas } from '@/api';
-import { requestConfirmation } from '@/components/ui';
+import { requestConfirmation, type ButtonProps } from '@/components/ui';
 
 import { moderationKeys } from '../../api/moderationKeys';
 import { useDecision } from '../../hooks/useDecision';
 import { useRestoreTarget } from '../../hooks/useRestoreTarget';
 import { createSuspensionPrompt } from '../../texts';
-import { DecisionButtons, type DecisionButton } from '../DecisionButtons';
+import { DecisionButtons } from '../DecisionButtons';
 
 export function ReportDecisionButtons({ group }: { group: Schemas['ReportGroup'] }): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
@@ -37,7 +37,7 @@ export function ReportDecisionButtons({ group }: { group: Schemas['ReportGroup']
     if (await requestConfirmation(createSuspensionPrompt(group.author))) suspension.submit();
   }
 
-  const buttons: DecisionButton[] = [
+  const buttons: ButtonProps[] = [
     {
       label: t('actions.dismiss'),
       variant: 'secondary',

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { Badge, Button, Card, CheckIndicator, PressableScale } from '@/components/ui';
-import { sizes, spacing } from '@/theme';
+import { formatUserName } from '@/features/users';
+import { createThemedStyles, sizes, spacing } from '@/theme';
 
-import { formatUserName } from '../../texts';
 import { cardStyles } from '../cardStyles';
 import { UserHeader } from '../UserHeader';
 import { ReportDecisionButtons } from './ReportDecisionButtons';
+import { ReportedListingDetails } from './ReportedListingDetails';
 import { ReportRow } from './ReportRow';
 import { SnapshotQuote } from './SnapshotQuote';
 
@@ -29,13 +30,15 @@ export function ReportGroupCard({
   onSelectByReporter,
 }: ReportGroupCardProps): ReactElement {
   const { t } = useTranslation(['moderation', 'common']);
+  const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownReports = isExpanded ? group.reports : group.reports.slice(0, COLLAPSED_REPORT_COUNT);
   const target = t(`targets.${group.targetType}`);
+  const isListing = group.targetType === 'listing';
   const parentTitle = group.reports[0]?.snapshot.parentTitle;
 
   return (
-    <Card style={cardStyles.body}>
+    <Card style={[cardStyles.body, isSelected && styles.selected]}>
       <UserHeader
         user={group.author}
         caption={parentTitle ? t('captionPair', { first: target, second: parentTitle }) : target}
@@ -60,6 +63,7 @@ export function ReportGroupCard({
           caption={index > 0 ? t('reports.editedVersion') : undefined}
         />
       ))}
+      {isListing && <ReportedListingDetails group={group} />}
       <View style={styles.badges}>
         <Badge tone="error" icon="flag" label={t('reports.count', { count: group.reportCount })} />
         {group.autoHidden && (
@@ -72,6 +76,7 @@ export function ReportGroupCard({
             key={report.id}
             groupId={group.id}
             report={report}
+            messages={isListing ? [] : report.snapshot.messages}
             onSelectByReporter={onSelectByReporter}
           />
         ))}
@@ -97,7 +102,8 @@ function listVersions(reports: Schemas['QueuedReport'][]): Schemas['QueuedReport
   return reports.filter((_, index) => versionKeys[index] !== versionKeys[index - 1]);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  selected: { borderColor: colors.accent },
   checkbox: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -107,4 +113,4 @@ const styles = StyleSheet.create({
   },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   reports: { gap: spacing.xs, marginTop: -spacing.xs },
-});
+}));

@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
-import { spacing } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, spacing } from '@/theme';
 
 import type { ReportSelection } from '../../hooks/useReportSelection';
-import { QueueList } from '../QueueList';
+import { QueueList, type SectionProps } from '../QueueList';
 import { ReportGroupCard } from './ReportGroupCard';
 
-export function ReportGroupList({ selection }: { selection: ReportSelection }): ReactElement {
+interface ReportGroupListProps extends SectionProps {
+  selection: ReportSelection;
+}
+
+export function ReportGroupList({ selection, nextAction }: ReportGroupListProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { list, selectedIds, isAllSelected, toggleGroup, selectGroups } = selection;
 
@@ -21,9 +25,14 @@ export function ReportGroupList({ selection }: { selection: ReportSelection }): 
     <QueueList
       section="reports"
       list={list}
+      nextAction={nextAction}
       header={
         <View style={styles.header}>
-          <Text variant="caption" color="foregroundSecondary">
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            color="foregroundSecondary"
+          >
             {t('reports.order')}
           </Text>
           <Button
