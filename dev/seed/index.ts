@@ -21,5 +21,5 @@ export async function seedDatabase(backend: Backend): Promise<void> {
   await server.grantModerator(users.moderator.email);
   await seedDirectory(users);
   await seedChat(backend.databaseName, users);
-  await seedCommunity(users);
+  await seedCommunity(backend.databaseName, users);
 }

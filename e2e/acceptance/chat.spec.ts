@@ -1,5 +1,6 @@
 import type { FakePushService } from '../../dev/fakes/push';
 import { type ApiUser, expect, readBody, test } from '../support';
+import { openSettings } from '../support/account';
 import { ChatPage } from '../support/ChatPage';
 import { createDirectChat, createGroup, postMessage } from '../support/conversations';
 import { choosePhotos } from '../support/uploads';
@@ -16,8 +17,7 @@ test.beforeEach(async ({ backend }) => {
 
 test('check 7: a gated user can be messaged only with their code', async ({ openDevice, t }) => {
   const recipient = new ChatPage((await openDevice({ user: jude })).page, t);
-  await recipient.page.getByRole('tab', { name: t('navigation:tabs.Profile') }).click();
-  await recipient.getButton('settings:title').first().click();
+  await openSettings(recipient.page, t);
   await recipient.page.getByRole('switch', { name: t('chat:settings.inviteGate') }).click();
   const inviteCode = await recipient.page.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
   const sender = new ChatPage((await openDevice({ user: rose })).page, t);

@@ -1,6 +1,5 @@
-import { expect, readBody, test } from '../support';
+import { expect, openTab, readBody, test } from '../support';
 import { pressButton } from '../support/account';
-import { openTab } from '../support/community';
 
 test('check 10: a member appears in Active nearby only after turning visibility on', async ({
   backend,

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { openTab } from './openTab';
 import type { Translate } from './translator';
 
 /** The chat screens of one device. */
@@ -37,7 +38,7 @@ export class ChatPage {
   }
 
   async openMessages(): Promise<void> {
-    await this.page.getByRole('tab', { name: this.t('navigation:tabs.Messages') }).click();
+    await openTab(this.page, this.t, 'Messages');
   }
 
   async openChat(name: string): Promise<void> {

@@ -1,17 +1,16 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
+import { openTab } from './openTab';
 import type { Translate } from './translator';
 
-export async function openTab(page: Page, t: Translate, tabName: string): Promise<void> {
-  await page.getByRole('tab', { name: t(`navigation:tabs.${tabName}`) }).click();
+/** The longest display name that the server accepts. */
+export const LONG_USER_NAME = 'Marie-Madeleine Jean-Baptiste Beauséjour';
+
+export async function openThread(page: Page, t: Translate, title: string): Promise<void> {
+  await openTab(page, t, 'Community');
+  await page.getByRole('button', { name: title }).click();
 }
 
-export async function fillReview(
-  page: Page,
-  t: Translate,
-  stars: number,
-  text: string,
-): Promise<void> {
-  await page.getByRole('radio', { name: t('ui:starCount', { count: stars }) }).click();
-  await page.getByRole('textbox', { name: t('reviews:form.text') }).fill(text);
+export function getUserRow(page: Page, displayName: string): Locator {
+  return page.getByRole('button').filter({ hasText: displayName });
 }

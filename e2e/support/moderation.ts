@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openProfileTab } from './account';
+import { openThread } from './community';
+import { openTab } from './openTab';
 import type { Translate } from './translator';
 
 type Section =
@@ -12,7 +13,7 @@ export async function pressFirstButton(scope: Page | Locator, name: string): Pro
 }
 
 export async function openQueue(page: Page, t: Translate): Promise<void> {
-  await openProfileTab(page, t);
+  await openTab(page, t, 'Profile');
   await page.getByRole('button', { name: t('profile:moderationQueue') }).click();
 }
 
@@ -33,8 +34,7 @@ export async function openThreadReportSheet(
   t: Translate,
   title: string,
 ): Promise<void> {
-  await page.getByRole('tab', { name: t('navigation:tabs.Community') }).click();
-  await page.getByRole('button', { name: title }).click();
+  await openThread(page, t, title);
   await pressFirstButton(page, t('forum:thread.options'));
   await page.getByText(t('common:actions.report'), { exact: true }).click();
 }

@@ -37,12 +37,12 @@ export const CONVERSATIONS: ConversationDefinition[] = [
     creator: 'jude',
     invitees: ['rose', 'member', 'sabine', 'kervens', 'evens'],
     messages: [
-      { sender: 'jude', minutesAgo: 8 * DAY, text: 'Bienvenue à tous ! Byenveni tout moun 🎺' },
+      { sender: 'jude', minutesAgo: 8 * DAY, text: 'Bienvenue à tous ! Byenveni tout moun 🎺' },
       {
         sender: 'rose',
         minutesAgo: 8 * DAY - 20,
         key: 'dance',
-        text: 'Bal konpa vendredi à 21 h, à Saint-Michel. Cours gratuit à 20 h !',
+        text: 'Bal konpa vendredi à 21 h, à Saint-Michel. Cours gratuit à 20 h !',
       },
       { sender: 'evens', minutesAgo: 8 * DAY - 45, text: 'Danse youn pou mwen 😄' },
       { sender: 'jude', minutesAgo: 7 * DAY, text: 'Who is coming on Friday?' },

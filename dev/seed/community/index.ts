@@ -1,5 +1,6 @@
 import type { MemberKey } from '../members';
 import type { SeedUsers } from '../users';
+import { backdateForum } from './backdateForum';
 import { seedReports } from './reports';
 import { seedThreads } from './threads';
 
@@ -19,7 +20,7 @@ const FOLLOWS: [follower: MemberKey, followees: MemberKey[]][] = [
   ['sabine', ['member', 'rose', 'jude']],
 ];
 
-export async function seedCommunity(users: SeedUsers): Promise<void> {
+export async function seedCommunity(databaseName: string, users: SeedUsers): Promise<void> {
   for (const [follower, followees] of FOLLOWS) {
     for (const followee of followees) {
       const params = { path: { userId: users[followee].id } };
@@ -29,4 +30,5 @@ export async function seedCommunity(users: SeedUsers): Promise<void> {
   // The reported threads come first, which leaves them at the end of the forum.
   await seedReports(users);
   await seedThreads(users);
+  await backdateForum(databaseName);
 }

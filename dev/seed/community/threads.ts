@@ -13,21 +13,21 @@ interface ThreadDefinition {
 const THREADS: ThreadDefinition[] = [
   {
     author: 'rose',
-    title: 'Où trouver du djon djon à Laval ?',
-    body: 'Ma mère arrive samedi et j’ai promis un vrai riz. Vos bonnes adresses ?',
+    title: 'Où trouver du djon djon à Laval ?',
+    body: 'Ma mère arrive samedi et j’ai promis un vrai riz. Vos bonnes adresses ?',
     comments: [
       ['jude', 'Essaie les épiceries antillaises du boulevard des Laurentides, vers Pont-Viau.'],
       ['sabine', 'Prends-le séché et entier. Les cubes donnent la couleur, mais pas le goût.'],
       ['lovely', 'Si ou pa jwenn, di m. Kouzin mwen ap soti Okap jedi, li ka pote yon ti sache.'],
       ['owner', 'Soak it in warm water for 30 minutes, then strain it twice. Add lima beans!'],
       ['member', 'Saving this for Sunday. Does anyone add shrimp?'],
-      ['rose', 'Mèsi tout moun ! J’en ai trouvé ce matin. Et oui, crevettes obligatoires.'],
+      ['rose', 'Mèsi tout moun ! J’en ai trouvé ce matin. Et oui, crevettes obligatoires.'],
     ],
   },
   {
     author: 'jude',
     title: 'Envoyer un baril aux Cayes',
-    body: 'Quel transporteur avez-vous utilisé cette année, et en combien de temps ?',
+    body: 'Quel transporteur avez-vous utilisé cette année, et en combien de temps ?',
     comments: [
       ['patrick', 'Mine took seven weeks from Miami. Ask whether customs fees are included.'],
       ['evens', 'Wout Sid la difisil kounye a. Chwazi yon konpayi ki pase pa Miragwàn.'],
