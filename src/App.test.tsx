@@ -432,6 +432,14 @@ describe('a screen that throws while rendering', () => {
   });
 });
 
+test('the tab bar stays the native parent of its tabs', async () => {
+  await renderApp();
+
+  const tab = await screen.findByRole('tab', { name: 'Directory' });
+
+  expect(tab.parent).toHaveProp('collapsable', false);
+});
+
 test('ending the session erases the saved files and the notifications', async () => {
   const services = { fileStore: createFakeFileStore(), push: createFakePushService() };
   await services.fileStore.saveFile('file:///cache/photo.jpg');

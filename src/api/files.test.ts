@@ -10,7 +10,7 @@ const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 
 test('a recycled private image gets a new token when the first one has expired', async () => {
   jest.useFakeTimers();
-  await signInUser();
+  signInUser();
   mockApi.post('/auth/refresh', { ...buildAuthSession(), accessToken: 'refreshed-token' });
   const { result, rerender } = await renderHook(usePrivateFileSource, {
     initialProps: '/files/first',

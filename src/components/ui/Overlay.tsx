@@ -53,6 +53,8 @@ export function Overlay({
         role={role}
         aria-label={label}
         aria-hidden={isCovered}
+        // iOS would flatten this view away, and its escape handler with it.
+        collapsable={false}
         onAccessibilityEscape={onRequestClose}
         style={StyleSheet.absoluteFill}
       >

@@ -54,6 +54,17 @@ describe('Sheet', () => {
     expect(screen.getByText('Screen content')).toBeOnTheScreen();
   });
 
+  test('handles the escape gesture on a view that is not flattened', async () => {
+    await renderComponent(<NoteSheet />);
+    const [dialog] = screen.container.queryAll(
+      ({ props }) => props.role === 'dialog' && props.collapsable === false,
+    );
+
+    await fireEvent(dialog!, 'accessibilityEscape');
+
+    expect(screen.getByText('Screen content')).toBeOnTheScreen();
+  });
+
   test('keeps typed text whose state is outside of it', async () => {
     const { user } = await renderComponent(<NoteSheet />);
 

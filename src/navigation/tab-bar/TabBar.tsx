@@ -44,7 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
 
   return (
-    <View accessibilityRole={BAR_ROLE} style={[styles.bar, safeAreaPadding]}>
+    <View
+      accessibilityRole={BAR_ROLE}
+      // View flattening would make the tabs native siblings of the bar instead of its children.
+      collapsable={false}
+      style={[styles.bar, safeAreaPadding]}
+    >
       {tabButtons.slice(0, ADD_BUTTON_INDEX)}
       <AddButton />
       {tabButtons.slice(ADD_BUTTON_INDEX)}
