@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ListingCover } from '@/features/listings';
 import { mockApi } from '@/testing';
@@ -23,11 +23,19 @@ describe('with 1,000 cards', () => {
   const CARD_HEIGHT = 100;
   const renderCover = jest.mocked(ListingCover);
 
+  let listListings: jest.Mock;
+
+  /** The request follows the search of the cache, so by then that search has rendered. */
+  async function searchDirectory(text: string) {
+    await typeSearchText(text);
+    await waitFor(() => expect(listListings.mock.lastCall[0].query.q).toBe(text));
+  }
+
   beforeEach(async () => {
     const listings = Array.from({ length: 1000 }, (_, id) =>
       buildListingSummary({ id, name: `Kitchen ${id}` }),
     );
-    mockApi.get('/listings', ({ query }) =>
+    listListings = mockApi.get('/listings', ({ query }) =>
       query.q ? suspendRequest() : buildResultPage(listings),
     );
     await renderDirectory();
@@ -38,10 +46,10 @@ describe('with 1,000 cards', () => {
   });
 
   test('keystrokes that keep the visible matches render no card', async () => {
-    await typeSearchText('k');
+    await searchDirectory('k');
     renderCover.mockClear();
 
-    for (const text of ['ki', 'kit', 'kitc']) await typeSearchText(text);
+    for (const text of ['ki', 'kit', 'kitc']) await searchDirectory(text);
 
     expect(renderCover).not.toHaveBeenCalled();
   });

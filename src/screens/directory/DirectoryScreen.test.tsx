@@ -72,7 +72,7 @@ describe('search', () => {
 
     await typeSearchText('Kwafè');
 
-    expect(listShownNames()).toEqual([salon.name]);
+    await waitFor(() => expect(listShownNames()).toEqual([salon.name]));
   });
 
   test('the server’s results replace the cached matches', async () => {
@@ -102,7 +102,7 @@ describe('search', () => {
 
     await typeSearchText('plumber');
 
-    expect(screen.getByText(/only businesses saved on this phone/)).toBeOnTheScreen();
+    expect(await screen.findByText(/only businesses saved on this phone/)).toBeOnTheScreen();
   });
 
   test('a search without a match is announced', async () => {
