@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ListingCover } from '@/features/listings';
 import { mockApi } from '@/testing';
@@ -16,11 +16,16 @@ jest.mock('@/features/listings/components/ListingCover', () => ({
   ListingCover: jest.fn(() => null),
 }));
 
-beforeEach(mockDirectoryApi);
+// FlashList chooses its rows by the scroll speed, and each new minute renders every card.
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2026-06-03T15:00:00Z') });
+  mockDirectoryApi();
+});
 
 describe('with 1,000 cards', () => {
   // FlashList's Jest set-up measures each card at 100 points, in a viewport of 900.
   const CARD_HEIGHT = 100;
+  const SCROLL_EVENT_INTERVAL_MS = 50;
   const renderCover = jest.mocked(ListingCover);
 
   let listListings: jest.Mock;
@@ -60,7 +65,12 @@ describe('with 1,000 cards', () => {
     );
     renderCover.mockClear();
 
-    await userEvent.scrollTo(list!, { y: 30 * CARD_HEIGHT });
+    for (let cardCount = 3; cardCount <= 30; cardCount += 3) {
+      await act(() => jest.advanceTimersByTime(SCROLL_EVENT_INTERVAL_MS));
+      await fireEvent.scroll(list!, {
+        nativeEvent: { contentOffset: { x: 0, y: cardCount * CARD_HEIGHT } },
+      });
+    }
 
     const renderedIds = renderCover.mock.calls.map(([{ listing }]) => listing.id);
     expect(renderedIds).toContain(30);
