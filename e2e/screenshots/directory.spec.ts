@@ -62,7 +62,7 @@ test.describe('with the seed', () => {
     await getButton(page, t('common:actions.retry')).click();
     await sheet.getByRole('combobox', { name: t('directory:filters.country') }).selectOption('HT');
     await sheet.getByRole('checkbox', { name: t('directory:categories.shop') }).click();
-    await captureState(page, 'filters', `${t('directory:categories.shop')} (3)`);
+    await captureState(page, 'filters', sheet.getByText(/\(3\)$/));
     await sheet.getByRole('button').last().click();
     await captureState(page, 'home-filtered', getListingButton(page, 'Atelye Papye Mache'));
   });

@@ -17,6 +17,12 @@ test('a visitor', async ({ backend, openDevice, t }) => {
 
   await openListing(page, t, BUSINESS_NAME);
   await captureScreen(page, 'detail');
+  await captureScrolledState(
+    page,
+    'contacts',
+    page.getByRole('link', { name: t('listings:links.bookingUrl') }),
+    HEADER_CLEARANCE,
+  );
   await hoursRow.click();
   await captureScrolledState(page, 'hours', hoursRow, HEADER_CLEARANCE);
   await captureScrolledState(page, 'reviews', reviewsHeading, HEADER_CLEARANCE);

@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { captureLoadStates, expect, test } from '../support';
 import { captureState } from '../support/captureState';
 import {
   FLATBUSH_DEVICE,
@@ -46,16 +46,11 @@ test('pins and previews', async ({ backend, openDevice, t }) => {
 test('loading and failures', async ({ backend, openDevice, t }) => {
   const device = await openDevice({ user: await backend.signInMember('member') });
   const { page } = device;
-  const restorePins = await device.failRoute('GET /listings/pins');
-  const releasePins = await device.delayRoute('GET /listings/pins');
-
-  await getButton(page, t('directory:showMap')).click();
-  await captureState(page, 'loading', page.getByRole('progressbar'));
-  await releasePins();
-  await captureState(page, 'error', t('ui:errorTitle'));
-
-  await restorePins();
-  await getButton(page, t('common:actions.retry')).click();
+  await captureLoadStates(device, t, {
+    name: 'map',
+    endpoint: 'GET /listings/pins',
+    openScreen: () => getButton(page, t('directory:showMap')).click(),
+  });
   await expect(getButton(page, t('map:zoomIn'))).toBeVisible();
   await getButton(page, t('directory:showList')).click();
   await device.setOffline(true);

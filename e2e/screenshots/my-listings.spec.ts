@@ -1,5 +1,5 @@
 import { createListing } from '../../dev/seed/directory';
-import { test } from '../support';
+import { captureLoadStates, test } from '../support';
 import { captureScrolledState, captureState } from '../support/captureState';
 import { getButton } from '../support/directory';
 import {
@@ -12,15 +12,11 @@ import {
 test('without listings', async ({ backend, openDevice, t }) => {
   const device = await openDevice({ user: await backend.createUser() });
   const { page } = device;
-  const restoreListings = await device.failRoute('GET /me/listings');
-  const releaseListings = await device.delayRoute('GET /me/listings');
-
-  await openMyListings(page, t);
-  await captureState(page, 'loading', page.getByRole('progressbar'));
-  await releaseListings();
-  await captureState(page, 'error', t('ui:errorTitle'));
-  await restoreListings();
-  await getButton(page, t('common:actions.retry')).click();
+  await captureLoadStates(device, t, {
+    name: 'my-listings',
+    endpoint: 'GET /me/listings',
+    openScreen: () => openMyListings(page, t),
+  });
   await captureState(page, 'empty', t('listingEditor:myListings.emptyTitle'));
 });
 

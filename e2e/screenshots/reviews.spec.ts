@@ -1,5 +1,5 @@
-import { captureScreen, expect, test } from '../support';
-import { captureState } from '../support/captureState';
+import { captureLoadStates, captureScreen, expect, test } from '../support';
+import { captureScrolledState, captureState } from '../support/captureState';
 import { getButton, openListing } from '../support/directory';
 import { BUSINESS_NAME } from '../support/listingEditor';
 import { fillReview } from '../support/reviews';
@@ -42,15 +42,22 @@ test('a member writes a review', async ({ backend, openDevice, t }) => {
 test('all reviews', async ({ backend, openDevice, t }) => {
   const device = await openDevice({ user: await backend.signInMember('member') });
   const { page } = device;
-  await openListing(page, t, BUSINESS_NAME);
 
-  await getButton(page, t('common:actions.seeAll')).click();
-  await captureState(page, 'reviews', getButton(page, t('reviews:write')));
+  await captureLoadStates(device, t, {
+    name: 'reviews',
+    endpoint: 'GET /listings/*/reviews',
+    openScreen: async () => {
+      await openListing(page, t, BUSINESS_NAME);
+      await page.getByRole('link', { name: /4[.,]7/ }).click();
+    },
+  });
+  await expect(getButton(page, t('reviews:options'))).toBeVisible();
+  await captureScrolledState(page, 'reviews', t('reviews:count', { count: 12 }), 300);
   await device.setOffline(true);
-  await captureState(page, 'reviews-offline', t('ui:offlineTitle'));
+  await captureScrolledState(page, 'reviews-offline', t('ui:offlineTitle'), 60);
   const restoreReviews = await device.failRoute('GET /listings/*/reviews');
   await device.setOffline(false);
-  await captureState(page, 'reviews-unreachable', t('listings:unreachable'));
+  await captureScrolledState(page, 'reviews-unreachable', t('listings:unreachable'), 60);
 
   await restoreReviews();
   await backend.runSql("UPDATE listings SET status = 'hidden' WHERE name = $1", [BUSINESS_NAME]);
@@ -59,10 +66,14 @@ test('all reviews', async ({ backend, openDevice, t }) => {
 });
 
 test('an owner replies', async ({ backend, openDevice, t }) => {
-  const { page } = await openDevice({ user: await backend.signInMember('owner') });
+  const owner = await backend.signInMember('owner');
+  const { id: userId } = await backend.signInMember('nadege');
+  await owner.api.PUT('/blocks/{userId}', { params: { path: { userId } } });
+  const { page } = await openDevice({ user: owner });
   await openListing(page, t, BUSINESS_NAME);
   await getButton(page, t('common:actions.seeAll')).click();
   await captureState(page, 'reviews-owner', getButton(page, t('reviews:reply.edit')));
+  await captureScrolledState(page, 'reviews-blocked', t('reviews:placeholder'), 60);
 
   await getButton(page, t('reviews:reply.add')).click();
   await captureState(page, 'reply', t('reviews:reply.hint'));

@@ -1,5 +1,5 @@
 import { createListing } from '../../dev/seed/directory';
-import { test } from '../support';
+import { captureLoadStates, test } from '../support';
 import { captureState } from '../support/captureState';
 import { getButton } from '../support/directory';
 import {
@@ -16,16 +16,13 @@ test('a request from the form to its decision', async ({ backend, openDevice, t 
   const { page } = device;
   const openButton = getButton(page, t('listings:detail.requestVerification'));
   const submitButton = getButton(page, t('verification:submit'));
-  const restoreRequests = await device.failRoute('GET /listings/*/verification-requests');
-  const releaseRequests = await device.delayRoute('GET /listings/*/verification-requests');
   await openMyListings(page, t);
 
-  await openButton.click();
-  await captureState(page, 'loading', page.getByRole('progressbar'));
-  await releaseRequests();
-  await captureState(page, 'error', t('ui:errorTitle'));
-  await restoreRequests();
-  await getButton(page, t('common:actions.retry')).click();
+  await captureLoadStates(device, t, {
+    name: 'form',
+    endpoint: 'GET /listings/*/verification-requests',
+    openScreen: () => openButton.click(),
+  });
   await captureState(page, 'form', t('verification:introTitle'));
   await submitButton.click();
   await captureState(page, 'invalid', t('verification:proof.required'));

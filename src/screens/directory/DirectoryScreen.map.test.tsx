@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { mockApi } from '@/testing';
-import { kitchen, market, mockDirectoryApi, POSITION, renderDirectory } from '@/testing/directory';
+import {
+  kitchen,
+  market,
+  mockDirectoryApi,
+  POSITION,
+  renderDirectory,
+  typeSearchText,
+} from '@/testing/directory';
 import { createFakeMap } from '@/testing/fakeMap';
 import { pressButton } from '@/testing/pressButton';
 
@@ -41,6 +48,17 @@ test('the list stays usable when the map fails to load', async () => {
   await pressButton('Show the list');
 
   expect(await screen.findByText(kitchen.name)).toBeOnTheScreen();
+});
+
+test('a map without a match offers to clear the search', async () => {
+  mockApi.get('/listings/pins', ({ query }) => ({ items: query.q ? [] : [market], clusters: [] }));
+  await renderDirectory();
+  await typeSearchText('xylophone');
+  await pressButton('Map');
+
+  await pressButton('Clear filters');
+
+  expect(await screen.findByRole('button', { name: 'Shop on the map' })).toBeOnTheScreen();
 });
 
 describe('Android’s back button', () => {

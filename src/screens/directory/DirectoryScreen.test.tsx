@@ -111,9 +111,11 @@ describe('search', () => {
 
     await typeSearchText('plumber');
 
-    await screen.findByText(/No businesses match/);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining('No businesses match'),
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        expect.stringContaining('No businesses match'),
+        expect.anything(),
+      ),
     );
   });
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
@@ -103,6 +103,14 @@ test('the hours row expands to the week', async () => {
   expect(screen.getByText('6 PM – 2 AM')).toBeOnTheScreen();
 });
 
+test('the rating opens the reviews', async () => {
+  const { user, getCurrentRoute } = await renderListing({ ratingAvg: 4.5, ratingCount: 2 });
+
+  await user.press(screen.getByRole('link', { name: 'rated 4.5 out of 5, 2 reviews' }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ListingReviews', params: { listingId: 1 } });
+});
+
 test('Share sends the listing’s deep link', async () => {
   const share = jest
     .spyOn(Share, 'share')
@@ -150,6 +158,7 @@ test('a slow deletion does not close the screen that the owner opened meanwhile'
   const { user, getCurrentRoute } = await renderListing({ ownerId: buildCurrentUser().id });
   await selectMenuItem('More options for Ti Chodyè Kitchen', 'Delete');
   await user.press(screen.getByRole('button', { name: 'Delete business' }));
+  await fireEvent(screen.getByLabelText('Delete this business?'), 'accessibilityEscape');
   await user.press(screen.getByRole('button', { name: /Wilner Pierre/ }));
 
   await act(async () => deletion.resolve(undefined));

@@ -67,6 +67,19 @@ test('a failed photo is never dropped silently', async () => {
   expect(updateListing).not.toHaveBeenCalled();
 });
 
+test('removing a failed photo removes its error', async () => {
+  await renderExistingListing({ photos: [] });
+  mockApi.post('/uploads', failRequest('network'));
+  await addPhotos(1);
+  await screen.findByRole('button', { name: 'Photo 1 was not sent. Retry' });
+  await pressControl('Save');
+  await screen.findByText(/Retry it or remove it/);
+
+  await pressControl('Remove Photo 1');
+
+  expect(screen.queryByText(/Retry it or remove it/)).toBeNull();
+});
+
 test('a failed photo can be retried', async () => {
   const { updateListing } = await renderExistingListing({ photos: [] });
   mockApi

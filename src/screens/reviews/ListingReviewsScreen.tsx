@@ -72,4 +72,6 @@ export function ListingReviewsScreen({
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

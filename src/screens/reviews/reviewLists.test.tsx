@@ -96,6 +96,6 @@ describe('My reviews', () => {
     await pressButton('Delete your review of Ti Chodyè Kitchen');
     await pressButton('Delete');
 
-    expect(await screen.findByText('You haven’t reviewed a business yet')).toBeOnTheScreen();
+    expect(await screen.findByText('No reviews from you yet')).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage, getLoadError } from '@/api';
-import { Banner, Select } from '@/components/ui';
+import { Banner, Field, Select, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useFormatters } from '@/i18n';
+import { radii, sizes, spacing } from '@/theme';
 
 import { createAreaKey, listAreaOptions } from '../areaOptions';
 import { AREA_LEVELS, type AreaLevel, type DirectoryFilters } from '../filters';
@@ -16,8 +18,20 @@ interface AreaPickersProps {
 }
 
 export function AreaPickers(props: AreaPickersProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'directory']);
   const loadError = getLoadError(props.facetsQuery);
+
+  if (!props.facetsQuery.data && !loadError) {
+    return (
+      <SkeletonGroup style={styles.skeletons}>
+        {AREA_LEVELS.map((level) => (
+          <Field key={level} label={t(`directory:filters.${level}`)}>
+            <Skeleton height={sizes.control} radius={radii.control} />
+          </Field>
+        ))}
+      </SkeletonGroup>
+    );
+  }
   return (
     <>
       {loadError && (
@@ -71,3 +85,5 @@ function AreaPicker({
     />
   );
 }
+
+const styles = StyleSheet.create({ skeletons: { gap: spacing.lg } });

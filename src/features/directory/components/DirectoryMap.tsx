@@ -2,22 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import {
-  Banner,
-  EmptyState,
-  OfflineBanner,
-  QueryFallback,
-  Skeleton,
-  SkeletonGroup,
-} from '@/components/ui';
+import { Banner, EmptyState, OfflineBanner, QueryFallback } from '@/components/ui';
 import { getPinAppearance } from '@/features/listings';
-import { ClusteredMap } from '@/features/map';
-import { NearMeNotice } from '@/features/near-me';
+import { ClusteredMap, MapProgress } from '@/features/map';
+import { NearMeNotice, stopNearMe } from '@/features/near-me';
 import { radii, spacing } from '@/theme';
 
+import type { SearchCriteria } from '../api/listingRequests';
+import { countFilters } from '../filters';
 import { useBackButton } from '../hooks/useBackButton';
 import { useMapPins } from '../hooks/useMapPins';
 import { useSearchCriteria } from '../hooks/useSearchCriteria';
+import { clearSearchAndFilters } from '../store/directoryStore';
 import { ActiveFilters } from './ActiveFilters';
 import { MapPreview } from './MapPreview';
 
@@ -26,16 +22,15 @@ const ATTRIBUTION_HEIGHT = 40;
 
 export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactElement {
   const { t } = useTranslation(['directory', 'listings', 'map', 'common']);
-  const { items, clusters, focusPoints, query, setViewport } = useMapPins(
-    useSearchCriteria().settled,
-  );
+  const criteria = useSearchCriteria().settled;
+  const { items, clusters, focusPoints, query, setViewport } = useMapPins(criteria);
   const [pressedIds, setPressedIds] = useState<number[]>([]);
   const selectedIds = pressedIds.filter((id) => items.some((pin) => pin.id === id));
   useBackButton(selectedIds.length > 0 ? () => setPressedIds([]) : onShowList);
 
   function renderFailure(retry: () => void): ReactElement {
     return (
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.fallback}>
         <EmptyState
           icon="map-outline"
           title={t('map:failureTitle')}
@@ -46,12 +41,6 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
       </ScrollView>
     );
   }
-
-  const skeleton = (
-    <SkeletonGroup style={StyleSheet.absoluteFill}>
-      <Skeleton height="100%" />
-    </SkeletonGroup>
-  );
 
   return (
     <View style={styles.frame}>
@@ -81,7 +70,7 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
                 <OfflineBanner />
                 <NearMeNotice />
                 {focusPoints.length === 0 && !query.isPlaceholderData && (
-                  <Banner icon="search" message={t('map.empty')} />
+                  <NoPinsBanner criteria={criteria} />
                 )}
                 <ActiveFilters />
               </ScrollView>
@@ -90,10 +79,26 @@ export function DirectoryMap({ onShowList }: { onShowList: () => void }): ReactE
         </ClusteredMap>
       ) : (
         <ScrollView contentContainerStyle={styles.fallback}>
-          <QueryFallback query={query} skeleton={skeleton} />
+          <QueryFallback query={query} skeleton={<MapProgress />} />
         </ScrollView>
       )}
     </View>
+  );
+}
+
+function NoPinsBanner({ criteria }: { criteria: SearchCriteria }): ReactElement {
+  const { t } = useTranslation('directory');
+  const isNarrowed = criteria.text !== '' || countFilters(criteria.filters) > 0;
+  const clearAction = isNarrowed
+    ? { label: t('filters.clear'), onPress: clearSearchAndFilters }
+    : undefined;
+  const widenAction = { label: t('empty.searchEverywhere'), onPress: stopNearMe };
+  return (
+    <Banner
+      icon="search"
+      message={t('map.empty')}
+      action={criteria.position ? widenAction : clearAction}
+    />
   );
 }
 
@@ -114,7 +119,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  fallback: { flexGrow: 1 },
+  fallback: { flexGrow: 1, paddingHorizontal: spacing.lg },
   notices: { flexGrow: 0 },
   noticeStack: { gap: spacing.sm },
 });

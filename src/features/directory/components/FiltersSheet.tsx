@@ -54,11 +54,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }): ReactElement
     >
       <Field label={t('filters.category')}>
         <ChipRow wrap>
-          <CategoryChips
-            filters={draft}
-            onChange={setDraft}
-            counts={facetsQuery.data?.categories}
-          />
+          <CategoryChips filters={draft} onChange={setDraft} />
         </ChipRow>
       </Field>
       <AreaPickers facetsQuery={facetsQuery} filters={draft} onChange={setDraft} />

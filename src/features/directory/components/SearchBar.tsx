@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, SearchField } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { countFilters } from '../filters';
 import { setSearchText, useDirectoryStore } from '../store/directoryStore';
@@ -15,13 +15,14 @@ export function SearchBar(): ReactElement {
   const { t } = useTranslation('directory');
   const { searchText, filters } = useDirectoryStore();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const count = countFilters(filters);
 
   return (
     <View style={styles.bar}>
       <SearchField
         label={t('searchLabel')}
-        placeholder={t('searchPlaceholder')}
+        placeholder={t(isLargeText ? 'shortSearchPlaceholder' : 'searchPlaceholder')}
         value={searchText}
         onChangeText={setSearchText}
         maxLength={MAX_SEARCH_TEXT_LENGTH}

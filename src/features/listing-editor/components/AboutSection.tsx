@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Banner, Chip, ChipRow, FormField, FormTextField, RadioGroup } from '@/components/ui';
 import { CATEGORIES, CATEGORY_ICONS, type Listing } from '@/features/listings';
+import { normalizeText } from '@/lib/text';
 
 import { getChangeWarnings } from '../listingChanges';
 import { MAX_DESCRIPTION_LENGTH, type ListingSectionProps } from '../listingForm';
@@ -40,6 +41,7 @@ export function AboutSection({ form, listing }: AboutSectionProps): ReactElement
         textContentType="organizationName"
         returnKeyType="done"
       />
+      <ChangeWarnings form={form} listing={listing} field="name" />
       <FormField
         control={control}
         name="category"
@@ -69,7 +71,7 @@ export function AboutSection({ form, listing }: AboutSectionProps): ReactElement
           <RadioGroup label={t('about.affiliation')} options={affiliationOptions} {...field} />
         )}
       />
-      <ChangeWarnings form={form} listing={listing} />
+      <ChangeWarnings form={form} listing={listing} field="affiliation" />
       <FormTextField
         optional
         multiline
@@ -83,10 +85,21 @@ export function AboutSection({ form, listing }: AboutSectionProps): ReactElement
   );
 }
 
-function ChangeWarnings({ form: { control }, listing }: AboutSectionProps): ReactElement[] {
+interface ChangeWarningsProps extends AboutSectionProps {
+  /** The field above the warnings. When both fields have changed, they show under the name. */
+  field: 'name' | 'affiliation';
+}
+
+function ChangeWarnings({ form, listing, field }: ChangeWarningsProps): ReactElement | null {
   const { t } = useTranslation('listingEditor');
-  const [name, affiliation] = useWatch({ control, name: ['name', 'affiliation'] });
-  return getChangeWarnings(listing, { name, affiliation }).map((warning) => (
-    <Banner key={warning} tone="warning" message={t(`warnings.${warning}`)} />
-  ));
+  const [name, affiliation] = useWatch({ control: form.control, name: ['name', 'affiliation'] });
+  const warnings = getChangeWarnings(listing, { name, affiliation });
+  const changedField = normalizeText(name) === listing?.name ? 'affiliation' : 'name';
+  if (warnings.length === 0 || field !== changedField) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={warnings.map((warning) => t(`warnings.${warning}`)).join(' ')}
+    />
+  );
 }

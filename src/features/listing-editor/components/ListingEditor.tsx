@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Divider, FormSubmit, ScrollScreen, StackHeader } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 
-import { useDeleteListing } from '../hooks/useDeleteListing';
+import { confirmListingDeletion } from '../confirmListingDeletion';
 import { useListingEditor } from '../hooks/useListingEditor';
 import { AboutSection } from './AboutSection';
 import { ContactSection } from './ContactSection';
@@ -51,26 +51,14 @@ export function ListingEditor({ initialListing }: ListingEditorProps): ReactElem
       <HoursSection form={form} />
       <Divider />
       <ContactSection form={form} />
-      {listing && <DeleteButton listing={listing} onDeleted={exitToOwnListings} />}
+      {listing && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t('deletion.confirm')}
+          onPress={() => void confirmListingDeletion(listing, exitToOwnListings)}
+        />
+      )}
     </ScrollScreen>
-  );
-}
-
-interface DeleteButtonProps {
-  listing: Listing;
-  onDeleted: () => void;
-}
-
-function DeleteButton({ listing, onDeleted }: DeleteButtonProps): ReactElement {
-  const { t } = useTranslation('listingEditor');
-  const { confirmDeletion, isDeleting } = useDeleteListing(listing, onDeleted);
-  return (
-    <Button
-      variant="destructive"
-      icon="trash-outline"
-      label={t('deletion.confirm')}
-      loading={isDeleting}
-      onPress={confirmDeletion}
-    />
   );
 }

@@ -11,7 +11,7 @@ import {
   useGeocodeSuggestions,
   type Locality,
 } from '@/features/localities';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import type { ListingSectionProps } from '../listingForm';
 
@@ -20,6 +20,7 @@ const MAX_SUGGESTION_COUNT = 3;
 /** The chosen locality, and suggestions for the address if it changed after that choice. */
 export function LocalityField({ form }: ListingSectionProps): ReactElement {
   const { t } = useTranslation(['listingEditor', 'common']);
+  const isLargeText = useIsLargeText();
   const { control, setValue } = form;
   const [address, localityId, localityLabel] = useWatch({
     control,
@@ -57,7 +58,7 @@ export function LocalityField({ form }: ListingSectionProps): ReactElement {
       )}
       {localityId === null ? (
         <ListRow
-          icon="search"
+          leading={!isLargeText && <IconDisc icon="search" tone="neutral" size={40} />}
           title={t('location.chooseNearestTown')}
           onPress={() => setIsPickerVisible(true)}
         />
@@ -77,7 +78,7 @@ export function LocalityField({ form }: ListingSectionProps): ReactElement {
       <FormField
         control={control}
         name="localityId"
-        label={t('location.locality')}
+        label={t(visibleSuggestions.length > 0 ? 'location.suggestions' : 'location.locality')}
         render={() => rows}
       />
       {error && !isSearching && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PopupMenu, type MenuAction } from '@/components/ui';
 import { useShareAction, type Listing } from '@/features/listings';
 
-import { useDeleteListing } from '../hooks/useDeleteListing';
+import { confirmListingDeletion } from '../confirmListingDeletion';
 
 interface OwnListingMenuProps {
   listing: Listing;
@@ -13,20 +13,18 @@ interface OwnListingMenuProps {
 
 export function OwnListingMenu({ listing, onDeleted }: OwnListingMenuProps): ReactElement {
   const { t } = useTranslation(['listingEditor', 'common']);
-  const { confirmDeletion, isDeleting } = useDeleteListing(listing, onDeleted);
   const shareAction = useShareAction(listing);
   const deleteAction: MenuAction = {
     label: t('common:actions.delete'),
     icon: 'trash-outline',
     destructive: true,
-    onPress: confirmDeletion,
+    onPress: () => void confirmListingDeletion(listing, onDeleted),
   };
 
   return (
     <PopupMenu
       label={t('myListings.options', { name: listing.name })}
       actions={listing.status === 'active' ? [shareAction, deleteAction] : [deleteAction]}
-      loading={isDeleting}
     />
   );
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Checkbox, IconButton, PressableScale, Text } from '@/components/ui';
-import { ISO_WEEKDAYS } from '@/features/listings';
-import { useFormatters } from '@/i18n';
-import { createThemedStyles, radii, sizes, spacing } from '@/theme';
+import { Button, Card, Checkbox, IconButton } from '@/components/ui';
+import { spacing } from '@/theme';
 
 import {
   addRange,
@@ -16,6 +14,7 @@ import {
   type Schedule,
   type TimeRange,
 } from '../schedules';
+import { DayPicker } from './DayPicker';
 import { TimeRangeRow } from './TimeRangeRow';
 
 interface ScheduleCardProps {
@@ -32,7 +31,6 @@ export function ScheduleCard({
   onRemove,
 }: ScheduleCardProps): ReactElement {
   const { t } = useTranslation('listingEditor');
-  const styles = useStyles();
   const { days, ranges } = schedule;
   const isAllDay = isOpenAllDay(schedule);
 
@@ -42,11 +40,7 @@ export function ScheduleCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.days}>
-        {ISO_WEEKDAYS.map((day) => (
-          <DayToggle key={day} day={day} checked={days.includes(day)} onToggle={onToggleDay} />
-        ))}
-      </View>
+      <DayPicker selectedDays={days} onToggle={onToggleDay} />
       {!isAllDay &&
         ranges.map((range, index) => (
           <TimeRangeRow
@@ -85,45 +79,9 @@ export function ScheduleCard({
   );
 }
 
-interface DayToggleProps {
-  day: number;
-  checked: boolean;
-  onToggle: (day: number) => void;
-}
-
-function DayToggle({ day, checked, onToggle }: DayToggleProps): ReactElement {
-  const styles = useStyles();
-  const { formatWeekday } = useFormatters();
-  return (
-    <PressableScale
-      haptic
-      role="checkbox"
-      aria-label={formatWeekday(day, 'long')}
-      aria-checked={checked}
-      onPress={() => onToggle(day)}
-      style={[styles.day, checked && styles.checkedDay]}
-    >
-      <Text variant="captionStrong" color={checked ? 'onAccent' : 'foregroundSecondary'}>
-        {formatWeekday(day, 'short')}
-      </Text>
-    </PressableScale>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  day: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-    backgroundColor: colors.field,
-  },
-  checkedDay: { backgroundColor: colors.accent },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, marginTop: -spacing.xs },
   options: { flex: 1 },
   addButton: { alignSelf: 'flex-start', gap: 14, paddingHorizontal: 3 },
-}));
+});

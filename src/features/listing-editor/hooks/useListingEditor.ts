@@ -5,7 +5,7 @@ import {
   useNavigation,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -55,6 +55,11 @@ export function useListingEditor(listing: Listing | undefined): ListingEditorSta
       photos.isDirty ||
       JSON.stringify({ ...defaultValues, ...draft }) !== JSON.stringify(defaultValues),
   );
+
+  const { clearErrors } = form;
+  useEffect(() => {
+    if (!photos.hasFailure) clearErrors('root');
+  }, [photos.hasFailure, clearErrors]);
 
   function clearDrafts(): void {
     clearDraft(draftKey);

@@ -12,6 +12,8 @@ import { ListingCover } from './ListingCover';
 import { OpeningText } from './OpeningText';
 
 const SKELETON_COUNT = 3;
+/** Clears the taller distance and rating. */
+const LARGE_TEXT_DISC_SIZE = 44;
 
 interface ListingCardProps {
   listing: ListingSummary;
@@ -35,14 +37,18 @@ export function ListingCard({ listing, distance, action }: ListingCardProps): Re
         onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       >
         <View>
-          <ListingCover listing={listing} style={styles.cover} />
+          <ListingCover
+            listing={listing}
+            discSize={isLargeText ? LARGE_TEXT_DISC_SIZE : undefined}
+            style={styles.cover}
+          />
           <View style={styles.figures}>
             <View>{distance ? <Badge tone="scrim" icon="navigate" label={distance} /> : null}</View>
             {rating ? <Badge tone="scrim" icon="star" iconColor="gold" label={rating} /> : null}
           </View>
         </View>
         <View style={styles.body}>
-          <View style={isLargeText ? styles.titleStack : styles.titleRow}>
+          <View style={styles.titleRow}>
             <Text variant="heading" style={styles.name}>
               {listing.name}
             </Text>
@@ -89,8 +95,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   body: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  titleRow: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  titleStack: { gap: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   name: { flexShrink: 1 },
   action: { position: 'absolute', top: spacing.md, right: spacing.md },
   skeletons: { gap: spacing.lg },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Card,
@@ -20,12 +20,14 @@ import { ListingCover } from './ListingCover';
 import { OpeningText } from './OpeningText';
 
 const SKELETON_COUNT = 4;
+/** Below this window width, a full-size cover leaves too little room for the text. */
+const MIN_REGULAR_WIDTH = 360;
 
 interface ListingRowProps {
   listing: ListingSummary;
   /** Formatted, as "0.4 mi". */
   distance?: string;
-  /** A control beside the row's button. */
+  /** An icon button at the end of the name's line. It is outside the row's own button. */
   trailing?: ReactNode;
   /** Defaults to opening the listing. */
   onPress?: () => void;
@@ -40,6 +42,7 @@ export function ListingRow({
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   const { subtitle, rating, opening, accessibleLabel } = useListingTexts(listing, distance);
 
   function openListing(): void {
@@ -47,15 +50,23 @@ export function ListingRow({
   }
 
   return (
-    <View style={styles.container}>
+    <View>
       <PressableScale
         aria-label={accessibleLabel}
         onPress={onPress ?? openListing}
         style={styles.row}
       >
-        {!isLargeText && <ListingCover listing={listing} discSize={40} style={styles.cover} />}
+        {!isLargeText && (
+          <ListingCover
+            listing={listing}
+            discSize={40}
+            style={[styles.cover, isNarrow && styles.narrowCover]}
+          />
+        )}
         <View style={styles.texts}>
-          <Text variant="bodyStrong">{listing.name}</Text>
+          <Text variant="bodyStrong" style={Boolean(trailing) && styles.shortenedName}>
+            {listing.name}
+          </Text>
           <Text variant="caption" color="foregroundSecondary">
             {subtitle}
           </Text>
@@ -78,7 +89,7 @@ export function ListingRowSkeletons(): ReactElement {
   return (
     <SkeletonGroup style={styles.skeletons}>
       {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-        <Card key={index} padded={false} style={styles.container}>
+        <Card key={index} padded={false}>
           <View style={styles.row}>
             <Skeleton style={styles.cover} />
             <View style={[styles.texts, styles.skeletons]}>
@@ -104,25 +115,24 @@ function Figure({
 }): ReactElement {
   return (
     <View style={styles.figure}>
-      <Icon name={icon} size={14} color={color} />
+      <Icon scalesWithText name={icon} size={14} color={color} />
       <Text variant="captionStrong">{label}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
   row: {
-    flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
   cover: { width: 84, minHeight: 84, alignSelf: 'stretch', borderRadius: radii.control },
+  narrowCover: { width: 64 },
+  shortenedName: { marginRight: spacing.xxl },
   texts: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   skeletons: { gap: spacing.md },
-  trailing: { marginLeft: -spacing.md, padding: spacing.xs },
+  trailing: { position: 'absolute', top: 0, right: 2 },
 });

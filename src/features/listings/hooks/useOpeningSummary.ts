@@ -28,7 +28,7 @@ export function useOpeningSummary(listing: ListingSummary): OpeningSummary | nul
     case 'unknown':
       return null;
     case 'byAppointment':
-      return { label: t('hours.byAppointment'), color: 'accent' };
+      return { label: t('hours.byAppointment'), color: 'foreground' };
     case 'openAllDay':
       return { label: t('hours.openAllDay'), color: 'positive' };
     case 'open': {

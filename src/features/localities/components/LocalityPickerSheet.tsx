@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState, RowSkeletons, SearchField, Sheet } from '@/components/ui';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { useGeocodeSuggestions } from '../hooks/useGeocodeSuggestions';
 import type { GeocodeMode, Locality } from '../types';
@@ -44,13 +44,14 @@ export function LocalityPickerSheet({
 function LocalitySearch(props: LocalitySearchProps): ReactElement {
   const { t } = useTranslation('localities');
   const [text, setText] = useState('');
+  const isLargeText = useIsLargeText();
   return (
     <>
       <SearchField
         autoFocus
         autoCapitalize="words"
         label={t('searchLabel')}
-        placeholder={t('searchPlaceholder')}
+        placeholder={t(isLargeText ? 'shortSearchPlaceholder' : 'searchPlaceholder')}
         value={text}
         onChangeText={setText}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconDisc, ListRow } from '@/components/ui';
 import { foldText } from '@/lib/text';
+import { useIsLargeText } from '@/theme';
 
 import type { Locality } from '../types';
 
@@ -17,12 +18,13 @@ function formatTitle({ title, neighborhood, city }: Locality): string {
 }
 
 export function LocalityRow({ locality, onSelect }: LocalityRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       aria-label={locality.label}
       title={formatTitle(locality)}
       subtitle={locality.subtitle}
-      leading={<IconDisc icon="location-outline" size={40} />}
+      leading={!isLargeText && <IconDisc icon="location-outline" size={40} />}
       chevron={false}
       onPress={() => onSelect(locality)}
     />

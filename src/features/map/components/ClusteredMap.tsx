@@ -111,7 +111,8 @@ export function ClusteredMap<Pin extends MapPin>({
       renderFailure={renderFailure}
       overlay={
         <>
-          <ZoomButtons camera={viewport} onChange={setCamera} />
+          {/* On a small screen, the preview of a selection reaches the buttons. */}
+          {selectedIds.length === 0 && <ZoomButtons camera={viewport} onChange={setCamera} />}
           {children}
         </>
       }

@@ -1,29 +1,37 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useServices } from '@/services';
 import type { MapViewProps } from '@/services/map';
-import { createThemedStyles, useTheme } from '@/theme';
+import { createThemedStyles } from '@/theme';
+
+import { MapProgress } from './MapProgress';
 
 const LOAD_TIMEOUT_MS = 30_000;
 
 interface MapSurfaceProps extends Omit<MapViewProps, 'onLoad' | 'onLoadError'> {
   /** Drawn over the map once it has loaded. */
   overlay?: ReactNode;
+  onLoad?: () => void;
   renderFailure: (retry: () => void) => ReactElement;
 }
 
 /** The map service's view with its loading and failure states. It fills its parent. */
-export function MapSurface({ overlay, renderFailure, ...mapProps }: MapSurfaceProps): ReactElement {
-  const { t } = useTranslation('map');
+export function MapSurface({
+  overlay,
+  onLoad,
+  renderFailure,
+  ...mapProps
+}: MapSurfaceProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
   const { MapView } = useServices().map;
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
-  const handleLoad = useCallback(() => setStatus('loaded'), []);
+  const handleLoad = useCallback(() => {
+    setStatus('loaded');
+    onLoad?.();
+  }, [onLoad]);
   // A tile that fails after the style has loaded leaves the map usable.
   const handleLoadError = useCallback(
     () => setStatus((current) => (current === 'loading' ? 'failed' : current)),
@@ -45,15 +53,7 @@ export function MapSurface({ overlay, renderFailure, ...mapProps }: MapSurfacePr
   return (
     <View style={styles.surface}>
       <MapView {...mapProps} onLoad={handleLoad} onLoadError={handleLoadError} />
-      {status === 'loaded' ? (
-        overlay
-      ) : (
-        <ActivityIndicator
-          aria-label={t('loading')}
-          color={colors.accent}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {status === 'loaded' ? overlay : <MapProgress />}
     </View>
   );
 }

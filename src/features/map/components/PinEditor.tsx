@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Screen, StackHeader, Text } from '@/components/ui';
 import { wrapLongitude, type Coordinates } from '@/lib/coordinates';
 import type { MapCamera } from '@/services/map';
-import { brandColors } from '@/theme';
+import { brandColors, spacing } from '@/theme';
 
 import { STREET_ZOOM } from '../camera';
 import { CenterPin } from './CenterPin';
@@ -41,6 +41,7 @@ export function PinEditor({
     zoom: STREET_ZOOM,
   });
   const [{ center, zoom }, setCurrentCamera] = useState<MapCamera>(targetCamera);
+  const [isMapLoaded, setIsMapLoaded] = useState(false);
 
   function moveCamera(camera: MapCamera): void {
     setTargetCamera(camera);
@@ -63,23 +64,26 @@ export function PinEditor({
       headerBar
       header={<StackHeader title={t('picker.title')} backIcon="close" onBack={onClose} />}
       footer={
-        <>
-          <View
-            accessible
-            accessibilityActions={STEPS.map(({ name }) => ({ name, label: t(`picker.${name}`) }))}
-            onAccessibilityAction={({ nativeEvent }) => moveByStep(nativeEvent.actionName)}
-          >
-            <Text variant="caption" color="foregroundSecondary" align="center">
-              {t('picker.hint')}
-            </Text>
-          </View>
-          <Button label={t('picker.confirm')} onPress={confirmPosition} />
-        </>
+        isMapLoaded && (
+          <>
+            <View
+              accessible
+              accessibilityActions={STEPS.map(({ name }) => ({ name, label: t(`picker.${name}`) }))}
+              onAccessibilityAction={({ nativeEvent }) => moveByStep(nativeEvent.actionName)}
+            >
+              <Text variant="caption" color="foregroundSecondary" align="center">
+                {t('picker.hint')}
+              </Text>
+            </View>
+            <Button label={t('picker.confirm')} onPress={confirmPosition} />
+          </>
+        )
       }
     >
       <MapSurface
         interactive
         camera={targetCamera}
+        onLoad={() => setIsMapLoaded(true)}
         onViewportChange={setCurrentCamera}
         onPress={(coordinates) => moveCamera({ center: coordinates, zoom })}
         overlay={
@@ -89,14 +93,19 @@ export function PinEditor({
           </>
         }
         renderFailure={(retry) => (
-          <EmptyState
-            icon="map-outline"
-            title={t('failureTitle')}
-            message={t('picker.failureMessage')}
-            action={{ label: t('common:actions.retry'), onPress: retry }}
-          />
+          <ScrollView contentContainerStyle={styles.failure}>
+            <EmptyState
+              icon="map-outline"
+              title={t('failureTitle')}
+              message={t('picker.failureMessage')}
+              action={{ label: t('common:actions.retry'), onPress: retry }}
+              secondaryAction={{ label: t('common:actions.close'), onPress: onClose }}
+            />
+          </ScrollView>
         )}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ failure: { flexGrow: 1, paddingHorizontal: spacing.lg } });

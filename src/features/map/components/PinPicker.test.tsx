@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderComponent } from '@/testing';
+import { createFakeMap } from '@/testing/fakeMap';
 
 import { PinPicker } from './PinPicker';
 
@@ -30,4 +31,16 @@ test('closing discards the moved position', async () => {
   await user.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('no spot can be confirmed on a map that failed to load', async () => {
+  const { user } = await renderComponent(
+    <PinPicker coordinates={{ lat: 18.5, lng: -72.3 }} onChange={jest.fn()} />,
+    { services: { map: createFakeMap({ failsToLoad: true }) } },
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Move the pin' }));
+
+  expect(screen.getByText(/move the pin later/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Use this spot' })).toBeNull();
 });

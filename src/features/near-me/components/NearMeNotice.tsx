@@ -47,11 +47,9 @@ function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactEl
           </Text>
           <Text variant="caption" color="foregroundSecondary">
             {t(`${failure}.message`)}
-            {hasHomeCity ? null : ` ${t('noHomeCity')}`}
           </Text>
         </View>
       </View>
-      {!hasHomeCity && <HomeCityButton />}
       <View style={styles.actions}>
         {failure !== 'unavailable' && (
           <Button
@@ -70,11 +68,12 @@ function LocationFailureCard({ failure }: { failure: LocationFailure }): ReactEl
           style={styles.action}
         />
       </View>
+      {!hasHomeCity && <HomeCityPrompt />}
     </Card>
   );
 }
 
-function HomeCityButton(): ReactElement {
+function HomeCityPrompt(): ReactElement {
   const { t } = useTranslation('nearMe');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { mutate: updateAccount, isPending } = useUpdateAccount();
@@ -88,6 +87,9 @@ function HomeCityButton(): ReactElement {
 
   return (
     <>
+      <Text variant="caption" color="foregroundSecondary" style={styles.prompt}>
+        {t('noHomeCity')}
+      </Text>
       <Button
         size="compact"
         label={t('chooseCity')}
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   explanation: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
   texts: { flex: 1, gap: 2 },
+  prompt: { marginTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

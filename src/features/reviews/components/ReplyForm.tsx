@@ -2,12 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { useFormSubmit, type Schemas } from '@/api';
-import { FormSubmit, FormTextField, Text } from '@/components/ui';
+import { FormSubmit, FormTextField, Stars, Text } from '@/components/ui';
 import { clearDraft, getDraft, useFormDraft } from '@/lib/drafts';
 import { createTextSchema } from '@/lib/validation';
+import { createThemedStyles, radii, spacing } from '@/theme';
 
 import { saveReply } from '../api/reviewRequests';
 
@@ -21,6 +23,7 @@ interface ReplyFormProps {
 
 export function ReplyForm({ review, onSaved }: ReplyFormProps): ReactElement {
   const { t } = useTranslation('reviews');
+  const styles = useStyles();
   const draftKey = `reply:${review.id}`;
   const form = useForm({
     resolver: zodResolver(replySchema),
@@ -35,9 +38,15 @@ export function ReplyForm({ review, onSaved }: ReplyFormProps): ReactElement {
 
   return (
     <>
-      <Text color="foregroundSecondary" numberOfLines={3}>
-        {review.text}
-      </Text>
+      <View style={styles.quote}>
+        <View style={styles.author}>
+          <Text variant="captionStrong">{review.author?.displayName}</Text>
+          <Stars rating={review.stars} size={13} />
+        </View>
+        <Text color="foregroundSecondary" numberOfLines={3}>
+          {review.text}
+        </Text>
+      </View>
       <FormTextField
         autoFocus
         multiline
@@ -51,3 +60,13 @@ export function ReplyForm({ review, onSaved }: ReplyFormProps): ReactElement {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  quote: {
+    gap: 2,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.field,
+  },
+  author: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

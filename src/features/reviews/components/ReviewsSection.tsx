@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage, getLoadError, useCurrentUser } from '@/api';
-import { Banner, Card, CardSkeletons, SectionHeader } from '@/components/ui';
+import { Banner, Button, Card, CardSkeletons, SectionHeader } from '@/components/ui';
 import type { Listing } from '@/features/listings';
 import { spacing } from '@/theme';
 
@@ -22,6 +22,7 @@ export function ReviewsSection({ listing }: { listing: Listing }): ReactElement 
   const isListingOwner = useCurrentUser().id === listing.ownerId;
   const { items: reviews, query } = useReviews(listing.id);
   const loadError = getLoadError(query);
+  const hasMoreReviews = reviews.length > PREVIEW_REVIEW_COUNT;
   const seeAllAction = {
     label: t('common:actions.seeAll'),
     onPress: (): void => navigation.navigate('ListingReviews', { listingId: listing.id }),
@@ -29,14 +30,12 @@ export function ReviewsSection({ listing }: { listing: Listing }): ReactElement 
 
   return (
     <View style={styles.section}>
-      <SectionHeader
-        title={t('title')}
-        action={reviews.length > PREVIEW_REVIEW_COUNT ? seeAllAction : undefined}
-      />
+      <SectionHeader title={t('title')} action={hasMoreReviews ? seeAllAction : undefined} />
       <RatingSummary listingId={listing.id} />
       {reviews.slice(0, PREVIEW_REVIEW_COUNT).map((review) => (
         <ReviewCard key={review.id} review={review} isListingOwner={isListingOwner} />
       ))}
+      {hasMoreReviews && <Button {...seeAllAction} variant="secondary" label={t('readAll')} />}
       {query.data && reviews.length === 0 && (
         <Card>
           <ReviewsEmptyState listing={listing} />

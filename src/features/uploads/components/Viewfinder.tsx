@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Button, IconButton, PressableScale, showToast } from '@/components/ui';
+import { Button, IconButton, PressableScale, showToast, useSetFocusTarget } from '@/components/ui';
 import { radii, spacing } from '@/theme';
 
 const SHUTTER_SIZE = 76;
@@ -20,6 +20,7 @@ interface ViewfinderProps {
 export function Viewfinder({ initialFacing, onConfirm, onClose }: ViewfinderProps): ReactElement {
   const { t } = useTranslation(['uploads', 'common']);
   const cameraRef = useRef<CameraView>(null);
+  const setFocusTarget = useSetFocusTarget();
   const [facing, setFacing] = useState(initialFacing);
   const [canCapture, setCanCapture] = useState(false);
   const [capturedUri, setCapturedUri] = useState<string>();
@@ -86,6 +87,7 @@ export function Viewfinder({ initialFacing, onConfirm, onClose }: ViewfinderProp
             onPress={onClose}
           />
           <PressableScale
+            ref={setFocusTarget}
             haptic
             aria-label={t('camera.capture')}
             disabled={!canCapture}

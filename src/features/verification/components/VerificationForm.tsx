@@ -8,6 +8,7 @@ import {
   FormSubmit,
   FormTextField,
   ScrollScreen,
+  Text,
 } from '@/components/ui';
 
 import { MAX_NOTE_LENGTH, useVerificationForm } from '../hooks/useVerificationForm';
@@ -48,9 +49,13 @@ export function VerificationForm({
         control={form.control}
         name="proof"
         label={t('proof.label')}
-        hint={t('proof.hint')}
         render={(field) => (
-          <ProofInput {...field} uploadProgress={isSubmitting ? uploadProgress : undefined} />
+          <>
+            <Text variant="caption" color="foregroundSecondary">
+              {t('proof.hint')}
+            </Text>
+            <ProofInput {...field} uploadProgress={isSubmitting ? uploadProgress : undefined} />
+          </>
         )}
       />
       <Banner icon="lock-closed-outline" message={t('privacy')} />

@@ -3,6 +3,7 @@ export const directory = {
   showList: 'List',
   searchLabel: 'Search businesses',
   searchPlaceholder: 'Griyo, salon, Brooklyn…',
+  shortSearchPlaceholder: 'Search',
   correctedSearch: 'Showing results for “{{text}}”.',
   searching: 'Searching the whole directory',
   categories: {
@@ -44,7 +45,7 @@ export const directory = {
   map: {
     pin: '{{category}} on the map',
     empty: 'No businesses match.',
-    failureMessage: 'You can still find every business in the list.',
+    failureMessage: 'Every business is still in the list.',
     backToList: 'Show the list',
   },
 } as const;

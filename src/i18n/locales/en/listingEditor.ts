@@ -41,6 +41,7 @@ export const listingEditor = {
     address: 'Address',
     addressPlaceholder: 'Delmas 33, #12, near the church',
     locality: 'City or neighborhood',
+    suggestions: 'Tap your city or neighborhood',
     localityRequired: 'Choose your city or neighborhood.',
     chooseNearestTown: 'Find the nearest town',
     changeLocality: '{{locality}} is chosen. Change',

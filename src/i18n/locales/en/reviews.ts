@@ -6,6 +6,7 @@ export const reviews = {
   edited: 'edited',
   options: 'Review options',
   write: 'Write a review',
+  readAll: 'Read all reviews',
   edit: 'Edit your review',
   placeholder: 'This review isn’t available to you. Its stars still count.',
   empty: {
@@ -51,7 +52,7 @@ export const reviews = {
   },
   own: {
     title: 'My reviews',
-    emptyTitle: 'You haven’t reviewed a business yet',
+    emptyTitle: 'No reviews from you yet',
     emptyMessage: 'Your review helps a neighbor choose.',
     browse: 'Browse the directory',
     listingUnavailable: 'This business isn’t available',

@@ -4,7 +4,8 @@ export const directory: Translation<'directory'> = {
   showMap: 'Carte',
   showList: 'Liste',
   searchLabel: 'Rechercher une entreprise',
-  searchPlaceholder: 'Griot, coiffeur, Montréal…',
+  searchPlaceholder: 'Griot, salon, Laval…',
+  shortSearchPlaceholder: 'Rechercher',
   correctedSearch: 'Résultats pour « {{text}} ».',
   searching: 'Recherche dans tout l’annuaire',
   categories: {

@@ -44,6 +44,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     address: 'Adresse',
     addressPlaceholder: 'Delmas 33, #12, près de l’église',
     locality: 'Ville ou quartier',
+    suggestions: 'Touchez votre ville ou votre quartier',
     localityRequired: 'Choisissez votre ville ou votre quartier.',
     chooseNearestTown: 'Chercher la ville la plus proche',
     changeLocality: 'Lieu choisi : {{locality}}. Modifier',

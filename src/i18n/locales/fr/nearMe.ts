@@ -5,7 +5,7 @@ export const nearMe: Translation<'nearMe'> = {
   locating: 'Localisation en cours. Votre position exacte ne quitte jamais ce téléphone.',
   resultCount_one: '{{count}} entreprise près de vous',
   resultCount_other: '{{count}} entreprises près de vous',
-  closestToHome: 'Au plus près de chez vous ({{city}})',
+  closestToHome: 'Près de chez vous : {{city}}',
   chooseCity: 'Choisir votre ville',
   noHomeCity:
     'Ou choisissez votre ville pour voir les entreprises les plus proches. Elle figurera sur votre profil.',
@@ -14,7 +14,7 @@ export const nearMe: Translation<'nearMe'> = {
   denied: {
     title: 'Localisation non autorisée',
     message:
-      '« Près de moi » ne vous localise qu’à votre demande, et votre position exacte ne quitte jamais ce téléphone. Vous pouvez autoriser la localisation dans les réglages.',
+      '« Près de moi » ne vous localise qu’à votre demande, et votre position exacte reste sur ce téléphone. Autorisez-le dans les réglages.',
   },
   disabled: {
     title: 'La localisation est désactivée',

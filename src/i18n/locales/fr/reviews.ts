@@ -8,6 +8,7 @@ export const reviews: Translation<'reviews'> = {
   edited: 'modifié',
   options: 'Options de l’avis',
   write: 'Donner un avis',
+  readAll: 'Lire tous les avis',
   edit: 'Modifier votre avis',
   placeholder: 'Cet avis ne vous est pas accessible. Ses étoiles comptent toujours.',
   empty: {

@@ -5,6 +5,7 @@ export const directory: Translation<'directory'> = {
   showList: 'Lis',
   searchLabel: 'Chèche biznis',
   searchPlaceholder: 'Griyo, kwafè, Okap…',
+  shortSearchPlaceholder: 'Chèche',
   correctedSearch: 'Men rezilta pou “{{text}}”.',
   searching: 'N ap chèche nan tout anyè a',
   categories: {

@@ -44,6 +44,7 @@ export const listingEditor: Translation<'listingEditor'> = {
     address: 'Adrès',
     addressPlaceholder: 'Dèlma 33, #12, bò legliz la',
     locality: 'Vil oswa katye',
+    suggestions: 'Peze sou vil ou oswa katye ou',
     localityRequired: 'Chwazi vil ou oswa katye ou.',
     chooseNearestTown: 'Chèche vil ki pi pre a',
     changeLocality: 'Ou chwazi {{locality}}. Chanje l',

@@ -8,6 +8,7 @@ export const reviews: Translation<'reviews'> = {
   edited: 'modifye',
   options: 'Opsyon pou evalyasyon an',
   write: 'Ekri yon evalyasyon',
+  readAll: 'Li tout evalyasyon yo',
   edit: 'Modifye evalyasyon ou',
   placeholder: 'Evalyasyon sa a pa disponib pou ou. Zetwal li yo konte toujou.',
   empty: {

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui';
 import { spacing, useIsLargeText } from '@/theme';
 
-/** Keeps a bottom bar to one row. Large text takes the space of the icons. */
+/** Below this window width, at the default text size, the labels take the space of the icons. */
+const MIN_WIDTH_WITH_ICONS = 375;
+
+/** Keeps a bottom bar to one row. */
 export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement {
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
   return (
     <View style={styles.row}>
       {buttons.map((button, index) => (
@@ -14,7 +19,7 @@ export function ButtonRow({ buttons }: { buttons: ButtonProps[] }): ReactElement
           key={button.label}
           {...button}
           variant={index === 0 ? 'primary' : 'secondary'}
-          icon={isLargeText ? undefined : button.icon}
+          icon={hasIcons ? button.icon : undefined}
           style={[styles.button, isLargeText && styles.equalButton]}
         />
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, openWebPage, PressableScale, Text } from '@/components/ui';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { callPhoneNumber, openWhatsApp } from '../../externalLinks';
 import type { Listing } from '../../types';
@@ -23,6 +23,7 @@ export function ContactTiles({ listing }: { listing: Listing }): ReactElement | 
   const { t } = useTranslation('listings');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const contacts = CONTACTS.flatMap((contact) => {
     const target = listing[contact.field];
     return target ? [{ ...contact, target }] : [];
@@ -32,6 +33,7 @@ export function ContactTiles({ listing }: { listing: Listing }): ReactElement | 
   // Rows are balanced: five tiles make 3 + 2, not 4 + 1.
   const maxColumnCount = Math.max(Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)), 2);
   const columnCount = Math.ceil(contacts.length / Math.ceil(contacts.length / maxColumnCount));
+  const isIconBesideLabel = columnCount <= (isLargeText ? 1 : 2);
 
   return (
     <View style={styles.grid}>
@@ -41,7 +43,7 @@ export function ContactTiles({ listing }: { listing: Listing }): ReactElement | 
             role="link"
             aria-label={t(`links.${field}`)}
             onPress={() => open(target)}
-            style={[styles.tile, columnCount * 2 <= maxColumnCount && styles.wideTile]}
+            style={[styles.tile, isIconBesideLabel && styles.wideTile]}
           >
             <Icon name={icon} size={22} color="accent" />
             <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.6}>

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Stars, Text } from '@/components/ui';
+import { Badge, PressableScale, Stars, Text } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 import { spacing, useIsLargeText } from '@/theme';
 
@@ -10,7 +11,6 @@ import type { ListingSummary } from '../../types';
 
 export function ListingHeading({ listing }: { listing: ListingSummary }): ReactElement {
   const { t } = useTranslation('listings');
-  const { formatNumber } = useFormatters();
   const isLargeText = useIsLargeText();
   const category = t(`categories.${listing.category}`);
 
@@ -21,13 +21,7 @@ export function ListingHeading({ listing }: { listing: ListingSummary }): ReactE
       </Text>
       <View style={styles.rating}>
         {listing.ratingCount > 0 ? (
-          <>
-            <Stars rating={listing.ratingAvg} />
-            <Text color="foregroundSecondary">
-              <Text variant="bodyStrong">{formatNumber(listing.ratingAvg, 1)}</Text>
-              {` (${formatNumber(listing.ratingCount)})`}
-            </Text>
-          </>
+          <RatingLink listing={listing} />
         ) : (
           <Text color="foregroundSecondary">{t('unrated')}</Text>
         )}
@@ -39,6 +33,29 @@ export function ListingHeading({ listing }: { listing: ListingSummary }): ReactE
         <Badge tone="highlight" icon="flower" label={t(`affiliations.${listing.affiliation}`)} />
       </View>
     </View>
+  );
+}
+
+function RatingLink({ listing }: { listing: ListingSummary }): ReactElement {
+  const { t } = useTranslation('listings');
+  const { formatNumber } = useFormatters();
+  const navigation = useNavigation();
+  const average = formatNumber(listing.ratingAvg, 1);
+
+  return (
+    <PressableScale
+      role="link"
+      aria-label={t('spokenRating', { average, count: listing.ratingCount })}
+      hitSlop={spacing.md}
+      onPress={() => navigation.navigate('ListingReviews', { listingId: listing.id })}
+      style={styles.rating}
+    >
+      <Stars rating={listing.ratingAvg} />
+      <Text color="accent">
+        <Text variant="bodyStrong">{average}</Text>
+        {` (${formatNumber(listing.ratingCount)})`}
+      </Text>
+    </PressableScale>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import {
@@ -24,6 +24,7 @@ interface WeekScheduleProps {
 export function WeekSchedule({ hours, timeZone, city }: WeekScheduleProps): ReactElement {
   const { t } = useTranslation('listings');
   const { formatTimeOfDay, formatWeekday } = useFormatters();
+  const isLargeText = useIsLargeText();
   const minuteOfWeek = getMinuteOfWeek(useCurrentMinute(), timeZone);
   const currentWeekday = minuteOfWeek === null ? null : getIsoWeekday(minuteOfWeek);
 
@@ -41,12 +42,12 @@ export function WeekSchedule({ hours, timeZone, city }: WeekScheduleProps): Reac
           .sort((first, second) => parseMinuteOfDay(first.opens) - parseMinuteOfDay(second.opens));
         const isClosed = intervals.length === 0;
         return (
-          <View key={isoWeekday} accessible style={styles.day}>
+          <View key={isoWeekday} accessible style={!isLargeText && styles.day}>
             <Text variant={variant}>{formatWeekday(isoWeekday)}</Text>
             <Text
               variant={variant}
               color={isClosed ? 'foregroundSecondary' : 'foreground'}
-              align="right"
+              align={isLargeText ? 'left' : 'right'}
               style={styles.times}
             >
               {isClosed ? t('hours.closed') : intervals.map(formatInterval).join('\n')}
