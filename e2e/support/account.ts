@@ -44,10 +44,6 @@ export async function signInWithApple(page: Page, identity: { sub: string }): Pr
   await page.getByText(identity.sub).click();
 }
 
-export async function openProfileTab(page: Page, t: Translate): Promise<void> {
-  await openTab(page, t, 'Profile');
-}
-
 export async function openSettings(page: Page, t: Translate): Promise<void> {
   await openTab(page, t, 'Profile');
   await pressButton(page, t('settings:title'));

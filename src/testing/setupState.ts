@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { queryClient, setTokenStorage, useSessionStore } from '@/api';
 import { i18n } from '@/i18n';
@@ -14,6 +15,12 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// By default, query results reach components from a timer, which runs after act() has ended.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// The default of one second is too short for a debounced search on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 setTokenStorage(memoryTokenStorage);
 

@@ -31,7 +31,7 @@ export const account: Translation<'account'> = {
   },
   update: {
     title: 'Mettez votre compte à jour',
-    message: 'Vous utilisez la connexion Apple. Vérifiez votre e-mail et votre nom.',
+    message: 'Vous utilisez la connexion Apple. Vérifiez votre adresse e-mail et votre nom.',
     submit: 'Confirmer',
   },
   restored: {
@@ -48,7 +48,7 @@ export const account: Translation<'account'> = {
   deletion: {
     action: 'Supprimer le compte',
     title: 'Supprimer votre compte',
-    subtitle: 'Les autres membres cessent aussitôt de vous voir.',
+    subtitle: 'Dès la suppression, les autres membres ne peuvent plus vous voir.',
     profile: 'Votre profil, vos favoris et vos abonnements sont retirés',
     listings: 'Vos entreprises et vos avis quittent l’annuaire',
     messages: 'Vos messages et vos publications restent, signés « Utilisateur supprimé »',
