@@ -30,6 +30,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useOnLoad', () => {
   };
 });
 
+// The test renderer has no native view that could receive a command.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  dispatchCommand: jest.fn(),
+}));
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),

@@ -72,12 +72,11 @@ test('a select in a sheet does not reset the native picker to its previous value
     );
   }
   await renderComponent(<CountrySheet />);
-  // The reset is a native command, which the test renderer reports as an error.
-  const logError = jest.spyOn(console, 'error');
+  const { dispatchCommand } = jest.requireMock('react-native/Libraries/ReactNative/RendererProxy');
 
   await selectOption('Country', 'France');
 
-  expect(logError).not.toHaveBeenCalled();
+  expect(dispatchCommand).not.toHaveBeenCalled();
 });
 
 test('the owner icon of an avatar has a spoken name', async () => {
