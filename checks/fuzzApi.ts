@@ -6,58 +6,67 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { type Backend, startBackend } from '../dev/backend';
-import { createDatabase, dropDatabase, runSql } from '../dev/backend/database';
+import { createDatabase, dropDatabase } from '../dev/backend/database';
 import { resolveServerBinary } from '../dev/backend/serverBinary';
 import { ROOT_DIRECTORY } from '../dev/paths';
 import { seedDatabase } from '../dev/seed';
 import { TEST_LOGINS } from '../dev/seed/members';
-import { signInUser } from '../dev/seed/users';
+import { type ApiUser, signInUser } from '../dev/seed/users';
+import { createOperationInputs, type OperationInputs } from './fuzz/operationInputs';
+import { ResourceFactory } from './fuzz/ResourceFactory';
+import { listOperationsWithoutSuccess } from './fuzz/successCoverage';
 
-const OTHER_USER_QUERY = `SELECT id FROM users WHERE email = '${TEST_LOGINS.member}'`;
+const DOCUMENT_PATH = path.join(ROOT_DIRECTORY, 'server/openapi.json');
 
-// A generated id names nothing, so these paths get the id of a seeded row.
-const PATH_ID_QUERIES = [
-  ['/users/', 'id', OTHER_USER_QUERY],
-  ['userId', 'userId', OTHER_USER_QUERY],
-  ['^/listings/', 'id', 'SELECT min(id) AS id FROM listings'],
-  ['^/reviews/', 'id', 'SELECT id FROM reviews ORDER BY listing_id'],
-  ['^/files/', 'id', "SELECT id FROM uploads WHERE purpose = 'listing_photo'"],
-  ['^/moderation/listings/', 'id', "SELECT min(id) AS id FROM listings WHERE status = 'pending'"],
-  [
-    '^/moderation/verification',
-    'id',
-    "SELECT id FROM verification_requests WHERE status = 'pending'",
-  ],
-  ['^/moderation/reports/', 'id', 'SELECT id FROM report_groups'],
-] as const;
+/** It would contact generated hosts. */
+const EXCLUDED_OPERATION_ID = 'request_link_preview';
+/** Schemathesis sends no WebSocket handshake. */
+const SOCKET_OPERATION_ID = 'open_socket';
 
-async function writeConfigFile({ databaseName }: Backend, directory: string): Promise<void> {
-  let config = '';
-  for (const [pathPattern, parameterName, query] of PATH_ID_QUERIES) {
-    const [row] = await runSql<{ id: string }>(databaseName, query);
-    config += `[[operations]]
-include-path-regex = "${pathPattern}"
-exclude-operation-id = "delete_listing"
-parameters = { "path.${parameterName}" = "${row?.id}" }
-`;
+/** Most generated strings are too short for a field's rules, so half are drawn from these. */
+const VALID_TEXTS = [
+  'Ti Chodye\u0300 Kitchen',
+  'Manje a bon 👩‍🍳🇭🇹',
+  `L'église "100%" \\ <b>_'); --`,
+  '\u202eمرحبا بالعالم\r\nBcc: rose@kotenou.example',
+  '\ufdfa'.repeat(40),
+];
+
+function formatConfig(viewer: ApiUser, inputs: OperationInputs): string {
+  const formatHeaders = ({ accessToken }: ApiUser): string =>
+    `headers = { Authorization = "Bearer ${accessToken}" }`;
+  const lines = [
+    formatHeaders(viewer),
+    `dictionaries.texts.values = ${JSON.stringify(VALID_TEXTS)}`,
+    'generation.dictionaries.string = { dictionary = "texts", probability = 0.5 }',
+  ];
+  for (const [operationId, { sender = viewer, ...locations }] of Object.entries(inputs)) {
+    lines.push('[[operations]]', `include-operation-id = "${operationId}"`, formatHeaders(sender));
+    for (const [location, values] of Object.entries(locations)) {
+      for (const [name, value] of Object.entries(values)) {
+        lines.push(`parameters."${location}.${name}" = ${JSON.stringify(value)}`);
+      }
+    }
   }
-  await writeFile(path.join(directory, 'schemathesis.toml'), config);
+  return lines.join('\n');
 }
 
-async function runSchemathesis(backend: Backend, workingDirectory: string): Promise<number> {
+/** Resolves to whether every check passed, and every operation succeeded at least once. */
+async function runSchemathesis(backend: Backend, workingDirectory: string): Promise<boolean> {
   await seedDatabase(backend);
-  await writeConfigFile(backend, workingDirectory);
   await backend.server.grantModerator(TEST_LOGINS.owner);
-  const { accessToken } = await signInUser(backend.server.url, TEST_LOGINS.owner);
+  const viewer = await signInUser(backend.server.url, TEST_LOGINS.owner);
+  const inputs = await createOperationInputs(new ResourceFactory(backend, viewer));
+  await writeFile(path.join(workingDirectory, 'schemathesis.toml'), formatConfig(viewer, inputs));
+
+  const archivePath = path.join(workingDirectory, 'requests.har');
   const commandArguments = [
     'run',
-    path.join(ROOT_DIRECTORY, 'server/openapi.json'),
+    DOCUMENT_PATH,
     `--url=${backend.server.url}`,
-    `--header=Authorization: Bearer ${accessToken}`,
     '--checks=not_a_server_error,status_code_conformance,content_type_conformance,response_schema_conformance',
-    // A link preview would contact generated hosts, and the deletion would end the session.
-    '--exclude-path=/link-preview',
-    '--exclude-operation-id=delete_current_user',
+    `--exclude-operation-id=${EXCLUDED_OPERATION_ID}`,
+    `--report-har-path=${archivePath}`,
     ...process.argv.slice(2),
   ];
   const child = spawn('schemathesis', commandArguments, {
@@ -65,7 +74,13 @@ async function runSchemathesis(backend: Backend, workingDirectory: string): Prom
     stdio: 'inherit',
   });
   const [exitCode] = await once(child, 'exit');
-  return exitCode;
+  if (exitCode !== 0) return false;
+
+  const operationIds = (await listOperationsWithoutSuccess(DOCUMENT_PATH, archivePath)).filter(
+    (id) => id !== EXCLUDED_OPERATION_ID && id !== SOCKET_OPERATION_ID,
+  );
+  console.log(`Operations without a 2xx response: ${operationIds.join(', ') || 'none'}`);
+  return operationIds.length === 0;
 }
 
 async function fuzzApi(): Promise<void> {
@@ -76,7 +91,8 @@ async function fuzzApi(): Promise<void> {
   try {
     const environment = { RUST_LOG: 'error' };
     const backend = await startBackend({ binaryPath, databaseName, storageDirectory, environment });
-    process.exitCode = await runSchemathesis(backend, storageDirectory).finally(backend.stop);
+    const hasPassed = await runSchemathesis(backend, storageDirectory).finally(backend.stop);
+    process.exitCode = hasPassed ? 0 : 1;
   } finally {
     await dropDatabase(databaseName);
     await rm(storageDirectory, { recursive: true });
