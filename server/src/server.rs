@@ -19,6 +19,7 @@ use crate::{
         apple::{AppleKeyCache, sign_client_secret},
         chat::ChatServer,
         gazetteer::get_gazetteer,
+        search::IndexReplica,
     },
     infrastructure::{
         compression::compress_response,
@@ -54,6 +55,9 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
 
     let gazetteer_task = tokio::task::spawn_blocking(get_gazetteer);
     run_migrations(&state.config.database_url).await?;
+    let mut connection = state.database.get_generic_plan_connection().await?;
+    let index_replica = web::Data::new(IndexReplica::load(&mut connection).await?);
+    drop(connection);
     gazetteer_task.await?;
     let chat_server = web::Data::from(ChatServer::start(&state));
     start_event_relay(&state).await?;
@@ -66,6 +70,7 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
             .app_data(State::new(shared_state.clone_for_worker()))
             .app_data(apple_key_cache.clone())
             .app_data(chat_server.clone())
+            .app_data(index_replica.clone())
             .app_data(web::JsonConfig::default().limit(MAX_JSON_BYTES))
             .configure(|config| configure_routes(&mut ServiceConfig::new(config)))
             .default_service(web::to(refuse_unknown_route))

@@ -79,9 +79,6 @@ pub mod sql_types {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     apple_identities (subject) {
         subject -> Text,
         user_id -> Uuid,
@@ -90,9 +87,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     blocks (blocker_id, blocked_id) {
         blocker_id -> Uuid,
         blocked_id -> Uuid,
@@ -102,7 +96,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ContentStatus;
 
     comments (id) {
@@ -117,7 +110,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ConversationType;
     use super::sql_types::GroupTopic;
 
@@ -137,7 +129,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::DevicePlatform;
 
     devices (push_token) {
@@ -149,9 +140,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     favorites (user_id, listing_id) {
         user_id -> Uuid,
         listing_id -> Int4,
@@ -160,9 +148,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     follow_counts (user_id) {
         user_id -> Uuid,
         follower_count -> Int4,
@@ -171,9 +156,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     follows (follower_id, followee_id) {
         follower_id -> Uuid,
         followee_id -> Uuid,
@@ -182,9 +164,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     former_participants (conversation_id, user_id) {
         conversation_id -> Uuid,
         user_id -> Uuid,
@@ -193,9 +172,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     jobs (id) {
         id -> Int8,
         kind -> Text,
@@ -208,9 +184,13 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
+    listing_changes (listing_id) {
+        listing_id -> Int4,
+        revision -> Int8,
+    }
+}
 
+diesel::table! {
     listing_details (listing_id) {
         listing_id -> Int4,
         description -> Text,
@@ -231,23 +211,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-    use super::sql_types::ListingCategory;
-
-    listing_facets (id) {
-        id -> Int8,
-        city_id -> Int4,
-        category -> ListingCategory,
-        country -> Text,
-        region -> Text,
-        city -> Text,
-        listing_count -> Int4,
-    }
-}
-
-diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ListingCategory;
     use super::sql_types::ListingAffiliation;
     use super::sql_types::ListingStatus;
@@ -282,13 +245,11 @@ diesel::table! {
         listed -> Bool,
         city_id -> Int4,
         search_version -> Int8,
-        search_terms -> Tsvector,
     }
 }
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::CodePurpose;
 
     mailed_codes (user_id, purpose) {
@@ -302,7 +263,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::MessageState;
 
     messages (id) {
@@ -323,7 +283,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ModerationActionKind;
     use super::sql_types::ReportTargetType;
 
@@ -340,9 +299,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     online_sockets (user_id, socket_id) {
         user_id -> Uuid,
         socket_id -> Uuid,
@@ -352,7 +308,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ParticipantRole;
 
     participants (conversation_id, user_id) {
@@ -370,9 +325,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     rate_limit_counters (key_hash) {
         key_hash -> Bytea,
         request_count -> Int4,
@@ -381,9 +333,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     refresh_tokens (token_hash) {
         token_hash -> Bytea,
         session_id -> Uuid,
@@ -393,7 +342,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ReportTargetType;
     use super::sql_types::ReportStatus;
 
@@ -413,7 +361,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ReportReason;
 
     reports (id) {
@@ -429,9 +376,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     review_star_counts (listing_id, stars) {
         listing_id -> Int4,
         stars -> Int4,
@@ -441,7 +385,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ContentStatus;
 
     reviews (id) {
@@ -460,21 +403,13 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
-    search_vocabulary (id) {
-        id -> Int8,
-        term -> Text,
-        listing_count -> Int4,
-        name_count -> Int4,
+    search_documents (listing_id) {
+        listing_id -> Int4,
+        lexemes -> Array<Nullable<Text>>,
     }
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     sessions (id) {
         id -> Uuid,
         user_id -> Uuid,
@@ -485,7 +420,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::ContentStatus;
 
     threads (id) {
@@ -502,7 +436,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::UploadPurpose;
 
     uploads (id) {
@@ -518,9 +451,6 @@ diesel::table! {
 }
 
 diesel::table! {
-    use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
-
     user_name_words (word, user_id) {
         word -> Text,
         user_id -> Uuid,
@@ -531,7 +461,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::Language;
     use super::sql_types::UserRole;
     use super::sql_types::UserStatus;
@@ -570,7 +499,6 @@ diesel::table! {
 
 diesel::table! {
     use diesel::sql_types::*;
-    use diesel_full_text_search::Tsvector;
     use super::sql_types::VerificationStatus;
 
     verification_requests (id) {
@@ -608,6 +536,7 @@ diesel::joinable!(reports -> users (reporter_id));
 diesel::joinable!(review_star_counts -> listings (listing_id));
 diesel::joinable!(reviews -> listings (listing_id));
 diesel::joinable!(reviews -> users (author_id));
+diesel::joinable!(search_documents -> listings (listing_id));
 diesel::joinable!(sessions -> users (user_id));
 diesel::joinable!(threads -> users (author_id));
 diesel::joinable!(uploads -> users (owner_id));
@@ -626,8 +555,8 @@ diesel::allow_tables_to_appear_in_same_query!(
     follows,
     former_participants,
     jobs,
+    listing_changes,
     listing_details,
-    listing_facets,
     listings,
     mailed_codes,
     messages,
@@ -640,7 +569,7 @@ diesel::allow_tables_to_appear_in_same_query!(
     reports,
     review_star_counts,
     reviews,
-    search_vocabulary,
+    search_documents,
     sessions,
     threads,
     uploads,

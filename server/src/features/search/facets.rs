@@ -2,19 +2,17 @@
 
 use std::{cmp::Reverse, collections::HashMap, hash::Hash};
 
-use diesel::{prelude::*, sql_types::Integer};
-use diesel_async::RunQueryDsl;
+use itertools::Itertools;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::filters::ListingFilters;
+use super::{
+    filters::{FacetKey, ListingFilters},
+    index::ListingIndex,
+};
 use crate::{
     features::{access::Viewer, gazetteer::get_gazetteer, listings::Category},
-    infrastructure::{
-        database::DatabaseConnection,
-        language::Language,
-        schema::{listing_facets, listings},
-    },
+    infrastructure::language::Language,
 };
 
 const MAX_VALUE_COUNT: usize = 250;
@@ -64,135 +62,96 @@ pub struct CityFacet {
     count: i32,
 }
 
-/// A share of the listings of one category in one city. The count may be negative.
-#[derive(Debug, Queryable)]
-pub(super) struct FacetRow {
-    pub city_id: i32,
-    category: Category,
-    country: String,
-    region: String,
-    city: String,
-    pub listing_count: i32,
-}
-
-impl FacetRow {
-    fn is_in_region(&self, filters: &ListingFilters) -> bool {
-        filters.accepts_country(&self.country) && filters.accepts_region(&self.region)
-    }
-
-    fn is_in_city(&self, filters: &ListingFilters) -> bool {
-        self.is_in_region(filters) && filters.accepts_city(&self.city)
-    }
-
-    pub fn passes_filters(&self, filters: &ListingFilters) -> bool {
-        self.is_in_city(filters) && filters.accepts_category(self.category)
-    }
-}
-
-/// Loads the summary table, with a row of -1 for each listing that a block hides from `viewer`.
-pub(super) async fn load_facet_rows(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-) -> QueryResult<Vec<FacetRow>> {
-    let summary = listing_facets::table.select((
-        listing_facets::city_id,
-        listing_facets::category,
-        listing_facets::country,
-        listing_facets::region,
-        listing_facets::city,
-        listing_facets::listing_count,
-    ));
-    let blocked = listings::table
-        .filter(listings::listed.and(listings::owner_id.eq_any(&viewer.blocked_user_ids)))
-        .select((
-            listings::city_id,
-            listings::category,
-            listings::country,
-            listings::region,
-            listings::city,
-            (-1).into_sql::<Integer>(),
-        ));
-    summary.union_all(blocked).load(connection).await
-}
+/// A key with its number of listings.
+type KeyCount<'a> = (&'a FacetKey, i32);
 
 pub(super) fn build_facets(
-    rows: &[FacetRow],
+    index: &ListingIndex,
+    viewer: &Viewer,
     filters: &ListingFilters,
     language: Language,
 ) -> ListingFacets {
     let gazetteer = get_gazetteer();
-    let in_city = rows.iter().filter(|row| row.is_in_city(filters));
-    let in_category = rows
+    let counts = count_visible_listings(index, viewer);
+    let in_city = counts.iter().filter(|(key, _)| filters.accepts_city(key));
+    let in_category = counts
         .iter()
-        .filter(|row| filters.accepts_category(row.category));
+        .filter(|(key, _)| filters.accepts_category(key.category));
     let in_country = in_category
         .clone()
-        .filter(|row| filters.accepts_country(&row.country));
-    let in_region = in_category.clone().filter(|row| row.is_in_region(filters));
+        .filter(|(key, _)| filters.accepts_country(key));
+    let in_region = in_category
+        .clone()
+        .filter(|(key, _)| filters.accepts_region(key));
     ListingFacets {
-        total: rows
+        total: counts
             .iter()
-            .filter(|row| row.passes_filters(filters))
-            .map(|row| row.listing_count)
+            .filter(|(key, _)| filters.accepts_key(key))
+            .map(|(_, count)| count)
             .sum(),
-        categories: sum_by_key(in_city, |row| <&str>::from(row.category))
-            .map(|(row, count)| CategoryFacet {
-                value: row.category,
+        categories: sum_by_value(in_city, |key| <&str>::from(key.category))
+            .map(|(key, count)| CategoryFacet {
+                value: key.category,
                 count,
             })
             .collect(),
-        countries: sum_by_key(in_category, |row| &row.country)
-            .map(|(row, count)| CountryFacet {
-                value: row.country.clone(),
+        countries: sum_by_value(in_category, |key| &key.country)
+            .map(|(key, count)| CountryFacet {
+                value: key.country.clone(),
                 label: gazetteer
-                    .localize_country(&row.country, language)
+                    .localize_country(&key.country, language)
                     .to_owned(),
                 count,
             })
             .collect(),
-        regions: sum_by_key(in_country, |row| (&row.region, &row.country))
-            .filter(|(row, _)| !row.region.is_empty())
-            .map(|(row, count)| RegionFacet {
-                value: row.region.clone(),
+        regions: sum_by_value(in_country, |key| (&key.region, &key.country))
+            .filter(|(key, _)| !key.region.is_empty())
+            .map(|(key, count)| RegionFacet {
+                value: key.region.clone(),
                 label: gazetteer
-                    .localize_region(row.city_id, language)
-                    .unwrap_or(&row.region)
+                    .localize_region(key.city_id, language)
+                    .unwrap_or(&key.region)
                     .to_owned(),
-                country: row.country.clone(),
+                country: key.country.clone(),
                 count,
             })
             .collect(),
-        cities: sum_by_key(in_region, |row| (&row.city, &row.region, &row.country))
-            .map(|(row, count)| CityFacet {
-                value: row.city.clone(),
+        cities: sum_by_value(in_region, |key| (&key.city, &key.region, &key.country))
+            .map(|(key, count)| CityFacet {
+                value: key.city.clone(),
                 label: gazetteer
-                    .localize_locality(row.city_id, language)
-                    .unwrap_or(&row.city)
+                    .localize_locality(key.city_id, language)
+                    .unwrap_or(&key.city)
                     .to_owned(),
-                country: row.country.clone(),
-                region: row.region.clone(),
+                country: key.country.clone(),
+                region: key.region.clone(),
                 count,
             })
             .collect(),
     }
 }
 
-/// Returns one row and the summed count of each key, by descending count and then by key.
-fn sum_by_key<'a, Key: Copy + Hash + Ord>(
-    rows: impl Iterator<Item = &'a FacetRow>,
-    get_key: impl Fn(&'a FacetRow) -> Key,
-) -> impl Iterator<Item = (&'a FacetRow, i32)> {
-    let mut groups = HashMap::new();
-    for row in rows {
-        groups.entry(get_key(row)).or_insert((row, 0)).1 += row.listing_count;
+fn count_visible_listings<'a>(index: &'a ListingIndex, viewer: &Viewer) -> Vec<KeyCount<'a>> {
+    let blocked_ids = index.match_blocked_owners(viewer);
+    index
+        .list_facet_keys()
+        .map(|(key, ids)| (key, ids.difference_len(&blocked_ids) as i32))
+        .filter(|(_, count)| *count > 0)
+        .collect()
+}
+
+/// Returns one key and the summed count of each value, by descending count and then by value.
+fn sum_by_value<'a, Value: Copy + Hash + Ord>(
+    counts: impl Iterator<Item = &'a KeyCount<'a>>,
+    get_value: impl Fn(&'a FacetKey) -> Value,
+) -> impl Iterator<Item = KeyCount<'a>> {
+    let mut sums = HashMap::new();
+    for &(key, count) in counts {
+        sums.entry(get_value(key)).or_insert((key, 0)).1 += count;
     }
-    let mut groups: Vec<_> = groups
-        .into_iter()
-        .filter(|(_, (_, count))| *count > 0)
-        .collect();
-    groups.sort_unstable_by_key(|(key, (_, count))| (Reverse(*count), *key));
-    groups
-        .into_iter()
-        .take(MAX_VALUE_COUNT)
-        .map(|(_, group)| group)
+    sums.into_iter()
+        .k_smallest_by_key(MAX_VALUE_COUNT, |(value, (_, count))| {
+            (Reverse(*count), *value)
+        })
+        .map(|(_, sum)| sum)
 }

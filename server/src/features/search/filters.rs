@@ -1,18 +1,16 @@
-//! The query parameters that narrow the directory, and their SQL predicate.
+//! The query parameters that narrow the directory.
 
-use diesel::prelude::*;
+use diesel::{pg::Pg, prelude::*};
 use garde::Validate;
 use serde::Deserialize;
 use serde_with::{StringWithSeparator, formats::CommaSeparator, serde_as};
 use strum::IntoEnumIterator;
 use utoipa::IntoParams;
 
-use super::sql::ListingPredicate;
 use crate::{
     features::{
         access::{Viewer, is_visible_to_viewer},
         listings::Category,
-        search_index::lexemes::{FilterField, build_filter_lexeme},
     },
     infrastructure::{
         language::Language,
@@ -23,6 +21,17 @@ use crate::{
 };
 
 pub(super) type CommaSeparated<T> = StringWithSeparator<CommaSeparator, T>;
+
+/// The values of a listing that the filters test.
+#[derive(PartialEq, Eq, Hash, Queryable, Selectable)]
+#[diesel(table_name = listings)]
+pub(super) struct FacetKey {
+    pub category: Category,
+    pub country: String,
+    pub region: String,
+    pub city: String,
+    pub city_id: i32,
+}
 
 /// An empty parameter is the same as an absent one.
 #[serde_as]
@@ -51,76 +60,62 @@ pub struct ListingFilters {
 }
 
 impl ListingFilters {
+    pub(super) fn is_empty(&self) -> bool {
+        self.category.is_empty()
+            && self.country.is_empty()
+            && self.region.is_empty()
+            && self.city.is_empty()
+    }
+
+    pub(super) fn accepts_key(&self, key: &FacetKey) -> bool {
+        self.accepts_category(key.category) && self.accepts_city(key)
+    }
+
     pub(super) fn accepts_category(&self, category: Category) -> bool {
         self.category.is_empty() || self.category.contains(&category)
     }
 
-    pub(super) fn accepts_country(&self, country: &str) -> bool {
-        self.country.is_empty() || self.country.eq_ignore_ascii_case(country)
+    pub(super) fn accepts_country(&self, key: &FacetKey) -> bool {
+        self.country.is_empty() || self.country.eq_ignore_ascii_case(&key.country)
     }
 
-    pub(super) fn accepts_region(&self, region: &str) -> bool {
-        self.region.is_empty() || *self.region == *region
+    /// Also tests the country.
+    pub(super) fn accepts_region(&self, key: &FacetKey) -> bool {
+        (self.region.is_empty() || *self.region == *key.region) && self.accepts_country(key)
     }
 
-    pub(super) fn accepts_city(&self, city: &str) -> bool {
-        self.city.is_empty() || *self.city == *city
+    /// Also tests the region and the country.
+    pub(super) fn accepts_city(&self, key: &FacetKey) -> bool {
+        (self.city.is_empty() || *self.city == *key.city) && self.accepts_region(key)
     }
 
     /// The listings that `viewer` may see and that pass every filter.
-    pub(super) fn build_predicate(&self, viewer: &Viewer) -> ListingPredicate {
-        let mut predicate = is_listed_for_viewer(viewer);
+    pub(super) fn select_listings(&self, viewer: &Viewer) -> listings::BoxedQuery<'_, Pg> {
+        let mut query = listings::table
+            .filter(is_visible_to_viewer(
+                listings::owner_id,
+                listings::listed,
+                viewer,
+            ))
+            .into_boxed();
         if let [category] = self.category[..] {
-            predicate = Box::new(predicate.and(listings::category.eq(category)));
+            query = query.filter(listings::category.eq(category));
         } else if !self.category.is_empty() {
             // As an index condition, `= ANY` would lose the order of the index; `<> ALL` is a filter.
             let excluded: Vec<Category> = Category::iter()
                 .filter(|category| !self.accepts_category(*category))
                 .collect();
-            predicate = Box::new(predicate.and(listings::category.ne_all(excluded)));
+            query = query.filter(listings::category.ne_all(excluded));
         }
         if !self.country.is_empty() {
-            predicate = Box::new(predicate.and(listings::country.eq(self.country.to_uppercase())));
+            query = query.filter(listings::country.eq(self.country.to_uppercase()));
         }
         if !self.region.is_empty() {
-            predicate = Box::new(predicate.and(listings::region.eq(self.region.to_string())));
+            query = query.filter(listings::region.eq(&*self.region));
         }
         if !self.city.is_empty() {
-            predicate = Box::new(predicate.and(listings::city.eq(self.city.to_string())));
+            query = query.filter(listings::city.eq(&*self.city));
         }
-        predicate
+        query
     }
-
-    /// The filters as lexemes, so that one GIN scan can apply them with the words. A listing must
-    /// have one lexeme of each group.
-    pub(super) fn build_lexeme_groups(&self) -> Vec<Vec<String>> {
-        let country = self.country.to_uppercase();
-        let groups: [(FilterField, Vec<&str>); 4] = [
-            (
-                FilterField::Category,
-                self.category.iter().map(<&str>::from).collect(),
-            ),
-            (FilterField::Country, vec![&country]),
-            (FilterField::Region, vec![&self.region]),
-            (FilterField::City, vec![&self.city]),
-        ];
-        groups
-            .into_iter()
-            .filter(|(_, values)| values.iter().any(|value| !value.is_empty()))
-            .map(|(field, values)| {
-                values
-                    .iter()
-                    .map(|value| build_filter_lexeme(field, value))
-                    .collect()
-            })
-            .collect()
-    }
-}
-
-pub(super) fn is_listed_for_viewer(viewer: &Viewer) -> ListingPredicate {
-    Box::new(is_visible_to_viewer(
-        listings::owner_id,
-        listings::listed,
-        viewer,
-    ))
 }

@@ -1,6 +1,6 @@
 use actix_web::{
     get,
-    web::{Json, Query},
+    web::{Data, Json, Query},
 };
 use garde::Validate;
 use serde::Deserialize;
@@ -8,13 +8,12 @@ use serde_with::serde_as;
 use utoipa::{IntoParams, ToSchema};
 
 use super::{
-    facets::{ListingFacets, build_facets, load_facet_rows},
+    IndexReplica,
+    facets::{ListingFacets, build_facets},
     filters::{CommaSeparated, ListingFilters},
-    pins::{ListingPins, PinSearch},
-    plan::plan_search,
-    service::{
-        ListingPage, browse_listings, search_by_distance, search_by_relevance, search_within_ids,
-    },
+    matching::match_text,
+    pins::{ListingPins, find_pins_in_bounds, find_pins_in_cells},
+    service::{ListingPage, ListingSearch, ResultOrder, load_home_position},
     viewport::{Bounds, Cell},
 };
 use crate::{
@@ -90,6 +89,7 @@ pub struct PinsQuery {
 #[get("/listings")]
 pub async fn list_listings(
     state: State,
+    replica: Data<IndexReplica>,
     viewer: Viewer,
     language: Language,
     query: Query<ListingsQuery>,
@@ -99,22 +99,21 @@ pub async fn list_listings(
     validate_fields(&*query, language)?;
     validate_fields(&*filters, language)?;
     let connection = &mut state.database.get_generic_plan_connection().await?;
-    if query.q.is_empty() && query.ids.is_none() && query.sort == ListingSort::Relevance {
-        let cards = browse_listings(connection, &viewer, &filters, &page).await?;
-        return Ok(Json(ListingPage::new(cards, None)));
-    }
-
-    let plan = plan_search(connection, &query.q, &filters).await?;
-    let cards = match (&query.ids, query.sort) {
-        (Some(ids), _) => search_within_ids(connection, &viewer, &plan, ids).await?,
-        (None, ListingSort::Relevance) => {
-            search_by_relevance(connection, &viewer, &plan, &page).await?
-        }
+    let order = match (&query.ids, query.sort) {
+        (Some(ids), _) => ResultOrder::Ids(ids),
+        (None, ListingSort::Relevance) => ResultOrder::Relevance,
         (None, ListingSort::Distance) => {
-            search_by_distance(connection, &viewer, &plan, &page).await?
+            ResultOrder::DistanceFrom(load_home_position(connection, &viewer).await?)
         }
     };
-    Ok(Json(ListingPage::new(cards, plan.corrected_query)))
+    let search = ListingSearch {
+        viewer: &viewer,
+        filters: &filters,
+        text: &query.q,
+        order,
+        page: &page,
+    };
+    Ok(Json(search.load_page(connection, &replica).await?))
 }
 
 /// The categories, countries, regions and cities that have active listings, with their counts.
@@ -122,14 +121,17 @@ pub async fn list_listings(
 #[get("/listings/facets")]
 pub async fn get_listing_facets(
     state: State,
+    replica: Data<IndexReplica>,
     viewer: Viewer,
     language: Language,
     filters: Query<ListingFilters>,
 ) -> ApiResult<Json<ListingFacets>> {
     validate_fields(&*filters, language)?;
-    let connection = &mut state.database.get_connection().await?;
-    let rows = load_facet_rows(connection, &viewer).await?;
-    Ok(Json(build_facets(&rows, &filters, language)))
+    let connection = &mut state.database.get_generic_plan_connection().await?;
+    let facets = replica.read_index(connection, |index| {
+        build_facets(index, &viewer, &filters, language)
+    });
+    Ok(Json(facets.await?))
 }
 
 /// The positions of active listings. A hidden address gives its locality's center.
@@ -137,6 +139,7 @@ pub async fn get_listing_facets(
 #[get("/listings/pins")]
 pub async fn list_listing_pins(
     state: State,
+    replica: Data<IndexReplica>,
     viewer: Viewer,
     language: Language,
     query: Query<PinsQuery>,
@@ -144,21 +147,14 @@ pub async fn list_listing_pins(
 ) -> ApiResult<Json<ListingPins>> {
     validate_fields(&*query, language)?;
     validate_fields(&*filters, language)?;
-    let connection = &mut state.database.get_connection().await?;
-    let condition = if query.q.is_empty() {
-        None
-    } else {
-        plan_search(connection, &query.q, &filters)
-            .await?
-            .build_condition()
-    };
-    let search = PinSearch {
-        viewer: &viewer,
-        filters: &filters,
-        condition,
-    };
-    let pins = search
-        .load_in_area(connection, &query.cells, query.bounds)
-        .await?;
-    Ok(Json(pins))
+    let connection = &mut state.database.get_generic_plan_connection().await?;
+    let pins = replica.read_index(connection, |index| {
+        let ids = match_text(index, index.match_filters(&viewer, &filters), &query.q).ids;
+        if query.cells.is_empty() {
+            find_pins_in_bounds(&index.positions, &ids, query.bounds)
+        } else {
+            find_pins_in_cells(&index.positions, &ids, &query.cells)
+        }
+    });
+    Ok(Json(pins.await?))
 }

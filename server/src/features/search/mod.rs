@@ -1,20 +1,21 @@
 //! Finding listings: browsing, text search, filter counts and map pins.
 
-mod conditions;
-mod distance;
 mod facets;
 mod filters;
 mod handlers;
+mod index;
+mod index_replica;
+mod matching;
 mod pins;
-mod plan;
+mod positions;
 mod queries;
+mod ranking;
 mod service;
 mod spelling;
-mod sql;
 mod terms;
 mod viewport;
-mod vocabulary;
 
+pub use index_replica::IndexReplica;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn configure_routes(config: &mut ServiceConfig) {

@@ -6,30 +6,23 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::{
-    distance::load_nearest,
-    filters::{ListingFilters, is_listed_for_viewer},
-    plan::SearchPlan,
-    queries::{
-        find_rare_match_ids, is_match_without_index, load_cards_by_id, load_top_rated,
-        load_top_rated_matches, sort_by_rating,
-    },
+    IndexReplica,
+    filters::ListingFilters,
+    index::{ListingIndex, collect_ids},
+    matching::match_text,
+    positions::Position,
+    queries::{load_cards, load_top_rated},
+    ranking::{rank_by_distance, rank_by_relevance},
 };
 use crate::{
-    features::{
-        access::Viewer,
-        gazetteer::{Locality, get_gazetteer},
-        listings::ListingCard,
-    },
+    features::{access::Viewer, gazetteer::get_gazetteer, listings::ListingCard},
     infrastructure::{
         database::DatabaseConnection,
         error::{ApiError, ApiResult, ErrorCode},
         pagination::{Page, PageQuery},
-        schema::{listings, users},
+        schema::users,
     },
 };
-
-/// From this many terms a GIN scan is slow, so the relevance tiers of a rare search share one.
-const LONG_SEARCH_TERM_COUNT: usize = 3;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -42,143 +35,93 @@ pub struct ListingPage {
     pub corrected_query: Option<String>,
 }
 
-impl ListingPage {
-    pub(super) fn new(page: Page<ListingCard>, corrected_query: Option<String>) -> Self {
-        Self {
+pub(super) enum ResultOrder<'a> {
+    Relevance,
+    DistanceFrom(Position),
+    /// Only these listings, on one page, in id order.
+    Ids(&'a [i32]),
+}
+
+pub(super) struct ListingSearch<'a> {
+    pub viewer: &'a Viewer,
+    pub filters: &'a ListingFilters,
+    pub text: &'a str,
+    pub order: ResultOrder<'a>,
+    pub page: &'a PageQuery,
+}
+
+impl ListingSearch<'_> {
+    pub async fn load_page(
+        &self,
+        connection: &mut DatabaseConnection,
+        replica: &IndexReplica,
+    ) -> ApiResult<ListingPage> {
+        if self.text.is_empty() && matches!(self.order, ResultOrder::Relevance) {
+            return self.load_top_rated_page(connection).await;
+        }
+        let (ids, corrected_query) = replica
+            .read_index(connection, |index| self.find_page_ids(index))
+            .await??;
+        let items = load_cards(connection, &ids.items).await?;
+        Ok(ListingPage {
             // Without a result, the correction could reveal a word of a blocked owner's listing.
-            corrected_query: corrected_query.filter(|_| !page.items.is_empty()),
+            corrected_query: corrected_query.filter(|_| !items.is_empty()),
+            next_cursor: ids.next_cursor,
+            items,
+        })
+    }
+
+    async fn load_top_rated_page(
+        &self,
+        connection: &mut DatabaseConnection,
+    ) -> ApiResult<ListingPage> {
+        let before_key = self.page.decode_cursor()?.unwrap_or(i64::MAX);
+        let limit = self.page.get_row_limit();
+        let rows = load_top_rated(connection, self.viewer, self.filters, before_key, limit).await?;
+        let page = self
+            .page
+            .build_page(rows, |(_, sort_key)| *sort_key)
+            .map_items(|(card, _)| card);
+        Ok(ListingPage {
             items: page.items,
             next_cursor: page.next_cursor,
-        }
+            corrected_query: None,
+        })
+    }
+
+    /// Also returns the corrected search text.
+    fn find_page_ids(&self, index: &ListingIndex) -> ApiResult<(Page<u32>, Option<String>)> {
+        let matches = match_text(
+            index,
+            index.match_filters(self.viewer, self.filters),
+            self.text,
+        );
+        let ids = match &self.order {
+            ResultOrder::Relevance => rank_by_relevance(index, &matches, self.page)?,
+            ResultOrder::DistanceFrom(origin) => {
+                rank_by_distance(index, &matches.ids, origin, self.page)?
+            }
+            ResultOrder::Ids(ids) => Page {
+                items: Vec::from_iter(collect_ids(ids) & &matches.ids),
+                next_cursor: None,
+            },
+        };
+        Ok((ids, matches.corrected_query))
     }
 }
 
-pub(super) async fn browse_listings(
+pub(super) async fn load_home_position(
     connection: &mut DatabaseConnection,
     viewer: &Viewer,
-    filters: &ListingFilters,
-    page: &PageQuery,
-) -> ApiResult<Page<ListingCard>> {
-    let before_key = page.decode_cursor()?.unwrap_or(i64::MAX);
-    let rows = load_top_rated(
-        connection,
-        filters.build_predicate(viewer),
-        before_key,
-        page.get_row_limit(),
-    )
-    .await?;
-    Ok(page
-        .build_page(rows, |(_, sort_key)| *sort_key)
-        .map_items(|(card, _)| card))
-}
-
-/// Fills the page from each relevance tier in turn, best rated first within a tier.
-pub(super) async fn search_by_relevance(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-    plan: &SearchPlan,
-    page: &PageQuery,
-) -> ApiResult<Page<ListingCard>> {
-    let (first_tier_index, cursor_key) = page.decode_cursor()?.unwrap_or((0_usize, i64::MAX));
-    let match_ids = match plan.build_condition() {
-        Some(condition)
-            if plan.count_terms() >= LONG_SEARCH_TERM_COUNT && condition.is_satisfiable() =>
-        {
-            find_rare_match_ids(connection, viewer, &condition).await?
-        }
-        _ => None,
-    };
-    let mut rows = Vec::new();
-    for (tier_index, tier) in plan
-        .build_relevance_tiers()
-        .iter()
-        .enumerate()
-        .skip(first_tier_index)
-    {
-        let missing_count = page.get_row_limit() - rows.len() as i64;
-        if missing_count > 0 && tier.is_satisfiable() {
-            let before_key = if tier_index == first_tier_index {
-                cursor_key
-            } else {
-                i64::MAX
-            };
-            let cards = match &match_ids {
-                Some(ids) => {
-                    let predicate = listings::id
-                        .eq_any(ids.clone())
-                        .and(is_match_without_index(viewer, tier));
-                    sort_by_rating(connection, Box::new(predicate), before_key, missing_count)
-                        .await?
-                }
-                None => {
-                    load_top_rated_matches(connection, viewer, tier, before_key, missing_count)
-                        .await?
-                }
-            };
-            rows.extend(
-                cards
-                    .into_iter()
-                    .map(|(card, sort_key)| (card, (tier_index, sort_key))),
-            );
-        }
-    }
-    Ok(page
-        .build_page(rows, |(_, position)| *position)
-        .map_items(|(card, _)| card))
-}
-
-pub(super) async fn search_by_distance(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-    plan: &SearchPlan,
-    page: &PageQuery,
-) -> ApiResult<Page<ListingCard>> {
-    // The cursor holds the distance's bits, since a JSON number may not round-trip exactly.
-    let after_distance = page.decode_cursor()?.map_or(0.0, f64::from_bits);
-    let home = load_home_locality(connection, viewer).await?;
-    let condition = plan.build_condition();
-    let rows = load_nearest(
-        connection,
-        viewer,
-        condition.as_ref(),
-        &home,
-        after_distance,
-        page.get_row_limit(),
-    )
-    .await?;
-    Ok(page
-        .build_page(rows, |(_, distance)| distance.to_bits())
-        .map_items(|(card, _)| card))
-}
-
-/// Returns all of `listing_ids` that match, on one page.
-pub(super) async fn search_within_ids(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-    plan: &SearchPlan,
-    listing_ids: &[i32],
-) -> ApiResult<Page<ListingCard>> {
-    let predicate = match &plan.build_condition() {
-        Some(condition) => is_match_without_index(viewer, condition),
-        None => is_listed_for_viewer(viewer),
-    };
-    Ok(Page {
-        items: load_cards_by_id(connection, predicate, listing_ids).await?,
-        next_cursor: None,
-    })
-}
-
-async fn load_home_locality(
-    connection: &mut DatabaseConnection,
-    viewer: &Viewer,
-) -> ApiResult<Locality> {
+) -> ApiResult<Position> {
     let locality_id: Option<i32> = users::table
         .find(viewer.user_id)
         .select(users::home_locality_id)
         .get_result(connection)
         .await?;
     locality_id
-        .and_then(|id| get_gazetteer().find_locality(id))
+        .and_then(|id| get_gazetteer().find_center(id))
+        .map(|(lat, lng)| Position::new(lat, lng))
         .ok_or_else(|| {
             ApiError::new(
                 ErrorCode::InvalidRequest,

@@ -2,17 +2,15 @@
 
 use std::str::FromStr;
 
-use diesel::prelude::*;
 use serde_with::DeserializeFromStr;
 
-use super::sql::ListingPredicate;
-use crate::infrastructure::schema::listings;
+use super::positions::Position;
 
 const MIN_GRID_COLUMN_COUNT: f64 = 8.0;
 const MIN_SPAN_DEGREES: f64 = 0.001;
 
 /// A whole-degree cell, written `floor(lat):floor(lng)`.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
 pub struct Cell {
     south: i16,
     west: i16,
@@ -35,14 +33,13 @@ impl FromStr for Cell {
 }
 
 impl Cell {
-    pub(super) fn build_predicate(self) -> ListingPredicate {
+    pub(super) fn get_south(self) -> f64 {
+        self.south.into()
+    }
+
+    pub(super) fn contains(self, position: &Position) -> bool {
         let (south, west) = (f64::from(self.south), f64::from(self.west));
-        let is_in_row = listings::lat.ge(south).and(listings::lat.lt(south + 1.0));
-        Box::new(
-            is_in_row
-                .and(listings::lng.ge(west))
-                .and(listings::lng.lt(west + 1.0)),
-        )
+        (south..south + 1.0).contains(&position.lat) && (west..west + 1.0).contains(&position.lng)
     }
 }
 
@@ -50,9 +47,9 @@ impl Cell {
 #[derive(Clone, Copy, Debug, DeserializeFromStr)]
 pub struct Bounds {
     west: f64,
-    south: f64,
+    pub(super) south: f64,
     east: f64,
-    north: f64,
+    pub(super) north: f64,
 }
 
 impl Default for Bounds {
@@ -101,22 +98,13 @@ impl Bounds {
         self.west > self.east
     }
 
-    pub(super) fn contains(self, lat: f64, lng: f64) -> bool {
+    pub(super) fn contains(self, &Position { lat, lng, .. }: &Position) -> bool {
         let is_in_column = if self.crosses_antimeridian() {
             lng >= self.west || lng <= self.east
         } else {
             (self.west..=self.east).contains(&lng)
         };
         is_in_column && (self.south..=self.north).contains(&lat)
-    }
-
-    pub(super) fn build_predicate(self) -> ListingPredicate {
-        let is_in_row = listings::lat.between(self.south, self.north);
-        if self.crosses_antimeridian() {
-            Box::new(is_in_row.and(listings::lng.ge(self.west).or(listings::lng.le(self.east))))
-        } else {
-            Box::new(is_in_row.and(listings::lng.between(self.west, self.east)))
-        }
     }
 
     /// The side of a cluster's square in degrees. A power of two keeps clusters still during a pan.
@@ -148,7 +136,7 @@ mod tests {
     fn bounds_past_the_antimeridian_wrap_around() {
         let bounds: Bounds = "170,-20,190,-10".parse().unwrap();
 
-        assert!(bounds.contains(-15.0, -175.0));
+        assert!(bounds.contains(&Position::new(-15.0, -175.0)));
     }
 
     #[test]

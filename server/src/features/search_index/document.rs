@@ -5,9 +5,7 @@ use std::collections::{BTreeSet, HashSet};
 use diesel::Queryable;
 
 use super::{
-    lexemes::{
-        FilterField, build_filter_lexeme, build_name_lexeme, extract_symbols, extract_words,
-    },
+    lexemes::{build_name_lexeme, extract_symbols, extract_words},
     synonyms::{Rule, SYNONYMS},
 };
 use crate::features::gazetteer::get_gazetteer;
@@ -21,9 +19,6 @@ pub(super) struct ListingText {
     pub name: String,
     pub description: String,
     pub category: String,
-    pub country: String,
-    pub region: String,
-    pub city: String,
     pub locality_id: i32,
 }
 
@@ -65,12 +60,6 @@ pub(super) fn build_document(listing: &ListingText) -> SearchDocument {
     lexemes.extend(description_words);
     lexemes.extend(aliases.iter().cloned());
     lexemes.extend(location_names.into_iter().flat_map(join_words));
-    lexemes.extend([
-        build_filter_lexeme(FilterField::Category, &listing.category),
-        build_filter_lexeme(FilterField::Country, &listing.country),
-        build_filter_lexeme(FilterField::Region, &listing.region),
-        build_filter_lexeme(FilterField::City, &listing.city),
-    ]);
 
     aliases.truncate(MAX_ALIAS_COUNT);
     SearchDocument {

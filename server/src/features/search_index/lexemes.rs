@@ -1,11 +1,10 @@
-//! The lexemes of `listings.search_terms`, which indexing writes and searching reads.
+//! The lexemes of `search_documents`, which indexing writes and searching reads.
 //!
 //! | Form | Meaning |
 //! |---|---|
 //! | `griot` | A folded word of any searchable field |
 //! | `^griot` | A word of the name |
 //! | `#symbol=25` | A punctuation mark or an emoji, by its hexadecimal code point |
-//! | `#city=Brooklyn` | The value of a filter |
 
 use std::collections::BTreeSet;
 
@@ -14,15 +13,6 @@ use unicode_normalization::char::is_combining_mark;
 use crate::infrastructure::text::fold_text;
 
 const MAX_WORD_LENGTH: usize = 40;
-
-#[derive(Clone, Copy, Debug, strum::Display)]
-#[strum(serialize_all = "lowercase")]
-pub enum FilterField {
-    Category,
-    Country,
-    Region,
-    City,
-}
 
 pub fn extract_words(text: &str) -> Vec<String> {
     fold_text(text)
@@ -45,8 +35,4 @@ pub fn extract_symbols(text: &str) -> BTreeSet<String> {
 
 pub fn build_name_lexeme(lexeme: &str) -> String {
     format!("^{lexeme}")
-}
-
-pub fn build_filter_lexeme(field: FilterField, value: &str) -> String {
-    format!("#{field}={value}")
 }

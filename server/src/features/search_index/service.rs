@@ -1,4 +1,7 @@
-use std::sync::LazyLock;
+use std::{
+    sync::LazyLock,
+    time::{Duration, Instant},
+};
 
 use diesel::{
     prelude::*,
@@ -23,8 +26,10 @@ use crate::{
 };
 
 /// Increment this when `build_document` changes, so that stored listings are reindexed.
-const DOCUMENT_FORMAT_VERSION: u8 = 1;
+const DOCUMENT_FORMAT_VERSION: u8 = 2;
 const REINDEX_BATCH_SIZE: i64 = 500;
+/// Below the job timeout. The next run continues with the remaining listings.
+const MAX_REINDEX_DURATION: Duration = Duration::from_secs(50);
 
 /// Identifies everything that a document depends on besides its listing.
 static SEARCH_VERSION: LazyLock<i64> = LazyLock::new(|| {
@@ -36,21 +41,24 @@ static SEARCH_VERSION: LazyLock<i64> = LazyLock::new(|| {
 });
 
 // Diesel's builder has no UPDATE ... FROM.
-const UPDATE_DOCUMENTS: &str = "
-    UPDATE listings
-    SET aliases = document.aliases,
-        city_id = document.city_id,
-        search_terms = array_to_tsvector(document.lexemes),
-        search_version = $2
-    FROM json_to_recordset($1) AS document(id integer, city_id integer, aliases text, lexemes text[])
-    WHERE listings.id = document.id";
+const SAVE_DOCUMENTS: &str = "
+    WITH saved AS (
+        UPDATE listings
+        SET aliases = document.aliases, city_id = document.city_id, search_version = $2
+        FROM json_to_recordset($1)
+            AS document(id integer, city_id integer, aliases text, lexemes text[])
+        WHERE listings.id = document.id
+        RETURNING document.id, document.lexemes
+    )
+    INSERT INTO search_documents SELECT id, lexemes FROM saved
+    ON CONFLICT (listing_id) DO UPDATE SET lexemes = excluded.lexemes";
 
 define_sql_function! {
     #[sql_name = "text"]
     fn cast_category_to_text(category: ListingCategory) -> Text;
 }
 
-/// Rewrites the search columns of `listing_ids`. Call it in the transaction that wrote or locked
+/// Rewrites the search documents of `listing_ids`. Call it in the transaction that wrote or locked
 /// their rows.
 pub async fn index_listings(
     connection: &mut DatabaseConnection,
@@ -64,15 +72,12 @@ pub async fn index_listings(
             listings::name,
             listing_details::description,
             cast_category_to_text(listings::category),
-            listings::country,
-            listings::region,
-            listings::city,
             listing_details::locality_id,
         ))
         .load(connection)
         .await?;
     let documents: serde_json::Value = listings.iter().map(build_document_row).collect();
-    diesel::sql_query(UPDATE_DOCUMENTS)
+    diesel::sql_query(SAVE_DOCUMENTS)
         .bind::<Json, _>(documents)
         .bind::<BigInt, _>(*SEARCH_VERSION)
         .execute(connection)
@@ -100,8 +105,10 @@ impl Job for ReindexListings {
 
     async fn run(self, state: &AppState) -> anyhow::Result<()> {
         let mut connection = state.database.get_connection().await?;
+        let start_time = Instant::now();
         let mut last_id = Some(0);
         while let Some(after_id) = last_id
+            && start_time.elapsed() < MAX_REINDEX_DURATION
             && !state.shutdown.is_cancelled()
         {
             last_id = connection

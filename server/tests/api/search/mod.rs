@@ -1,8 +1,10 @@
 mod browse;
 mod facets;
+mod freshness;
 mod ordering;
 mod pins;
 mod text;
+mod upgrade;
 mod visibility;
 
 use crate::support::*;
@@ -59,6 +61,8 @@ impl TestDirectory {
         let approval =
             "UPDATE listings SET status = 'active'; UPDATE listing_details SET approved = true";
         directory.app.execute_sql(approval).await;
+        // The first search loads the index, which each later change must then update.
+        directory.search_listings("griot").await.expect_success();
         directory
     }
 
@@ -69,10 +73,15 @@ impl TestDirectory {
     /// Inserts copies of a listing's row, which is faster than as many requests.
     async fn copy_listing(&self, listing_id: i64, copy_count: usize) {
         let columns = "owner_id, name, category, affiliation, city, region, country, time_zone, \
-                       lat, lng, status, city_id, search_terms, search_version";
+                       lat, lng, status, city_id, search_version";
         let statement = format!(
-            "INSERT INTO listings ({columns})
-             SELECT {columns} FROM listings, generate_series(1, {copy_count}) WHERE id = {listing_id}"
+            "WITH copies AS (
+                INSERT INTO listings ({columns})
+                SELECT {columns} FROM listings, generate_series(1, {copy_count})
+                WHERE id = {listing_id} RETURNING id
+            )
+            INSERT INTO search_documents
+            SELECT id, lexemes FROM copies, search_documents WHERE listing_id = {listing_id}"
         );
         self.app.execute_sql(&statement).await;
     }

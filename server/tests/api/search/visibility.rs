@@ -1,3 +1,5 @@
+use futures_util::future::join_all;
+
 use super::*;
 
 async fn assert_member_sees_no_listing(directory: &TestDirectory) {
@@ -81,4 +83,26 @@ async fn correction_does_not_reveal_a_word_of_a_blocked_owner() {
     let page = directory.search_listings("natirell").await.expect_success();
 
     assert_eq!(page["correctedQuery"], Value::Null);
+}
+
+#[tokio::test]
+async fn concurrent_requests_each_get_their_own_viewer() {
+    let directory = TestDirectory::start().await;
+    let signed_out_user = directory.app.create_user().await;
+    let refresh_token = json!({ "refreshToken": signed_out_user.refresh_token });
+    signed_out_user
+        .post("/auth/logout", refresh_token)
+        .await
+        .expect_success();
+    directory
+        .member
+        .block_user(&directory.owner)
+        .await
+        .expect_success();
+    let users = [&directory.owner, &directory.member, &signed_out_user].repeat(10);
+
+    let responses = join_all(users.iter().map(|user| user.get("/listings/1"))).await;
+
+    let statuses: Vec<u16> = responses.iter().map(|response| response.status).collect();
+    assert_eq!(statuses, [200, 404, 401].repeat(10));
 }

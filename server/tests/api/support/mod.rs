@@ -6,6 +6,7 @@ mod database;
 mod listing_fixture;
 mod operations;
 mod smtp_server;
+mod upgrade;
 
 use std::time::{Duration, Instant};
 
