@@ -16,6 +16,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::{
     configure_routes, create_job_worker,
     features::{
+        access::ViewerLoader,
         apple::{AppleKeyCache, sign_client_secret},
         chat::ChatServer,
         gazetteer::get_gazetteer,
@@ -66,8 +67,10 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
     let shared_state = state.clone();
     let apple_key_cache = web::Data::new(AppleKeyCache::default());
     let server = HttpServer::new(move || {
+        let worker_state = shared_state.clone_for_worker();
         App::new()
-            .app_data(State::new(shared_state.clone_for_worker()))
+            .app_data(ViewerLoader::start(worker_state.database.clone()))
+            .app_data(State::new(worker_state))
             .app_data(apple_key_cache.clone())
             .app_data(chat_server.clone())
             .app_data(index_replica.clone())
