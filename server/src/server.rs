@@ -79,7 +79,10 @@ pub async fn start_server(config: Config) -> anyhow::Result<RunningServer> {
             .default_service(web::to(refuse_unknown_route))
             .wrap(from_fn(finalize_response))
             .wrap(create_default_headers())
-            .wrap(from_fn(compress_response))
+            // Every connection, even an idle socket, reserves room for the outermost future.
+            .wrap(from_fn(|request, next| {
+                Box::pin(compress_response(request, next))
+            }))
     })
     .workers(state.config.worker_count.get())
     .keep_alive(KEEP_ALIVE_TIMEOUT)

@@ -13,7 +13,7 @@ use utoipa::IntoParams;
 use super::{ChatServer, inbound::read_frames, outbound::write_frames, session::SocketSession};
 use crate::{
     features::{
-        access::{Viewer, load_viewer},
+        access::{Viewer, authenticate_token},
         chat::registry::{Outbound, SocketHandle},
     },
     infrastructure::{
@@ -46,12 +46,12 @@ pub async fn open_socket(
     query: Query<SocketQuery>,
     payload: Payload,
 ) -> ApiResult<HttpResponse> {
-    let viewer = authenticate_handshake(&state, &request).await?;
+    let viewer = authenticate_handshake(&request).await?;
     server.count_frame(viewer.user_id)?;
     let (response, sink, stream) =
         actix_ws::handle_with_protocols(&request, payload, &[BEARER_PROTOCOL])
             .map_err(|error| ApiError::from(&error))?;
-    let stream = stream
+    let mut stream = stream
         .max_frame_size(MAX_FRAME_BYTES)
         .aggregate_continuations()
         .max_continuation_size(MAX_FRAME_BYTES);
@@ -64,11 +64,13 @@ pub async fn open_socket(
         viewer.session_id,
         language,
     ));
-    actix_web::rt::spawn(serve_socket(state, server, socket, sink, stream));
+    actix_web::rt::spawn(
+        async move { serve_socket(&state, &server, &socket, sink, &mut stream).await },
+    );
     Ok(response)
 }
 
-async fn authenticate_handshake(state: &AppState, request: &HttpRequest) -> ApiResult<Viewer> {
+async fn authenticate_handshake(request: &HttpRequest) -> ApiResult<Viewer> {
     let access_token = request
         .headers()
         .get_all(SEC_WEBSOCKET_PROTOCOL)
@@ -82,20 +84,18 @@ async fn authenticate_handshake(state: &AppState, request: &HttpRequest) -> ApiR
                 "subprotocols must be bearer, <token>",
             )
         })?;
-    let session_id = state.token_keys.verify_access_token(access_token)?;
-    let mut connection = state.database.get_generic_plan_connection().await?;
-    load_viewer(&mut connection, session_id)
+    authenticate_token(request, access_token)
         .await?
         .require_active()
 }
 
-// An idle socket keeps this future in memory, so the futures that query the database are boxed.
+// An idle socket keeps this future in memory, so the futures of its occasional work are boxed.
 async fn serve_socket(
-    state: State,
-    server: Data<ChatServer>,
-    socket: Arc<SocketHandle>,
+    state: &AppState,
+    server: &ChatServer,
+    socket: &Arc<SocketHandle>,
     mut sink: Session,
-    mut stream: AggregatedMessageStream,
+    stream: &mut AggregatedMessageStream,
 ) {
     // `Ready` checks the session again after the registration, so no revocation is missed.
     socket.enqueue(Outbound::Ready);
@@ -104,15 +104,15 @@ async fn serve_socket(
         socket.close(CloseCode::Restart);
     }
 
-    let mut session = SocketSession::new(&state, &socket);
+    let mut session = SocketSession::new(state, socket);
     let close_code = tokio::select! {
         biased;
         code = socket.wait_for_close() => code,
-        Err(code) = write_frames(&socket, &mut session, &mut sink) => code,
-        code = read_frames(&state, &server, &socket, &mut stream) => code,
+        Err(code) = write_frames(socket, &mut session, &mut sink) => code,
+        code = read_frames(state, server, socket, stream) => code,
     };
 
-    server.registry.remove_socket(&socket);
+    server.registry.remove_socket(socket);
     // A client that has gone or stalled cannot receive the close frame.
     let _ = timeout(CLOSE_TIMEOUT, sink.close(Some(close_code.into()))).await;
     Box::pin(session.end()).await;

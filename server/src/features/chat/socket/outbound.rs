@@ -22,11 +22,7 @@ pub async fn write_frames(
     let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
     loop {
         tokio::select! {
-            items = socket.wait_for_items() => {
-                for item in items {
-                    write_item(item, session, sink).await?;
-                }
-            }
+            items = socket.wait_for_items() => Box::pin(write_items(items, session, sink)).await?,
             _ = ping_timer.tick() => {
                 sink.ping(b"").await.map_err(|Closed| CloseCode::Away)?;
                 Box::pin(session.revalidate_if_due()).await.map_err(select_close_code)?;
@@ -35,23 +31,26 @@ pub async fn write_frames(
     }
 }
 
-async fn write_item(
-    item: Outbound,
+async fn write_items(
+    items: Vec<Outbound>,
     session: &mut SocketSession<'_>,
     sink: &mut Session,
 ) -> Result<(), CloseCode> {
-    let result = match item {
-        Outbound::Text(json) => sink.text(json).await,
-        Outbound::Pong(payload) => sink.pong(&payload).await,
-        // Later items wait, so every message that the counts omit arrives after them.
-        Outbound::Ready => {
-            let json = Box::pin(session.load_ready_json())
-                .await
-                .map_err(select_close_code)?;
-            sink.text(json).await
-        }
-    };
-    result.map_err(|Closed| CloseCode::Away)
+    for item in items {
+        let result = match item {
+            Outbound::Text(json) => sink.text(json).await,
+            Outbound::Pong(payload) => sink.pong(&payload).await,
+            // Later items wait, so every message that the counts omit arrives after them.
+            Outbound::Ready => {
+                let json = Box::pin(session.load_ready_json())
+                    .await
+                    .map_err(select_close_code)?;
+                sink.text(json).await
+            }
+        };
+        result.map_err(|Closed| CloseCode::Away)?;
+    }
+    Ok(())
 }
 
 fn select_close_code(error: ApiError) -> CloseCode {
