@@ -321,6 +321,7 @@ diesel::table! {
         history_version -> Int8,
         added_by -> Nullable<Uuid>,
         joined_at -> Timestamptz,
+        activity_date -> Date,
     }
 }
 

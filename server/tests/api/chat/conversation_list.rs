@@ -1,5 +1,16 @@
 use super::support::*;
 
+const BACKDATED_TIMES: [&str; 3] = [
+    "2020-01-03 00:00Z",
+    "2020-01-02 23:59Z",
+    "2020-01-02 00:00Z",
+];
+
+async fn list_names_in_pages_of_one(client: &ApiClient) -> Vec<Value> {
+    let items = client.get_all_items("/conversations?limit=1").await;
+    items.iter().map(|item| item["name"].clone()).collect()
+}
+
 async fn list_types(user: &TestUser, query: &str) -> Vec<Value> {
     user.get(&format!("/conversations?{query}"))
         .await
@@ -13,6 +24,22 @@ async fn start_with_two_conversations() -> (TestApp, TestParticipant, TestPartic
     (app, rose, jude)
 }
 
+/// Rose has one group for each of `BACKDATED_TIMES`, which is its name and its last activity.
+async fn start_with_backdated_groups() -> (TestApp, TestUser) {
+    let (app, rose, _jude) = start_with_two_users().await;
+    for time in BACKDATED_TIMES {
+        post_group(&rose, json!({ "name": time }))
+            .await
+            .expect_success();
+    }
+    app.execute_sql(
+        "UPDATE participants SET joined_at = '2020-01-01';
+         UPDATE conversations SET last_message_at = name::timestamptz",
+    )
+    .await;
+    (app, rose)
+}
+
 #[actix_web::test]
 async fn new_message_moves_its_conversation_to_the_top() {
     let (_app, rose, mut jude) = start_with_two_conversations().await;
@@ -20,6 +47,37 @@ async fn new_message_moves_its_conversation_to_the_top() {
     jude.send_text("Bonjou").await;
 
     assert_eq!(list_types(&rose, "").await, ["direct", "group"]);
+}
+
+#[actix_web::test]
+async fn first_message_of_a_day_moves_its_conversation_to_the_top() {
+    let (app, rose, mut jude) = start_with_two_conversations().await;
+    app.execute_sql(
+        "UPDATE participants SET joined_at = '2020-01-01';
+         UPDATE conversations SET last_message_at = '2020-01-02' WHERE name IS NULL",
+    )
+    .await;
+
+    jude.send_text("Bonjou").await;
+
+    assert_eq!(list_types(&rose, "").await, ["direct", "group"]);
+}
+
+#[actix_web::test]
+async fn pages_continue_across_days() {
+    let (_app, rose) = start_with_backdated_groups().await;
+
+    assert_eq!(list_names_in_pages_of_one(&rose).await, BACKDATED_TIMES);
+}
+
+#[actix_web::test]
+async fn conversations_stored_by_the_first_release_keep_their_order() {
+    let (app, rose) = start_with_backdated_groups().await;
+
+    let instance = app.upgrade_from_first_release().await;
+
+    let client = instance.client.with_token(&rose.access_token);
+    assert_eq!(list_names_in_pages_of_one(&client).await, BACKDATED_TIMES);
 }
 
 #[actix_web::test]

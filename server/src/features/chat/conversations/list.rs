@@ -93,8 +93,14 @@ async fn load_conversation_ids(
         .filter(participants::user_id.eq(viewer.user_id))
         .filter(participants::hidden.eq(filter == ConversationFilter::Hidden))
         .filter(is_listed)
+        .filter(participants::activity_date.le(bound.0.date_naive()))
         .filter(is_before_bound!(activity_time, conversations::id, bound))
-        .order((activity_time.desc(), conversations::id.desc()))
+        // The date has an index, so only the days that the page reaches are read and sorted.
+        .order((
+            participants::activity_date.desc(),
+            activity_time.desc(),
+            conversations::id.desc(),
+        ))
         .limit(page_query.get_row_limit())
         .select((activity_time, conversations::id))
         .into_boxed();
