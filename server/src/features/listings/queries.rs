@@ -5,7 +5,7 @@ use diesel::{
 use diesel_async::RunQueryDsl;
 use uuid::Uuid;
 
-use super::{Listing, ListingStatus};
+use super::{Listing, ListingStatus, status::lock_listing_owner};
 use crate::{
     features::access::{Viewer, is_visible_to_viewer},
     infrastructure::{
@@ -69,6 +69,7 @@ pub async fn lock_own_listing(
     viewer: &Viewer,
     listing_id: i32,
 ) -> ApiResult<Listing> {
+    lock_listing_owner(connection, listing_id).await?;
     listings::table
         .find(listing_id)
         .filter(listings::owner_id.eq(viewer.user_id))

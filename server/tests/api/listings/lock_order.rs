@@ -56,3 +56,14 @@ async fn deletion_succeeds_during_the_edit_of_a_review() {
 
     assert_eq!(response.status, 204);
 }
+
+#[actix_web::test]
+async fn rename_succeeds_during_the_owners_suspension() {
+    let fixture = ListingFixture::create().await;
+
+    let request = fixture
+        .owner
+        .patch(&fixture.path, json!({ "name": "Lakou" }));
+
+    assert_eq!(send_during_suspension(&fixture, request).await.status, 200);
+}
