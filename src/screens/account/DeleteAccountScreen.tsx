@@ -31,7 +31,16 @@ export function DeleteAccountScreen(): ReactElement {
   };
 
   return (
-    <ScrollScreen header={<StackHeader />}>
+    <ScrollScreen
+      header={<StackHeader />}
+      footer={
+        <Button
+          variant="destructive"
+          label={t('deletion.submit')}
+          onPress={() => confirmAndRun(confirmation, deleteAccount)}
+        />
+      }
+    >
       <View style={styles.intro}>
         <IconDisc icon="trash-outline" tone="error" />
         <Text role="heading" variant="title" align="center" style={styles.title}>
@@ -47,12 +56,6 @@ export function DeleteAccountScreen(): ReactElement {
         <ListRow icon="chatbubbles-outline" title={t('deletion.messages')} />
       </RowGroup>
       <Banner icon="time-outline" message={t('deletion.gracePeriod', { date: purgeDate })} />
-      <Button
-        variant="destructive"
-        label={t('deletion.submit')}
-        onPress={() => confirmAndRun(confirmation, deleteAccount)}
-        style={styles.submitButton}
-      />
     </ScrollScreen>
   );
 }
@@ -60,5 +63,4 @@ export function DeleteAccountScreen(): ReactElement {
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   title: { marginTop: spacing.sm },
-  submitButton: { marginTop: 'auto' },
 });

@@ -9,18 +9,19 @@ import { AppleSignInButton, BrandHero, BrandStatusBar } from '@/features/auth';
 import { TermsNotice } from '@/features/legal';
 import { LanguageSelector } from '@/features/settings';
 import type { ScreenProps } from '@/lib/routes';
-import { spacing } from '@/theme';
+import { spacing, useIsNarrowWindow } from '@/theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation('auth');
   const notice = useSessionStore((state) => state.notice);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ScrollScreen edgeToEdge header={<BrandStatusBar />} contentStyle={styles.content}>
       <BrandHero />
       <View style={styles.body}>
         <View style={styles.headline}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
             {t('welcome.title')}
           </Text>
           {notice === null && <Text color="foregroundSecondary">{t('welcome.subtitle')}</Text>}

@@ -19,7 +19,7 @@ export const settings = {
     geoNames: 'Place names and postal codes, adapted',
     simpleMaps: 'World cities, adapted',
     license: 'License of the place data',
-    map: 'Maps © Mapbox, © OpenStreetMap',
+    map: 'Maps © Mapbox and OpenStreetMap',
     translations: 'Translations were written by an AI model.',
   },
   legal: {

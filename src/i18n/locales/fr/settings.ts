@@ -22,7 +22,7 @@ export const settings: Translation<'settings'> = {
     geoNames: 'Noms de lieux et codes postaux, adaptés',
     simpleMaps: 'Villes du monde, adaptées',
     license: 'Licence des données de lieux',
-    map: 'Cartes © Mapbox, © OpenStreetMap',
+    map: 'Cartes © Mapbox et OpenStreetMap',
     translations: 'Les traductions ont été rédigées par un modèle d’IA.',
   },
   legal: {

@@ -20,7 +20,7 @@ export const settings: Translation<'settings'> = {
     geoNames: 'Non zòn ak kòd postal, nou adapte yo',
     simpleMaps: 'Vil nan lemonn, nou adapte yo',
     license: 'Lisans done sou zòn yo',
-    map: 'Kat © Mapbox, © OpenStreetMap',
+    map: 'Kat © Mapbox ak OpenStreetMap',
     translations: 'Se yon modèl entèlijans atifisyèl ki ekri tradiksyon yo.',
   },
   legal: {
