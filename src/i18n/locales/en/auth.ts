@@ -9,7 +9,7 @@ export const auth = {
     sessionExpired: 'You were signed out. Sign in again: your drafts and unsent messages are kept.',
   },
   termsNotice:
-    'By continuing you accept the\n<terms>Terms</terms> and <privacy>Privacy policy</privacy>.',
+    'By continuing you accept the <terms>Terms</terms> and\u00A0<privacy>Privacy\u00A0policy</privacy>.',
   fields: {
     email: 'Email',
     emailPlaceholder: 'name@example.com',
