@@ -12,6 +12,7 @@ export { ListingRow, ListingRowSkeletons } from './components/ListingRow';
 export { StaleDataBanner } from './components/StaleDataBanner';
 export { shareListing } from './externalLinks';
 export { formatListingLocality } from './formatListingLocality';
+export { useInlineWeekdayFormatter } from './hooks/useInlineWeekdayFormatter';
 export { useListing } from './hooks/useListing';
 export { useShareAction } from './hooks/useShareAction';
 export { ISO_WEEKDAYS, parseMinuteOfDay } from './hours/weekTime';

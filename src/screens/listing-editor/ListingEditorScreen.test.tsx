@@ -234,6 +234,14 @@ describe('hours', () => {
     );
   });
 
+  test('French names the closed days in lowercase', async () => {
+    await renderScreen(ListingEditorScreen, { language: 'fr' });
+
+    await pressControl('Ajouter des horaires');
+
+    expect(screen.getByText(/samedi, dimanche/)).toBeOnTheScreen();
+  });
+
   test('an interval can close after midnight', async () => {
     const { updateListing } = await renderExistingListing({ hours: FRIDAY_HOURS });
 

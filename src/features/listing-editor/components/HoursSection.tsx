@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, RowGroup, SwitchRow, Text } from '@/components/ui';
-import { ISO_WEEKDAYS } from '@/features/listings';
-import { useFormatters } from '@/i18n';
+import { ISO_WEEKDAYS, useInlineWeekdayFormatter } from '@/features/listings';
 import { spacing } from '@/theme';
 
 import type { ListingSectionProps } from '../listingForm';
@@ -41,9 +40,9 @@ interface ScheduleListProps {
 
 function ScheduleList({ schedules, onChange }: ScheduleListProps): ReactElement {
   const { t } = useTranslation('listingEditor');
-  const { formatWeekday } = useFormatters();
+  const formatWeekday = useInlineWeekdayFormatter();
   const hasSchedule = schedules.length > 0;
-  const closedDayNames = getClosedDays(schedules).map((day) => formatWeekday(day, 'long'));
+  const closedDayNames = getClosedDays(schedules).map(formatWeekday);
 
   return (
     <View style={styles.list}>

@@ -92,7 +92,7 @@ export function ListingRowSkeletons(): ReactElement {
         <Card key={index} padded={false}>
           <View style={styles.row}>
             <Skeleton style={styles.cover} />
-            <View style={[styles.texts, styles.skeletons]}>
+            <View style={styles.skeletonLines}>
               <Skeleton width="60%" height={14} />
               <Skeleton width="85%" height={12} />
               <Skeleton width="45%" height={12} />
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  skeletonLines: { flex: 1, justifyContent: 'center', gap: spacing.md },
   skeletons: { gap: spacing.md },
   trailing: { position: 'absolute', top: 0, right: 2 },
 });

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters, useLanguage } from '@/i18n';
+import { useFormatters } from '@/i18n';
 import type { ColorName } from '@/theme';
 
 import { getOpeningStatus } from '../hours/openingStatus';
 import type { ListingSummary } from '../types';
 import { useCurrentMinute } from './useCurrentMinute';
+import { useInlineWeekdayFormatter } from './useInlineWeekdayFormatter';
 
 const OPENING_KEYS_BY_DAY_OFFSET = ['hours.opensToday', 'hours.opensTomorrow'] as const;
 
@@ -20,8 +21,8 @@ export interface OpeningSummary {
 /** Whether the listing is open now, in words. Null when that is unknown. */
 export function useOpeningSummary(listing: ListingSummary): OpeningSummary | null {
   const { t } = useTranslation('listings');
-  const language = useLanguage();
-  const { formatTimeOfDay, formatWeekday } = useFormatters();
+  const formatWeekday = useInlineWeekdayFormatter();
+  const { formatTimeOfDay } = useFormatters();
   const status = getOpeningStatus(listing, useCurrentMinute());
 
   switch (status.kind) {
@@ -36,11 +37,9 @@ export function useOpeningSummary(listing: ListingSummary): OpeningSummary | nul
       return { label: t('hours.open'), color: 'positive', detail };
     }
     case 'closed': {
-      const weekday = formatWeekday(status.isoWeekday);
       const detail = t(OPENING_KEYS_BY_DAY_OFFSET[status.dayOffset] ?? 'hours.opensOn', {
         time: formatTimeOfDay(status.opensAt),
-        // Only English capitalizes a weekday inside a sentence.
-        weekday: language === 'en' ? weekday : weekday.toLowerCase(),
+        weekday: formatWeekday(status.isoWeekday),
       });
       return { label: t('hours.closed'), color: 'error', detail };
     }

@@ -7,8 +7,8 @@ export const nearMe = {
   chooseCity: 'Choose your city',
   noHomeCity:
     'Or choose your home city to see the closest businesses. It will appear on your profile.',
-  kilometers: '{{value}} km',
-  miles: '{{value}} mi',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
   denied: {
     title: 'Location isn’t allowed',
     message:

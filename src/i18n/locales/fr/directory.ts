@@ -16,7 +16,7 @@ export const directory: Translation<'directory'> = {
     other: 'Autres',
   },
   empty: {
-    title: 'Aucune entreprise ne correspond.\nEffacez les filtres ou ajoutez la vôtre.',
+    title: 'Aucune entreprise ne correspond.\nEffacez les filtres ou ajoutez la vôtre.',
     offlineTitle: 'Aucun résultat hors ligne',
     offlineMessage:
       'Hors ligne, la recherche porte sur les entreprises enregistrées sur ce téléphone.',

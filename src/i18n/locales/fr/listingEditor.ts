@@ -115,7 +115,8 @@ export const listingEditor: Translation<'listingEditor'> = {
     hidden: 'Masquée',
   },
   notices: {
-    pending: 'Elle n’est visible que par vous jusqu’à son approbation. Vous recevrez un e-mail.',
+    pending:
+      'Elle n’est visible que par vous jusqu’à son approbation. Nous vous préviendrons par e-mail.',
     hidden:
       'Elle est masquée à la suite de signalements ou d’une décision de modération. La modifier ne la rétablit pas.',
     rejectionReason: 'Motif du refus :',

@@ -17,7 +17,7 @@ export const directory: Translation<'directory'> = {
   },
   empty: {
     title: 'Pa gen biznis ki koresponn.\nRetire filtè yo oswa ajoute pa ou.',
-    offlineTitle: 'Pa gen rezilta san entènèt',
+    offlineTitle: 'Nou pa jwenn anyen',
     offlineMessage: 'San entènèt, nou chèche sèlman nan biznis ki sere sou telefòn sa a.',
     nearbyTitle: 'Poko gen biznis a mwens pase {{distance}}',
     nearbyMatchTitle: 'Pa gen rezilta a mwens pase {{distance}}',
@@ -47,7 +47,7 @@ export const directory: Translation<'directory'> = {
   map: {
     pin: '{{category}} sou kat la',
     empty: 'Pa gen biznis ki koresponn.',
-    failureMessage: 'Ou ka toujou jwenn tout biznis yo nan lis la.',
+    failureMessage: 'Tout biznis yo toujou nan lis la.',
     backToList: 'Wè lis la',
   },
 };

@@ -8,7 +8,7 @@ export const listingEditor: Translation<'listingEditor'> = {
   sendingPhotos: 'N ap voye foto yo…',
   submitted: 'Li ale! Yon moderatè pral egzamine l.',
   saved: 'Chanjman ou yo anrejistre.',
-  draftRestored: 'Nou te sere bouyon ou a. Ou poko voye l.',
+  draftRestored: 'Nou sere sa ou te kòmanse a. Ou poko voye l.',
   photos: {
     add: 'Ajoute foto',
     emptyHint: 'Jiska {{limit}} foto. Si pa gen foto, manm yo ap wè yon desen.',
@@ -18,10 +18,9 @@ export const listingEditor: Translation<'listingEditor'> = {
     makeCover: 'Mete l sou kouvèti a',
     view: 'Gade l an gwo',
     failed: 'Gen yon foto ki pa t ale. Eseye ankò oswa retire l.',
-    missing_one:
-      'Manke yon foto: yon bouyon kenbe sèlman foto ki fin ale, pou yon jou. Ajoute l ankò.',
+    missing_one: 'Manke yon foto: nou kenbe sèlman foto ki te fin ale, pou yon jou. Ajoute l ankò.',
     missing_other:
-      'Manke {{count}} foto: yon bouyon kenbe sèlman foto ki fin ale, pou yon jou. Ajoute yo ankò.',
+      'Manke {{count}} foto: nou kenbe sèlman foto ki te fin ale, pou yon jou. Ajoute yo ankò.',
   },
   about: {
     title: 'Biznis ou',

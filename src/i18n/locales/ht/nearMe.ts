@@ -8,8 +8,8 @@ export const nearMe: Translation<'nearMe'> = {
   closestToHome: 'Sa ki pi pre {{city}}',
   chooseCity: 'Chwazi vil ou',
   noHomeCity: 'Oswa chwazi vil ou pou wè biznis ki pi pre yo. L ap parèt sou pwofil ou.',
-  kilometers: '{{value}} km',
-  miles: '{{value}} mi',
+  kilometers: '{{value}} km',
+  miles: '{{value}} mi',
   denied: {
     title: 'Nou pa gen aksè ak pozisyon ou',
     message:

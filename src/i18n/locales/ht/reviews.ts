@@ -32,8 +32,8 @@ export const reviews: Translation<'reviews'> = {
     hint: 'Manm yo ap wè l ak non ou.',
     submit: 'Pibliye evalyasyon an',
     saved: 'Mèsi. Evalyasyon ou pibliye.',
-    draftRestored: 'Nou te sere bouyon ou a. Li poko pibliye.',
-    discardDraft: 'Efase bouyon an',
+    draftRestored: 'Nou sere sa ou te kòmanse ekri a. Li poko pibliye.',
+    discardDraft: 'Abandone l',
   },
   delete: {
     action: 'Efase evalyasyon an',

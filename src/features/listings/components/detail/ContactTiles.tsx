@@ -46,7 +46,12 @@ export function ContactTiles({ listing }: { listing: Listing }): ReactElement | 
             style={[styles.tile, isIconBesideLabel && styles.wideTile]}
           >
             <Icon name={icon} size={22} color="accent" />
-            <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.6}>
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={1.6}
+              style={!isIconBesideLabel && styles.stackedLabel}
+            >
               {t(`links.${field}`)}
             </Text>
           </PressableScale>
@@ -70,6 +75,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     ...shadows.card,
   },
+  stackedLabel: { fontSize: 12 },
   wideTile: {
     flexDirection: 'row',
     justifyContent: 'center',
