@@ -1,6 +1,6 @@
 import { captureLoadStates, openTab, test } from '../support';
 import { captureState } from '../support/captureState';
-import { getButton, getListingButton } from '../support/directory';
+import { getListingButton } from '../support/directory';
 
 test.use({ seeded: true });
 
