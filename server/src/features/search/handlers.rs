@@ -151,9 +151,9 @@ pub async fn list_listing_pins(
     let pins = replica.read_index(connection, |index| {
         let ids = match_text(index, index.match_filters(&viewer, &filters), &query.q).ids;
         if query.cells.is_empty() {
-            find_pins_in_bounds(&index.positions, &ids, query.bounds)
+            find_pins_in_bounds(index, &ids, query.bounds)
         } else {
-            find_pins_in_cells(&index.positions, &ids, &query.cells)
+            find_pins_in_cells(index, &ids, &query.cells)
         }
     });
     Ok(Json(pins.await?))

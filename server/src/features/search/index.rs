@@ -12,10 +12,11 @@ use uuid::Uuid;
 
 use super::{
     filters::{FacetKey, ListingFilters},
-    positions::{Position, PositionIndex, PositionedListing},
+    id_map::IdMap,
+    positions::{Position, PositionIndex},
 };
 use crate::{
-    features::access::Viewer,
+    features::{access::Viewer, listings::Category},
     infrastructure::schema::{listings, search_documents},
 };
 
@@ -41,10 +42,9 @@ pub(super) struct ListingIndex {
     ids_by_facet_key: HashMap<FacetKey, RoaringBitmap>,
     owner_and_listing_ids: BTreeSet<(Uuid, u32)>,
     pub positions: PositionIndex,
-    /// Indexed by listing id. Ids come from a sequence, so few slots are unused.
-    sort_keys: Vec<i64>,
-    /// Indexed by listing id: a hash of the document without its `sort_key`.
-    content_hashes: Vec<u64>,
+    pub categories: IdMap<Category>,
+    pub sort_keys: IdMap<i64>,
+    content_hashes: IdMap<u64>,
     hasher: RandomState,
 }
 
@@ -55,12 +55,14 @@ impl ListingIndex {
         let mut added_documents = Vec::new();
         for document in documents {
             let id = document.id.cast_unsigned();
+            self.sort_keys.set_value(id, document.sort_key);
+            let content_hash = self.hash_content(&document);
             // Most changes are new ratings, which do not need the scans of a removal.
-            let has_new_content = self.store_sort_key_and_hash(&document);
-            if has_new_content || !self.listed_ids.contains(id) {
-                added_documents.push(document);
-            } else {
+            if removed_ids.contains(id) && self.content_hashes[id] == content_hash {
                 removed_ids.remove(id);
+            } else {
+                self.content_hashes.set_value(id, content_hash);
+                added_documents.push(document);
             }
         }
         if !removed_ids.is_empty() {
@@ -69,11 +71,6 @@ impl ListingIndex {
         for document in added_documents {
             self.add_listing(document);
         }
-    }
-
-    /// Panics unless `id` comes from one of this index's bitmaps.
-    pub fn get_sort_key(&self, id: u32) -> i64 {
-        self.sort_keys[id as usize]
     }
 
     /// The listings that `viewer` may see and that pass `filters`.
@@ -124,34 +121,24 @@ impl ListingIndex {
         self.ids_by_facet_key.iter()
     }
 
-    /// Returns whether the hash changed.
-    fn store_sort_key_and_hash(&mut self, document: &ListingDocument) -> bool {
-        let slot = document.id as usize;
-        if slot >= self.sort_keys.len() {
-            self.sort_keys.resize(slot + 1, 0);
-            self.content_hashes.resize(slot + 1, 0);
-        }
+    /// Hashes everything but `sort_key`.
+    fn hash_content(&self, document: &ListingDocument) -> u64 {
         let position = [document.lat, document.lng].map(f64::to_bits);
-        let content = (
+        self.hasher.hash_one((
             document.owner_id,
             position,
             &document.facet_key,
             &document.lexemes,
-        );
-        let content_hash = self.hasher.hash_one(content);
-        self.sort_keys[slot] = document.sort_key;
-        std::mem::replace(&mut self.content_hashes[slot], content_hash) != content_hash
+        ))
     }
 
     fn add_listing(&mut self, document: ListingDocument) {
         let id = document.id.cast_unsigned();
         self.listed_ids.insert(id);
         self.owner_and_listing_ids.insert((document.owner_id, id));
-        self.positions.insert_listing(PositionedListing {
-            id,
-            category: document.facet_key.category,
-            position: Position::new(document.lat, document.lng),
-        });
+        self.positions
+            .add_listing(id, Position::new(document.lat, document.lng));
+        self.categories.set_value(id, document.facet_key.category);
         self.ids_by_facet_key
             .entry(document.facet_key)
             .or_default()

@@ -31,7 +31,8 @@ pub struct IndexReplica {
 impl IndexReplica {
     pub async fn load(connection: &mut DatabaseConnection) -> QueryResult<Self> {
         let replica = Self::default();
-        replica.apply_committed_changes(connection).await?;
+        let latest_revision = load_latest_revision(connection).await?;
+        replica.apply_changes(connection, latest_revision).await?;
         Ok(replica)
     }
 
@@ -41,15 +42,30 @@ impl IndexReplica {
         connection: &mut DatabaseConnection,
         read: impl FnOnce(&ListingIndex) -> T,
     ) -> QueryResult<T> {
-        self.apply_committed_changes(connection).await?;
+        let known_revision = self.get_revision();
+        let latest_revision = load_latest_revision(connection).await?;
+        if latest_revision < known_revision {
+            self.reload_index(connection).await?;
+        }
+        self.apply_changes(connection, latest_revision).await?;
         Ok(read(&self.state.read().index))
     }
 
-    async fn apply_committed_changes(
+    /// Discards the changes that a restore or a failover removed from the database.
+    async fn reload_index(&self, connection: &mut DatabaseConnection) -> QueryResult<()> {
+        let _guard = self.catch_up_lock.lock().await;
+        if load_latest_revision(connection).await? < self.get_revision() {
+            let replica = Self::load(connection).await?;
+            *self.state.write() = replica.state.into_inner();
+        }
+        Ok(())
+    }
+
+    async fn apply_changes(
         &self,
         connection: &mut DatabaseConnection,
+        latest_revision: i64,
     ) -> QueryResult<()> {
-        let latest_revision = load_latest_revision(connection).await?;
         while self.get_revision() < latest_revision {
             let _guard = self.catch_up_lock.lock().await;
             if self.get_revision() < latest_revision {

@@ -8,59 +8,92 @@ use crate::features::search_index::{lexemes::build_name_lexeme, singularize_word
 /// Bounds the vocabulary scans of one search.
 const MAX_CORRECTION_COUNT: usize = 3;
 
+/// One word or symbol of a search.
+struct Term {
+    /// Matches the lexemes that start with it. A symbol has none.
+    prefix: Option<String>,
+    /// Matches only itself: a symbol, or a word's singular.
+    lexeme: String,
+}
+
+impl Term {
+    fn from_word(word: String) -> Self {
+        Self {
+            lexeme: singularize_word(&word).to_owned(),
+            prefix: Some(word),
+        }
+    }
+
+    fn from_symbol(lexeme: String) -> Self {
+        Self {
+            lexeme,
+            prefix: None,
+        }
+    }
+
+    fn restrict_to_name(&self) -> Self {
+        Self {
+            prefix: self.prefix.as_deref().map(build_name_lexeme),
+            lexeme: build_name_lexeme(&self.lexeme),
+        }
+    }
+
+    fn find_ids(&self, index: &ListingIndex) -> RoaringBitmap {
+        let completion_ids = self
+            .prefix
+            .as_ref()
+            .map(|prefix| index.match_prefix(prefix));
+        completion_ids.unwrap_or_default() | index.match_lexeme(&self.lexeme)
+    }
+}
+
 pub(super) struct TextMatches {
     pub ids: RoaringBitmap,
-    /// The listings whose name has every term.
-    all_in_name: RoaringBitmap,
-    /// The listings whose name has at least one term.
-    any_in_name: RoaringBitmap,
     pub corrected_query: Option<String>,
+    terms: Vec<Term>,
 }
 
 impl TextMatches {
     /// Partitions the matches, best first: every term is in the name, some are, none is.
-    pub fn build_relevance_tiers(&self) -> [RoaringBitmap; 3] {
-        [
-            &self.ids & &self.all_in_name,
-            (&self.ids & &self.any_in_name) - &self.all_in_name,
-            &self.ids - &self.any_in_name - &self.all_in_name,
-        ]
-    }
-
-    fn require_term(&mut self, term: TermMatches) {
-        self.ids &= term.anywhere;
-        self.all_in_name &= &term.in_name;
-        self.any_in_name |= term.in_name;
+    pub fn build_relevance_tiers(&self, index: &ListingIndex) -> [RoaringBitmap; 3] {
+        let (mut all_in_name, mut none_in_name) = (self.ids.clone(), self.ids.clone());
+        for term in &self.terms {
+            if all_in_name.is_empty() && none_in_name.is_empty() {
+                break;
+            }
+            let name_ids = term.restrict_to_name().find_ids(index);
+            all_in_name &= &name_ids;
+            none_in_name -= &name_ids;
+        }
+        // Without terms, both sets still hold every match.
+        none_in_name -= &all_in_name;
+        let some_in_name = &self.ids - &all_in_name - &none_in_name;
+        [all_in_name, some_in_name, none_in_name]
     }
 }
 
-/// The listings that have one word or symbol.
-struct TermMatches {
-    anywhere: RoaringBitmap,
-    in_name: RoaringBitmap,
-}
-
-/// Returns those of `candidate_ids` that match `text`, which is all of them when it has no term.
-pub(super) fn match_text(
-    index: &ListingIndex,
-    candidate_ids: RoaringBitmap,
-    text: &str,
-) -> TextMatches {
-    let terms = parse_terms(text);
-    let words = correct_words(index, &terms.words);
-    let mut matches = TextMatches {
-        all_in_name: candidate_ids.clone(),
-        any_in_name: RoaringBitmap::new(),
-        ids: candidate_ids,
-        corrected_query: (words != terms.words).then(|| words.join(" ")),
-    };
-    for word in &words {
-        matches.require_term(match_word(index, word));
+/// Returns those of `ids` that match `text`, which is all of them when it has no term.
+pub(super) fn match_text(index: &ListingIndex, mut ids: RoaringBitmap, text: &str) -> TextMatches {
+    let typed = parse_terms(text);
+    let words = correct_words(index, &typed.words);
+    let corrected_query = (words != typed.words).then(|| words.join(" "));
+    let symbols = typed.symbols.into_iter().map(Term::from_symbol);
+    let terms: Vec<Term> = words
+        .into_iter()
+        .map(Term::from_word)
+        .chain(symbols)
+        .collect();
+    for term in &terms {
+        if ids.is_empty() {
+            break;
+        }
+        ids &= term.find_ids(index);
     }
-    for symbol in &terms.symbols {
-        matches.require_term(match_exact_term(index, symbol));
+    TextMatches {
+        ids,
+        corrected_query,
+        terms,
     }
-    matches
 }
 
 fn correct_words(index: &ListingIndex, words: &[String]) -> Vec<String> {
@@ -77,20 +110,4 @@ fn correct_words(index: &ListingIndex, words: &[String]) -> Vec<String> {
 fn is_known_word(index: &ListingIndex, word: &str) -> bool {
     index.list_completions(word).next().is_some()
         || !index.match_lexeme(singularize_word(word)).is_empty()
-}
-
-/// Matches the words that start with `word`, and its singular.
-fn match_word(index: &ListingIndex, word: &str) -> TermMatches {
-    let singular = match_exact_term(index, singularize_word(word));
-    TermMatches {
-        anywhere: singular.anywhere | index.match_prefix(word),
-        in_name: singular.in_name | index.match_prefix(&build_name_lexeme(word)),
-    }
-}
-
-fn match_exact_term(index: &ListingIndex, term: &str) -> TermMatches {
-    TermMatches {
-        anywhere: index.match_lexeme(term),
-        in_name: index.match_lexeme(&build_name_lexeme(term)),
-    }
 }

@@ -3,6 +3,7 @@
 mod facets;
 mod filters;
 mod handlers;
+mod id_map;
 mod index;
 mod index_replica;
 mod matching;

@@ -8,7 +8,8 @@ use serde::{Serialize, Serializer};
 use utoipa::ToSchema;
 
 use super::{
-    positions::{PositionIndex, PositionedListing},
+    index::ListingIndex,
+    positions::Position,
     viewport::{Bounds, Cell},
 };
 use crate::features::listings::Category;
@@ -30,17 +31,6 @@ pub struct ListingPin {
     #[serde(serialize_with = "serialize_degrees")]
     lng: f64,
     category: Category,
-}
-
-impl From<&PositionedListing> for ListingPin {
-    fn from(listing: &PositionedListing) -> Self {
-        Self {
-            id: listing.id.cast_signed(),
-            lat: listing.position.lat,
-            lng: listing.position.lng,
-            category: listing.category,
-        }
-    }
 }
 
 /// The listings in one square of the grid, at their mean position.
@@ -67,30 +57,27 @@ fn serialize_degrees<S: Serializer>(degrees: &f64, serializer: S) -> Result<S::O
 }
 
 pub(super) fn find_pins_in_cells(
-    positions: &PositionIndex,
+    index: &ListingIndex,
     ids: &RoaringBitmap,
     cells: &[Cell],
 ) -> ListingPins {
-    let listings = cells.iter().unique().flat_map(|cell| {
-        positions
-            .list_between(cell.get_south(), cell.get_south() + 1.0)
-            .filter(|listing| cell.contains(&listing.position) && ids.contains(listing.id))
-    });
+    let is_in_area = |position: &Position| cells.iter().any(|cell| cell.contains(position));
+    // Neighbors share their leading digits, which shortens the compressed response.
+    let items = list_pins(index, ids, is_in_area)
+        .sorted_unstable_by(|first, second| first.lat.total_cmp(&second.lat))
+        .collect();
     ListingPins {
-        items: listings.map(ListingPin::from).collect(),
+        items,
         clusters: Vec::new(),
     }
 }
 
 pub(super) fn find_pins_in_bounds(
-    positions: &PositionIndex,
+    index: &ListingIndex,
     ids: &RoaringBitmap,
     bounds: Bounds,
 ) -> ListingPins {
-    let mut pins = positions
-        .list_between(bounds.south, bounds.north)
-        .filter(|listing| bounds.contains(&listing.position) && ids.contains(listing.id))
-        .map(ListingPin::from);
+    let mut pins = list_pins(index, ids, |position| bounds.contains(position));
     let items: Vec<ListingPin> = pins.by_ref().take(MAX_UNCLUSTERED_PIN_COUNT + 1).collect();
     if items.len() <= MAX_UNCLUSTERED_PIN_COUNT {
         return ListingPins {
@@ -109,4 +96,20 @@ pub(super) fn find_pins_in_bounds(
         items: Vec::new(),
         clusters: clusters.into_values().collect(),
     }
+}
+
+fn list_pins(
+    index: &ListingIndex,
+    ids: &RoaringBitmap,
+    is_in_area: impl Fn(&Position) -> bool,
+) -> impl Iterator<Item = ListingPin> {
+    ids.iter().filter_map(move |id| {
+        let position = index.positions.get_position(id);
+        is_in_area(position).then(|| ListingPin {
+            id: id.cast_signed(),
+            lat: position.lat,
+            lng: position.lng,
+            category: index.categories[id],
+        })
+    })
 }

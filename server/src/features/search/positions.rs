@@ -1,11 +1,11 @@
-//! The positions of the listed listings, ordered by latitude.
+//! The positions of the listed listings.
 
-use std::collections::{BTreeMap, BinaryHeap};
+use std::collections::{BTreeSet, BinaryHeap};
 
 use itertools::Itertools;
 use roaring::RoaringBitmap;
 
-use crate::features::listings::Category;
+use super::id_map::IdMap;
 
 /// The bits of a distance, which sort as it does and survive a JSON cursor exactly, then an id.
 pub(super) type DistanceKey = (u32, u32);
@@ -41,32 +41,26 @@ impl Position {
     }
 }
 
-pub(super) struct PositionedListing {
-    pub id: u32,
-    pub category: Category,
-    pub position: Position,
+#[derive(Default)]
+pub(super) struct PositionIndex {
+    positions: IdMap<Position>,
+    /// Each listing's `quantize_latitude` and id.
+    ids_by_latitude: BTreeSet<(i32, u32)>,
 }
 
-/// Keyed by `quantize_latitude` and listing id.
-#[derive(Default)]
-pub(super) struct PositionIndex(BTreeMap<(i32, u32), PositionedListing>);
-
 impl PositionIndex {
-    pub fn insert_listing(&mut self, listing: PositionedListing) {
-        self.0.insert(
-            (quantize_latitude(listing.position.lat), listing.id),
-            listing,
-        );
+    pub fn add_listing(&mut self, id: u32, position: Position) {
+        self.positions.set_value(id, position);
+        self.ids_by_latitude
+            .insert((quantize_latitude(position.lat), id));
     }
 
     pub fn remove_listings(&mut self, ids: &RoaringBitmap) {
-        self.0.retain(|(_, id), _| !ids.contains(*id));
+        self.ids_by_latitude.retain(|(_, id)| !ids.contains(*id));
     }
 
-    /// The listings between two latitudes, from south to north.
-    pub fn list_between(&self, south: f64, north: f64) -> impl Iterator<Item = &PositionedListing> {
-        let key_range = (quantize_latitude(south), 0)..=(quantize_latitude(north), u32::MAX);
-        self.0.range(key_range).map(|(_, listing)| listing)
+    pub fn get_position(&self, id: u32) -> &Position {
+        &self.positions[id]
     }
 
     /// Returns the `limit` smallest keys above `after_key` among `ids`, in order.
@@ -77,25 +71,30 @@ impl PositionIndex {
         after_key: DistanceKey,
         limit: usize,
     ) -> Vec<DistanceKey> {
-        let get_min_distance =
-            |listing: &PositionedListing| origin.calculate_min_distance(&listing.position);
         let origin_key = (quantize_latitude(origin.lat), 0);
-        let northward = self.0.range(origin_key..);
-        let southward = self.0.range(..origin_key).rev();
-        let outward = northward.merge_by(southward, |(_, first), (_, second)| {
-            get_min_distance(first) <= get_min_distance(second)
+        let find_candidate =
+            |&(_, id): &(i32, u32)| ids.contains(id).then(|| (self.get_position(id), id));
+        let northward = self
+            .ids_by_latitude
+            .range(origin_key..)
+            .filter_map(find_candidate);
+        let southward = self
+            .ids_by_latitude
+            .range(..origin_key)
+            .rev()
+            .filter_map(find_candidate);
+        let outward = northward.merge_by(southward, |(first, _), (second, _)| {
+            origin.calculate_min_distance(first) <= origin.calculate_min_distance(second)
         });
 
         let mut keys = BinaryHeap::<DistanceKey>::new();
-        for (_, listing) in outward.filter(|((_, id), _)| ids.contains(*id)) {
+        for (position, id) in outward {
             let furthest_key = keys.peek().filter(|_| keys.len() == limit);
-            if furthest_key.is_some_and(|key| key.0 < get_min_distance(listing).to_bits()) {
+            let min_distance = origin.calculate_min_distance(position).to_bits();
+            if furthest_key.is_some_and(|(distance, _)| *distance < min_distance) {
                 break;
             }
-            let key = (
-                origin.calculate_distance(&listing.position).to_bits(),
-                listing.id,
-            );
+            let key = (origin.calculate_distance(position).to_bits(), id);
             if key > after_key && furthest_key.is_none_or(|furthest_key| key < *furthest_key) {
                 keys.push(key);
                 if keys.len() > limit {
@@ -137,7 +136,7 @@ mod tests {
             for (id, (lat, lng)) in (1..).zip(positions) {
                 let position = Position::new(lat, lng);
                 sorted_keys.push((origin.calculate_distance(&position).to_bits(), id));
-                index.insert_listing(PositionedListing { id, category: Category::Shop, position });
+                index.add_listing(id, position);
             }
             sorted_keys.sort_unstable();
 

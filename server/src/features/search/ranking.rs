@@ -18,13 +18,13 @@ pub(super) fn rank_by_relevance(
     let (first_tier_index, cursor_key) = page.decode_cursor()?.unwrap_or((0_usize, i64::MAX));
     let row_limit = page.get_row_limit() as usize;
     let rows = matches
-        .build_relevance_tiers()
+        .build_relevance_tiers(index)
         .iter()
         .enumerate()
         .skip(first_tier_index)
         .flat_map(|(tier_index, ids)| {
             ids.iter()
-                .map(|id| (tier_index, index.get_sort_key(id), id))
+                .map(|id| (tier_index, index.sort_keys[id], id))
                 .filter(|(_, sort_key, _)| tier_index > first_tier_index || *sort_key < cursor_key)
                 .k_largest_by_key(row_limit, |(_, sort_key, _)| *sort_key)
         })

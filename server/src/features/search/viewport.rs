@@ -10,7 +10,7 @@ const MIN_GRID_COLUMN_COUNT: f64 = 8.0;
 const MIN_SPAN_DEGREES: f64 = 0.001;
 
 /// A whole-degree cell, written `floor(lat):floor(lng)`.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
+#[derive(Clone, Copy, Debug)]
 pub struct Cell {
     south: i16,
     west: i16,
@@ -33,10 +33,6 @@ impl FromStr for Cell {
 }
 
 impl Cell {
-    pub(super) fn get_south(self) -> f64 {
-        self.south.into()
-    }
-
     pub(super) fn contains(self, position: &Position) -> bool {
         let (south, west) = (f64::from(self.south), f64::from(self.west));
         (south..south + 1.0).contains(&position.lat) && (west..west + 1.0).contains(&position.lng)
@@ -47,9 +43,9 @@ impl Cell {
 #[derive(Clone, Copy, Debug, DeserializeFromStr)]
 pub struct Bounds {
     west: f64,
-    pub(super) south: f64,
+    south: f64,
     east: f64,
-    pub(super) north: f64,
+    north: f64,
 }
 
 impl Default for Bounds {

@@ -129,3 +129,16 @@ async fn change_that_commits_after_a_later_one_is_not_missed() {
         3
     );
 }
+
+#[tokio::test]
+async fn pins_follow_a_restore_of_an_earlier_database() {
+    let directory = TestDirectory::start().await;
+
+    directory
+        .app
+        .execute_sql("TRUNCATE listings, listing_changes CASCADE")
+        .await;
+
+    let pins = directory.member.get("/listings/pins").await;
+    assert!(pins.collect_field("id").is_empty());
+}
