@@ -37,7 +37,7 @@ pub async fn list_comments(
     page_query: Query<PageQuery>,
 ) -> ApiResult<Json<Page<Comment>>> {
     let bound = page_query.get_lower_bound::<Uuid>()?;
-    let mut connection = state.database.get_connection().await?;
+    let mut connection = state.database.get_generic_plan_connection().await?;
     require_visible_thread(&mut connection, &viewer, *id).await?;
     let rows: Vec<Comment> = comments::table
         .left_join(users::table)

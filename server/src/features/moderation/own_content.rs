@@ -2,7 +2,7 @@
 //! moderator. The only moderator of a deployment decides them, since nobody else could.
 
 use diesel::{
-    dsl::{IsDistinctFrom, Or, exists, not},
+    dsl::{IsDistinctFrom, Or},
     prelude::*,
     sql_types::Bool,
 };
@@ -25,14 +25,7 @@ pub async fn load_group_predicate(
     connection: &mut DatabaseConnection,
     moderator: &Viewer,
 ) -> QueryResult<IsGroupDecidable> {
-    let own_groups = groups::table
-        .filter(groups::author_id.eq(moderator.user_id))
-        .filter(groups::decided_at.is_null());
-    // The role has no index, so it is read only for a moderator who has been reported.
-    let is_reported: bool = diesel::select(exists(own_groups))
-        .get_result(connection)
-        .await?;
-    let includes_own_groups = is_reported && is_only_moderator(connection, moderator).await?;
+    let includes_own_groups = is_only_moderator(connection, moderator).await?;
     Ok(groups::author_id
         .is_distinct_from(moderator.user_id)
         .or::<_, Bool>(includes_own_groups))
@@ -58,7 +51,7 @@ async fn is_only_moderator(
         .filter(users::role.eq(UserRole::Moderator))
         .filter(users::status.eq(UserStatus::Active))
         .filter(users::id.ne(moderator.user_id));
-    diesel::select(not(exists(other_moderators)))
-        .get_result(connection)
-        .await
+    // A generic plan for EXISTS would scan the table instead of the index on the role.
+    let other_count: i64 = other_moderators.count().get_result(connection).await?;
+    Ok(other_count == 0)
 }
