@@ -29,6 +29,12 @@ function findUnnamedControls(page: Page): Promise<string[]> {
     .evaluateAll((elements) => elements.map((element) => element.outerHTML.slice(0, 400)));
 }
 
+/** Waits for a frame, because Chromium sends a media query's change event only with the next one. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Returns a screenshot once two consecutive ones are identical. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
   let screenshot = await page.screenshot({ animations: 'disabled' });
@@ -56,11 +62,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
 
   for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     const screenshot = await takeStableScreenshot(page);
     await writeFile(path.join(outputDirectory, `${name}-${colorScheme}.png`), screenshot);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
 
   expect.soft(await findUnnamedControls(page), `unnamed controls in ${name}`).toEqual([]);
 }
