@@ -36,13 +36,13 @@ async function createAccountInputs(factory: ResourceFactory): Promise<OperationI
   const confirmationCode = await factory.waitForMailedCode(newUser, 'Confirm your email address');
 
   return {
-    sign_up: { body: { email: 'new@kotenou.example', acceptedTerms: true } },
+    sign_up: { body: { email: 'new@kotenou.example', password, acceptedTerms: true } },
     sign_in: { body: { email, password } },
     sign_in_with_apple: { body: { identityToken, nonce } },
     refresh_session: { body: { refreshToken: await createRefreshToken() } },
     sign_out: { body: { refreshToken: await createRefreshToken() } },
     request_password_reset: { body: { email } },
-    confirm_password_reset: { body: { email: resetUser.email, code: resetCode } },
+    confirm_password_reset: { body: { email: resetUser.email, code: resetCode, password } },
     confirm_email: { sender: newUser, body: { code: confirmationCode } },
     change_password: {
       sender: newUser,
