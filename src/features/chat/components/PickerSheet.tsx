@@ -32,13 +32,9 @@ export function PickerSheet<Item extends { id: string }>({
         renderItem={({ item }) => renderRow(item)}
         onEndReached={loadMore}
         ListEmptyComponent={
-          query.data ? (
-            empty
-          ) : (
-            <View style={styles.inset}>
-              <QueryFallback query={query} skeleton={<RowSkeletons />} />
-            </View>
-          )
+          <View style={styles.inset}>
+            {query.data ? empty : <QueryFallback query={query} skeleton={<RowSkeletons />} />}
+          </View>
         }
       />
     </Sheet>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, QueryFallback, RowSkeletons } from '@/components/ui';
-import { spacing } from '@/theme';
 
 import type { UserSearch } from '../hooks/useUserSearch';
 
@@ -16,11 +14,7 @@ export function UserSearchEmptyState({ search }: { search: UserSearch<unknown> }
   const reason = searchText.length < MIN_SEARCH_LENGTH ? 'prompt' : 'empty';
 
   if (reason === 'empty' && !isAnswered) {
-    return (
-      <View style={styles.fallback}>
-        <QueryFallback query={{ ...query, data: undefined }} skeleton={<RowSkeletons />} />
-      </View>
-    );
+    return <QueryFallback query={{ ...query, data: undefined }} skeleton={<RowSkeletons />} />;
   }
   return (
     <EmptyState
@@ -30,7 +24,3 @@ export function UserSearchEmptyState({ search }: { search: UserSearch<unknown> }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  fallback: { paddingHorizontal: spacing.lg },
-});
