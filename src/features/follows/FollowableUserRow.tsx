@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentUser, type Schemas } from '@/api';
 import { UserRow } from '@/features/users';
+import { spacing } from '@/theme';
 
 import { FollowButton } from './FollowButton';
 
@@ -22,4 +23,4 @@ export function FollowableUserRow({ user, subtitle }: FollowableUserRowProps): R
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 104 } });
+const styles = StyleSheet.create({ button: { minWidth: 100, marginLeft: -spacing.sm } });

@@ -10,12 +10,20 @@ import { spacing, useIsLargeText } from '@/theme';
 interface UserHeaderProps {
   user: Schemas['UserSummary'];
   caption: string;
+  /** False for a suspended user, whose profile is hidden. */
+  hasProfile?: boolean;
   trailing?: ReactNode;
 }
 
-export function UserHeader({ user, caption, trailing }: UserHeaderProps): ReactElement {
+export function UserHeader({
+  user,
+  caption,
+  hasProfile = true,
+  trailing,
+}: UserHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const openProfile = (): void => navigation.navigate('MemberProfile', { userId: user.id });
   const texts = (
     <View>
       <Text variant="bodyStrong">{formatUserName(user)}</Text>
@@ -31,7 +39,7 @@ export function UserHeader({ user, caption, trailing }: UserHeaderProps): ReactE
         <Avatar
           user={user.isDeleted ? null : user}
           size={40}
-          onPress={() => navigation.navigate('MemberProfile', { userId: user.id })}
+          onPress={hasProfile ? openProfile : undefined}
         />
         <View style={styles.fill}>{!isLargeText && texts}</View>
         {trailing}

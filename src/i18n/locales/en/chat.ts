@@ -115,7 +115,7 @@ export const chat = {
     groupDescription: 'A neighborhood, an industry or an interest',
   },
   picker: {
-    search: 'Search members by name',
+    search: 'Search by name',
   },
   invitePrompt: {
     title: 'Invite code needed',
@@ -139,7 +139,7 @@ export const chat = {
     info: 'Group info',
     edit: 'Edit name and topic',
     name: 'Group name',
-    namePlaceholder: 'E.g. Flatbush Neighbors',
+    namePlaceholder: 'E.g. Little Haiti',
     topic: 'Topic',
     members: 'Members',
     memberCount_one: '{{count}} member',

@@ -141,7 +141,7 @@ export const chat: Translation<'chat'> = {
     info: 'Enfòmasyon sou gwoup la',
     edit: 'Modifye non an ak sijè a',
     name: 'Non gwoup la',
-    namePlaceholder: 'Egz. Vwazen Dèlma 33',
+    namePlaceholder: 'Egz. Dèlma 33',
     topic: 'Sijè',
     members: 'Manm yo',
     memberCount_one: '{{count}} manm',

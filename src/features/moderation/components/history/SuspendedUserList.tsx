@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { api, type Schemas } from '@/api';
-import { Avatar, Button, Card, ListRow } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import { useFormatters } from '@/i18n';
 
 import { moderationKeys } from '../../api/moderationKeys';
 import { useQueueQuery } from '../../hooks/queries';
 import { useDecision } from '../../hooks/useDecision';
+import { cardStyles } from '../cardStyles';
 import { QueueList } from '../QueueList';
+import { UserHeader } from '../UserHeader';
 
 export function SuspendedUserList(): ReactElement {
   const list = useQueueQuery(moderationKeys.suspendedUsers, (options) =>
@@ -34,21 +36,20 @@ function SuspendedUserCard({ user }: { user: Schemas['SuspendedUser'] }): ReactE
   });
 
   return (
-    <Card padded={false}>
-      <ListRow
-        leading={<Avatar user={user} />}
-        title={user.displayName}
-        subtitle={t('history.suspendedSince', { date: formatDate(user.suspendedAt) })}
-        trailing={
-          <Button
-            variant="tonal"
-            size="compact"
-            label={t('actions.unsuspend')}
-            aria-label={t('actions.unsuspendNamed', { name: user.displayName })}
-            loading={unsuspension.isPending}
-            onPress={unsuspension.submit}
-          />
-        }
+    <Card style={cardStyles.body}>
+      <UserHeader
+        user={user}
+        caption={t('history.suspendedSince', { date: formatDate(user.suspendedAt) })}
+        hasProfile={false}
+      />
+      <Button
+        variant="tonal"
+        size="compact"
+        icon="person-outline"
+        label={t('actions.unsuspend')}
+        aria-label={t('actions.unsuspendNamed', { name: user.displayName })}
+        loading={unsuspension.isPending}
+        onPress={unsuspension.submit}
       />
     </Card>
   );
