@@ -30,6 +30,7 @@ export { IconDisc } from './IconDisc';
 export { ImageViewer } from './ImageViewer';
 export { Input } from './Input';
 export { useSetFocusTarget } from './layerFocus';
+export { LinkedText } from './LinkedText';
 export { ListRow } from './ListRow';
 export { openWebPage } from './openWebPage';
 export { Overlay } from './Overlay';

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
 
 import { queryClient } from '@/api';
 import { forumKeys } from '@/features/forum/api/forumKeys';
@@ -15,6 +16,8 @@ import { buildComment, buildThread } from '@/testing/builders/community';
 
 import { NewThreadScreen } from './NewThreadScreen';
 import { ThreadScreen } from './ThreadScreen';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 async function renderThread(comments = []) {
   mockApi.get('/threads/{id}', buildThread());
@@ -35,6 +38,14 @@ test('a posted comment moves from the composer to the list', async () => {
 
   expect(await screen.findByText('Mèsi anpil')).toBeOnTheScreen();
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
+});
+
+test('a link in a comment opens its page', async () => {
+  const { user } = await renderThread([buildComment({ text: 'Gade www.example.com/tps.' })]);
+
+  await user.press(await screen.findByRole('link', { name: 'www.example.com/tps' }));
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://www.example.com/tps');
 });
 
 test('a failed comment stays in the composer with an error', async () => {

@@ -1,24 +1,13 @@
 import { formatUserName } from '@/features/users';
 import { i18n } from '@/i18n';
+import { splitLinks, type LinkSegment } from '@/lib/links';
 
 import type { Mention, Message, MessageSummary } from '../types';
-import { findLinks } from './links';
 
 const MAX_EXCERPT_LENGTH = 32;
 
-export interface TextSegment {
-  text: string;
-  url?: string;
+export interface TextSegment extends LinkSegment {
   mention?: Mention;
-}
-
-function splitLinks(text: string): TextSegment[] {
-  const links = findLinks(text);
-  const segments = links.flatMap((link, index) => [
-    { text: text.slice(links[index - 1]?.end, link.start) },
-    { text: link.text, url: link.url },
-  ]);
-  return [...segments, { text: text.slice(links.at(-1)?.end) }];
 }
 
 /** A mention of a blocked user has no `user`. */

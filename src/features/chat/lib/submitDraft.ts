@@ -1,6 +1,7 @@
 import type { CurrentUser } from '@/api';
 import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
+import { findLinks } from '@/lib/links';
 import { countCharacters, normalizeText } from '@/lib/text';
 
 import { getChatClient } from '../store/chatClientStore';
@@ -11,7 +12,6 @@ import {
   type ComposerDraft,
 } from '../store/composerDrafts';
 import type { UserSummary } from '../types';
-import { findLinks } from './links';
 
 export const MAX_MESSAGE_LENGTH = 4_000;
 export const MAX_IMAGE_COUNT = 4;

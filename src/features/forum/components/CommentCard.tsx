@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { Card, Text } from '@/components/ui';
+import { Card, LinkedText } from '@/components/ui';
 import { AuthorLine, HiddenBadge } from '@/features/users';
 import { radii, spacing } from '@/theme';
 
@@ -30,7 +30,7 @@ export function CommentCard({ comment, threadAuthorId }: CommentCardProps): Reac
         }
       />
       <HiddenBadge status={comment.status} />
-      <Text selectable>{comment.text}</Text>
+      <LinkedText text={comment.text} />
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { OfflineBanner, SectionHeader, Text } from '@/components/ui';
+import { LinkedText, OfflineBanner, SectionHeader, Text } from '@/components/ui';
 import { AuthorLine, HiddenBadge } from '@/features/users';
 import { spacing } from '@/theme';
 
@@ -24,11 +24,7 @@ export function ThreadPost({ thread }: { thread: Schemas['Thread'] }): ReactElem
       >
         {thread.title}
       </Text>
-      {thread.body ? (
-        <Text selectable style={styles.body}>
-          {thread.body}
-        </Text>
-      ) : null}
+      {thread.body ? <LinkedText text={thread.body} style={styles.body} /> : null}
       {thread.commentCount > 0 && (
         <SectionHeader
           title={t('commentCount', { count: thread.commentCount })}

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLinkHost } from '@/lib/links';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { createLinkPreviewQuery } from '../../api/linkPreviews';
-import { getLinkHost } from '../../lib/links';
 import { getPreviewUrl } from '../../lib/submitDraft';
 import { updateComposerDraft, type ComposerDraft } from '../../store/composerDrafts';
 import { DraftAttachment } from './DraftAttachment';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { openWebPage, PressableScale, Text } from '@/components/ui';
+import { getLinkHost, normalizeLink } from '@/lib/links';
 import { spacing } from '@/theme';
 
-import { getLinkHost, normalizeLink } from '../../lib/links';
 import type { LinkPreview } from '../../types';
 import { PrivateImage } from './PrivateImage';
 import { useInsetStyles } from './useInsetStyles';

@@ -10,6 +10,12 @@ export interface Link {
   url: string;
 }
 
+export interface LinkSegment {
+  text: string;
+  /** Undefined for the text between links. */
+  url?: string;
+}
+
 function endsWithUnmatchedParenthesis(text: string): boolean {
   return text.endsWith(')') && text.split(')').length > text.split('(').length;
 }
@@ -41,4 +47,13 @@ export function findLinks(text: string): Link[] {
       return { start, end: start + link.length, text: link, url: normalizeLink(link) };
     })
     .filter((link) => getLinkHost(link.text) !== '');
+}
+
+export function splitLinks(text: string): LinkSegment[] {
+  const links = findLinks(text);
+  const segments = links.flatMap((link, index) => [
+    { text: text.slice(links[index - 1]?.end, link.start) },
+    { text: link.text, url: link.url },
+  ]);
+  return [...segments, { text: text.slice(links.at(-1)?.end) }];
 }
