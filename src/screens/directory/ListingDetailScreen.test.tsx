@@ -4,6 +4,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Platform, Share } from 'react-native';
 
 import { queryClient } from '@/api';
+import { getComposerDraft, updateComposerDraft } from '@/features/chat/store/composerDrafts';
 import { listingKeys, type Listing } from '@/features/listings';
 import { useReportSheetStore } from '@/features/reports/store/reportSheetStore';
 import {
@@ -136,6 +137,24 @@ test('Message owner opens the chat with the owner', async () => {
     expect.objectContaining({ body: { userId: buildListing().owner.id } }),
   );
 });
+
+test.each([
+  { draftText: '', expectedText: `About ${buildListing().name}: ` },
+  { draftText: 'Bonjou', expectedText: 'Bonjou' },
+])(
+  'Message owner turns the draft "$draftText" into "$expectedText"',
+  async ({ draftText, expectedText }) => {
+    const conversation = buildDirectChat();
+    mockApi.post('/conversations/direct', conversation);
+    const { user, getCurrentRoute } = await renderListing();
+    updateComposerDraft(conversation.id, { text: draftText });
+
+    await user.press(screen.getByRole('button', { name: 'Message owner' }));
+
+    await waitFor(() => expect(getCurrentRoute().name).toBe('Chat'));
+    expect(getComposerDraft(conversation.id).text).toBe(expectedText);
+  },
+);
 
 test('Report in the menu targets the listing', async () => {
   await renderListing();

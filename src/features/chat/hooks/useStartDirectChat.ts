@@ -6,6 +6,7 @@ import { showToast } from '@/components/ui';
 
 import { findListedConversation } from '../api/conversationCache';
 import { startDirectChat } from '../api/conversations';
+import { getComposerDraft, updateComposerDraft } from '../store/composerDrafts';
 import { showInvitePrompt, type InvitePrompt } from '../store/invitePromptStore';
 
 interface DirectChatStarter {
@@ -15,12 +16,24 @@ interface DirectChatStarter {
   pendingUserId: string | undefined;
 }
 
+interface DirectChatOptions {
+  replaceScreen?: boolean;
+  /** Fills the composer, unless it holds text already. */
+  initialText?: string;
+}
+
 /** Opens the direct chat with a user, and asks for the invite code when the user requires one. */
-export function useStartDirectChat({ replaceScreen = false } = {}): DirectChatStarter {
+export function useStartDirectChat({
+  replaceScreen,
+  initialText,
+}: DirectChatOptions = {}): DirectChatStarter {
   const navigation = useNavigation();
   const { mutate, isPending, variables } = useMutation({ mutationFn: startDirectChat });
 
   function openChat(conversationId: string): void {
+    if (initialText && getComposerDraft(conversationId).text === '') {
+      updateComposerDraft(conversationId, { text: initialText });
+    }
     navigation.dispatch(
       replaceScreen
         ? StackActions.replace('Chat', { conversationId })

@@ -45,6 +45,7 @@ export const listings = {
   },
   detail: {
     title: 'Business',
+    inquiryOpening: 'About {{name}}: ',
     messageOwner: 'Message owner',
     writeReview: 'Write review',
     editReview: 'Edit review',

@@ -47,6 +47,7 @@ export const listings: Translation<'listings'> = {
   },
   detail: {
     title: 'Entreprise',
+    inquiryOpening: 'À propos de {{name}} : ',
     messageOwner: 'Contacter',
     writeReview: 'Donner un avis',
     editReview: 'Modifier l’avis',

@@ -47,6 +47,7 @@ export const listings: Translation<'listings'> = {
   },
   detail: {
     title: 'Biznis',
+    inquiryOpening: 'Konsènan {{name}}: ',
     messageOwner: 'Ekri mèt la',
     writeReview: 'Evalye',
     editReview: 'Chanje nòt ou',

@@ -25,7 +25,9 @@ export function VisitorFooter({ listing }: { listing: Listing }): ReactElement {
   const { t } = useTranslation('listings');
   const navigation = useNavigation();
   const ownReview = useOwnReview(listing.id);
-  const { startChat, isStarting } = useStartDirectChat();
+  const { startChat, isStarting } = useStartDirectChat({
+    initialText: t('detail.inquiryOpening', { name: listing.name }),
+  });
   const messageButton: ButtonProps = {
     label: t('detail.messageOwner'),
     icon: 'chatbubble',
