@@ -4,12 +4,15 @@ import htCountries from './countries/ht.json';
 import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import { getLanguage } from './instance';
 import type { Language } from './languages';
+import placeNames from './placeNames.json';
 
 export interface Formatters extends DateFormatters {
   /** "1,280" or "4,5", with exactly `fractionDigitCount` decimals (default 0). */
   formatNumber: (value: number, fractionDigitCount?: number) => string;
   /** The name for an ISO 3166-1 alpha-2 code; an unknown code is returned unchanged. */
   formatCountry: (countryCode: string) => string;
+  /** Translates a region, city or neighborhood; most have only their local `name`. */
+  formatPlace: (name: string, countryCode: string | null) => string;
 }
 
 const COUNTRY_NAMES: Record<Language, Record<string, string>> = {
@@ -17,6 +20,8 @@ const COUNTRY_NAMES: Record<Language, Record<string, string>> = {
   fr: frCountries,
   ht: htCountries,
 };
+
+const PLACE_NAMES: Record<string, Partial<Record<Language, string>>> = placeNames;
 
 // Intl has no "ht" data; Kreyòl writes numbers as French does.
 const NUMBER_LOCALES: Record<Language, string> = { en: 'en-US', fr: 'fr-FR', ht: 'fr-FR' };
@@ -37,6 +42,7 @@ function createFormatters(language: Language): Formatters {
     ...createDateFormatters(language),
     formatNumber,
     formatCountry: (countryCode) => COUNTRY_NAMES[language][countryCode] ?? countryCode,
+    formatPlace: (name, countryCode) => PLACE_NAMES[`${countryCode}:${name}`]?.[language] ?? name,
   };
 }
 

@@ -133,4 +133,13 @@ describe('formatters', () => {
   ] as const)('formatCountry in %s gives %s', (language, expectedName) => {
     expect(getFormatters(language).formatCountry('US')).toBe(expectedName);
   });
+
+  test.each([
+    ['en', 'Pétion-Ville', 'HT', 'Pétion-Ville'],
+    ['ht', 'Pétion-Ville', 'HT', 'Petyonvil'],
+    ['fr', 'Geneva', 'CH', 'Genève'],
+    ['fr', 'Geneva', 'US', 'Geneva'],
+  ] as const)('formatPlace in %s gives %s, %s as %s', (language, name, country, expectedName) => {
+    expect(getFormatters(language).formatPlace(name, country)).toBe(expectedName);
+  });
 });

@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { formatFirstName } from '@/features/users';
+import { useFormatters } from '@/i18n';
 import { radii, spacing } from '@/theme';
 
 import { ActiveNearbyEmptyState } from './ActiveNearbyNotices';
@@ -24,7 +25,8 @@ const AVATAR_SIZE = 58;
 export function ActiveNearbyStrip(): ReactElement | null {
   const { t } = useTranslation(['community', 'common', 'ui']);
   const { navigate } = useNavigation();
-  const { homeCity } = useCurrentUser();
+  const { homeCity, homeCountry } = useCurrentUser();
+  const { formatPlace } = useFormatters();
   const { items: users, query } = useActiveNearby();
   if (getLoadError(query)) return null;
 
@@ -35,7 +37,11 @@ export function ActiveNearbyStrip(): ReactElement | null {
   return (
     <View style={styles.section}>
       <SectionHeader
-        title={homeCity ? t('nearby.titleWithCity', { city: homeCity }) : t('nearby.title')}
+        title={
+          homeCity
+            ? t('nearby.titleWithCity', { city: formatPlace(homeCity, homeCountry) })
+            : t('nearby.title')
+        }
         action={homeCity ? seeAllAction : undefined}
       />
       {query.isPending && <AvatarSkeletons />}

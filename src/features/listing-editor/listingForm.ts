@@ -71,8 +71,11 @@ function formatLocalityLabel({
   region,
   country,
 }: Listing): ListingFormValues['localityLabel'] {
-  const names = [neighborhood, city, region, getFormatters().formatCountry(country)];
-  const [title, ...largerAreas] = new Set(names.filter(Boolean));
+  const { formatCountry, formatPlace } = getFormatters();
+  const names = [neighborhood, city, region].flatMap((name) =>
+    name ? formatPlace(name, country) : [],
+  );
+  const [title, ...largerAreas] = new Set([...names, formatCountry(country)]);
   return { title: title ?? city, subtitle: largerAreas.join(', ') };
 }
 

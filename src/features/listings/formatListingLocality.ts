@@ -12,7 +12,10 @@ export function formatListingLocality({
   region,
   country,
 }: Pick<ListingSummary, 'neighborhood' | 'city' | 'region' | 'country'>): string {
-  if (neighborhood && neighborhood !== city) return `${neighborhood}, ${city}`;
+  const { formatCountry, formatPlace } = getFormatters();
+  const cityName = formatPlace(city, country);
+  if (neighborhood && neighborhood !== city)
+    return `${formatPlace(neighborhood, country)}, ${cityName}`;
   const usesRegion = REGION_COUNTRY_CODES.includes(country) && region !== '';
-  return `${city}, ${usesRegion ? region : getFormatters().formatCountry(country)}`;
+  return `${cityName}, ${usesRegion ? formatPlace(region, country) : formatCountry(country)}`;
 }

@@ -16,7 +16,7 @@ interface HomeCityPickerProps {
 
 export function HomeCityPicker({ value, onChange }: HomeCityPickerProps): ReactElement {
   const { t } = useTranslation('account');
-  const { formatCountry } = useFormatters();
+  const { formatCountry, formatPlace } = useFormatters();
   const controlStyles = useControlStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -29,7 +29,9 @@ export function HomeCityPicker({ value, onChange }: HomeCityPickerProps): ReactE
       >
         <Icon name="location-outline" color="foregroundSecondary" />
         <Text color={value ? 'foreground' : 'foregroundSecondary'} style={styles.text}>
-          {value ? `${value.name}, ${formatCountry(value.country)}` : t('fields.chooseCity')}
+          {value
+            ? `${formatPlace(value.name, value.country)}, ${formatCountry(value.country)}`
+            : t('fields.chooseCity')}
         </Text>
         {!value && <Icon name="chevron-down" color="foregroundSecondary" />}
       </PressableScale>

@@ -6,6 +6,7 @@ import { useCurrentUser } from '@/api';
 import { Banner, Text, useAnnouncement } from '@/components/ui';
 import { StaleDataBanner } from '@/features/listings';
 import { NearMeNotice } from '@/features/near-me';
+import { useFormatters } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { DirectoryResults } from '../hooks/useDirectoryResults';
@@ -19,7 +20,8 @@ function useResultsTitle({
   isAwaitingServer,
 }: DirectoryResults): string | undefined {
   const { t } = useTranslation('nearMe');
-  const { homeCity } = useCurrentUser();
+  const { homeCity, homeCountry } = useCurrentUser();
+  const { formatPlace } = useFormatters();
   if (listings.length === 0) return undefined;
   if (criteria.position) {
     const nearbyCount = isFromServer ? query.data?.pages[0]?.nearbyCount : undefined;
@@ -28,7 +30,9 @@ function useResultsTitle({
       : t('resultCount', { count: nearbyCount ?? listings.length });
   }
   const isSortedFromHome = isFromServer && criteria.homeLocalityId !== null;
-  return isSortedFromHome && homeCity ? t('closestToHome', { city: homeCity }) : undefined;
+  return isSortedFromHome && homeCity
+    ? t('closestToHome', { city: formatPlace(homeCity, homeCountry) })
+    : undefined;
 }
 
 export function ResultsHeader({ results }: { results: DirectoryResults }): ReactElement {

@@ -7,6 +7,7 @@ export interface HomeLocation {
 
 /** Returns "Montréal, Canada", or undefined for a user without a home city. */
 export function useHomeLabel({ homeCity, homeCountry }: HomeLocation): string | undefined {
-  const { formatCountry } = useFormatters();
-  return homeCity && homeCountry ? `${homeCity}, ${formatCountry(homeCountry)}` : undefined;
+  const { formatCountry, formatPlace } = useFormatters();
+  if (!homeCity || !homeCountry) return undefined;
+  return `${formatPlace(homeCity, homeCountry)}, ${formatCountry(homeCountry)}`;
 }

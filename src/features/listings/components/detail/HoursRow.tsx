@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, PressableScale, Text } from '@/components/ui';
+import { useFormatters } from '@/i18n';
 
 import { useOpeningSummary } from '../../hooks/useOpeningSummary';
 import type { ListingSummary } from '../../types';
@@ -15,6 +16,7 @@ export function HoursRow({ listing }: { listing: ListingSummary }): ReactElement
   const opening = useOpeningSummary(listing);
   const [isExpanded, setIsExpanded] = useState(false);
   const { hours } = listing;
+  const city = useFormatters().formatPlace(listing.city, listing.country);
 
   const summary = (
     <>
@@ -46,7 +48,7 @@ export function HoursRow({ listing }: { listing: ListingSummary }): ReactElement
           color="foregroundSecondary"
         />
       </PressableScale>
-      {isExpanded && <WeekSchedule hours={hours} timeZone={listing.timeZone} city={listing.city} />}
+      {isExpanded && <WeekSchedule hours={hours} timeZone={listing.timeZone} city={city} />}
     </View>
   );
 }
