@@ -1,7 +1,13 @@
 import { approveListing, createListing } from '../../dev/seed/directory';
 import { captureScreen, test } from '../support';
 import { captureScrolledState, captureState } from '../support/captureState';
-import { getButton, getListingButton, openListing, searchDirectory } from '../support/directory';
+import {
+  getButton,
+  getListingButton,
+  openListing,
+  searchDirectory,
+  setAfternoonClock,
+} from '../support/directory';
 import { BUSINESS_NAME, LONG_BUSINESS_NAME } from '../support/listingEditor';
 
 // Clears the header, which floats over the scroll view.
@@ -10,7 +16,10 @@ const HEADER_CLEARANCE = 130;
 test.use({ seeded: true });
 
 test('a visitor', async ({ backend, openDevice, t }) => {
-  const { page } = await openDevice({ user: await backend.signInMember('member') });
+  const { page } = await openDevice({
+    user: await backend.signInMember('member'),
+    beforeLaunch: setAfternoonClock,
+  });
   const backButton = getButton(page, t('common:actions.back'));
   const hoursRow = page.locator('[aria-expanded]');
   const reviewsHeading = page.getByRole('heading', { name: t('reviews:title'), exact: true });

@@ -1,12 +1,18 @@
 import { test } from '../support';
 import { captureState } from '../support/captureState';
-import { FLATBUSH_DEVICE, getButton, searchDirectory } from '../support/directory';
+import {
+  FLATBUSH_DEVICE,
+  getButton,
+  searchDirectory,
+  setAfternoonClock,
+} from '../support/directory';
 
 test.use({ seeded: true });
 
 test('with a position', async ({ backend, openDevice, t }) => {
   const device = await openDevice({
     user: await backend.signInMember('member'),
+    beforeLaunch: setAfternoonClock,
     ...FLATBUSH_DEVICE,
   });
   const { page } = device;

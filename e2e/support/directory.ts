@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { Device } from './Device';
 import type { Translate } from './translator';
 
 /** Context options of a device in Flatbush whose user allows location. */
@@ -7,6 +8,11 @@ export const FLATBUSH_DEVICE = {
   permissions: ['geolocation'],
   geolocation: { latitude: 40.653713, longitude: -73.955219 },
 };
+
+/** Sets the clock to early afternoon in New York, when most of the seed's listings are open. */
+export function setAfternoonClock({ page }: Device): Promise<void> {
+  return page.clock.setSystemTime(new Date().setUTCHours(18));
+}
 
 export function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true }).first();
