@@ -4,7 +4,6 @@ mod freshness;
 mod ordering;
 mod pins;
 mod text;
-mod upgrade;
 mod visibility;
 
 use crate::support::*;

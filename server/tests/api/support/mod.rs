@@ -6,7 +6,6 @@ mod database;
 mod listing_fixture;
 mod operations;
 mod smtp_server;
-mod upgrade;
 
 use std::time::{Duration, Instant};
 
