@@ -4,7 +4,7 @@ export const releaseNotes: Translation<'releaseNotes'> = {
   title: 'Sa ki nouvo',
   dismiss: 'Mwen konprann',
   markdown: `### Chèche ak mo pa ou
-Chèche an kreyòl, an franse oswa an angle, sou kat la oswa ak **Toupre m**. Favori ou yo rete la menm san entènèt.
+Chèche an kreyòl, an franse oswa an angle, sou kat la oswa ak **Toupre m**. Kounye a non vil yo parèt nan lang ou, epi favori ou yo rete la menm san entènèt.
 
 ### Kenbe kontak
 Ekri yon mèt biznis, kreye yon gwoup oswa mande nan fowòm nan. Mesaj ou yo ap tann koneksyon an tounen.
