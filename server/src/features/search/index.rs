@@ -7,6 +7,7 @@ use std::{
 };
 
 use diesel::prelude::*;
+use itertools::Itertools;
 use roaring::{MultiOps, RoaringBitmap};
 use uuid::Uuid;
 
@@ -39,6 +40,8 @@ pub(super) struct ListingDocument {
 pub(super) struct ListingIndex {
     listed_ids: RoaringBitmap,
     ids_by_lexeme: BTreeMap<String, RoaringBitmap>,
+    /// A one-letter prefix has thousands of completions, so their union is stored.
+    ids_by_initial: HashMap<char, RoaringBitmap>,
     ids_by_facet_key: HashMap<FacetKey, RoaringBitmap>,
     owner_and_listing_ids: BTreeSet<(Uuid, u32)>,
     pub positions: PositionIndex,
@@ -104,7 +107,14 @@ impl ListingIndex {
     }
 
     pub fn match_prefix(&self, prefix: &str) -> RoaringBitmap {
-        self.list_completions(prefix).map(|(_, ids)| ids).union()
+        match prefix.chars().exactly_one() {
+            Ok(initial) => self
+                .ids_by_initial
+                .get(&initial)
+                .cloned()
+                .unwrap_or_default(),
+            Err(_) => self.list_completions(prefix).map(|(_, ids)| ids).union(),
+        }
     }
 
     /// The lexemes that start with `prefix`, each with its listings.
@@ -143,6 +153,10 @@ impl ListingIndex {
             .entry(document.facet_key)
             .or_default()
             .insert(id);
+        let lexemes = document.lexemes.iter().flatten();
+        for initial in lexemes.filter_map(|lexeme| lexeme.chars().next()).dedup() {
+            self.ids_by_initial.entry(initial).or_default().insert(id);
+        }
         for lexeme in document.lexemes.into_iter().flatten() {
             self.ids_by_lexeme.entry(lexeme).or_default().insert(id);
         }
@@ -158,6 +172,8 @@ impl ListingIndex {
         self.owner_and_listing_ids
             .retain(|(_, id)| !removed_ids.contains(*id));
         self.ids_by_facet_key
+            .retain(|_, ids| has_ids_after_removal(ids));
+        self.ids_by_initial
             .retain(|_, ids| has_ids_after_removal(ids));
         self.ids_by_lexeme
             .retain(|_, ids| has_ids_after_removal(ids));

@@ -20,6 +20,22 @@ async fn search_follows_an_edit() {
 }
 
 #[tokio::test]
+async fn one_letter_search_follows_an_edit() {
+    let directory = TestDirectory::start().await;
+    let edit_description = |description| {
+        directory
+            .owner
+            .patch("/listings/1", json!({ "description": description }))
+    };
+    edit_description("Xylophone").await.expect_success();
+    directory.assert_searches_find(&["x"], &[KITCHEN]).await;
+
+    edit_description("Tassot").await.expect_success();
+
+    directory.assert_searches_find(&["x"], &[]).await;
+}
+
+#[tokio::test]
 async fn reindex_job_rebuilds_stale_documents() {
     let directory = TestDirectory::start().await;
     directory
