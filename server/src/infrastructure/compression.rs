@@ -1,7 +1,7 @@
 //! Compresses text responses in one call. Actix's streaming `Compress` allocates an encoder and
 //! switches threads for each response.
 
-use std::cell::RefCell;
+use std::{cell::RefCell, num::NonZeroUsize};
 
 use actix_web::{
     Error, HttpMessage, HttpRequest,
@@ -12,18 +12,25 @@ use actix_web::{
     middleware::Next,
     web::{self, Bytes},
 };
+use aws_lc_rs::digest::{SHA256, digest};
 use libdeflater::{CompressionLvl, Compressor};
+use lru::LruCache;
 
 /// A smaller body fits in one packet either way.
 const MIN_BODY_BYTES: u64 = 1024;
 /// From this size the transfer dominates, so a body is compressed harder, off the worker thread.
 const LARGE_BODY_BYTES: usize = 64 * 1024;
 const FAST_LEVEL: i32 = 1;
+const CACHED_BODY_COUNT: NonZeroUsize = NonZeroUsize::new(256).expect("256 is not zero");
 
 thread_local! {
     static FAST_COMPRESSOR: RefCell<Compressor> = RefCell::new(Compressor::new(
         CompressionLvl::new(FAST_LEVEL).expect("FAST_LEVEL is in 0..=12"),
     ));
+    /// Recent compressed bodies, by the SHA-256 of their content. Most viewers get identical
+    /// directory pages, and hashing one is several times faster than compressing it.
+    static RECENT_BODIES: RefCell<LruCache<Vec<u8>, Bytes>> =
+        RefCell::new(LruCache::new(CACHED_BODY_COUNT));
 }
 
 pub async fn compress_response(
@@ -70,18 +77,20 @@ fn accepts_gzip(request: &HttpRequest) -> bool {
     accepted.and_then(|accepted| accepted.negotiate(supported.iter())) == Some(Encoding::gzip())
 }
 
-async fn compress_content(content: Bytes) -> Result<Vec<u8>, BlockingError> {
-    if content.len() < LARGE_BODY_BYTES {
-        return Ok(FAST_COMPRESSOR.with_borrow_mut(|compressor| encode_gzip(compressor, &content)));
+async fn compress_content(content: Bytes) -> Result<Bytes, BlockingError> {
+    if content.len() >= LARGE_BODY_BYTES {
+        return web::block(move || encode_gzip(&mut Compressor::default(), &content)).await;
     }
-    web::block(move || encode_gzip(&mut Compressor::default(), &content)).await
+    let key = digest(&SHA256, &content).as_ref().to_vec();
+    let encode_content =
+        || FAST_COMPRESSOR.with_borrow_mut(|compressor| encode_gzip(compressor, &content));
+    Ok(RECENT_BODIES.with_borrow_mut(|bodies| bodies.get_or_insert(key, encode_content).clone()))
 }
 
-fn encode_gzip(compressor: &mut Compressor, content: &[u8]) -> Vec<u8> {
+fn encode_gzip(compressor: &mut Compressor, content: &[u8]) -> Bytes {
     let mut output = vec![0; compressor.gzip_compress_bound(content.len())];
     let byte_count = compressor
         .gzip_compress(content, &mut output)
         .expect("output has the worst-case size");
-    output.truncate(byte_count);
-    output
+    Bytes::copy_from_slice(&output[..byte_count])
 }

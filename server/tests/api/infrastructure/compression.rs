@@ -9,6 +9,10 @@ async fn get_with_encoding(app: &TestApp, path: &str, accept_encoding: &str) -> 
     client.get(path).await
 }
 
+fn decompress_body(response: &ApiResponse) -> String {
+    std::io::read_to_string(GzDecoder::new(&*response.bytes)).unwrap()
+}
+
 #[tokio::test]
 async fn gzip_response_decompresses_to_the_plain_response() {
     let app = TestApp::start().await;
@@ -16,9 +20,22 @@ async fn gzip_response_decompresses_to_the_plain_response() {
 
     let response = get_with_encoding(&app, LARGE_PAGE_PATH, "br, gzip").await;
 
-    let text = std::io::read_to_string(GzDecoder::new(&*response.bytes)).unwrap();
-    assert_eq!(text.as_bytes(), expected_bytes);
+    assert_eq!(decompress_body(&response).as_bytes(), expected_bytes);
     assert_eq!(response.headers["content-encoding"], "gzip");
+}
+
+#[tokio::test]
+async fn repeated_responses_each_keep_their_own_content() {
+    let app = TestApp::start().await;
+
+    for path in [LARGE_PAGE_PATH, "/legal/privacy", LARGE_PAGE_PATH] {
+        let response = get_with_encoding(&app, path, "gzip").await;
+
+        assert_eq!(
+            decompress_body(&response).as_bytes(),
+            app.get(path).await.bytes
+        );
+    }
 }
 
 #[tokio::test]
