@@ -23,6 +23,7 @@ const MAX_SOCKETS_PER_USER: usize = 16;
 
 pub enum Outbound {
     Text(ByteString),
+    Ping,
     Pong(Bytes),
     /// Revalidate the session, then send a `ready` frame.
     Ready,
@@ -77,7 +78,7 @@ impl SocketHandle {
             + match &item {
                 Outbound::Text(json) => json.len(),
                 Outbound::Pong(payload) => payload.len(),
-                Outbound::Ready => 0,
+                Outbound::Ping | Outbound::Ready => 0,
             };
         if queue.byte_count > MAX_QUEUED_BYTES {
             return self.close(CloseCode::Again);

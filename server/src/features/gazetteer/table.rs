@@ -34,9 +34,10 @@ impl Table {
         let byte_count = header.strip_prefix(name)?.trim_start().parse().ok()?;
         let (body, remainder) = remainder.split_at_checked(byte_count)?;
         *content = remainder;
-        Some(Self {
-            lines: body.split_terminator('\n').collect(),
-        })
+        // The buffers that a growing vector leaves behind would stay resident.
+        let mut lines = Vec::with_capacity(body.matches('\n').count());
+        lines.extend(body.split_terminator('\n'));
+        Some(Self { lines })
     }
 
     /// Returns the rows whose key starts with `prefix`, positioned at the key.

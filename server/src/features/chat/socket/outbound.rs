@@ -24,7 +24,7 @@ pub async fn write_frames(
         tokio::select! {
             items = socket.wait_for_items() => Box::pin(write_items(items, session, sink)).await?,
             _ = ping_timer.tick() => {
-                sink.ping(b"").await.map_err(|Closed| CloseCode::Away)?;
+                socket.enqueue(Outbound::Ping);
                 Box::pin(session.revalidate_if_due()).await.map_err(select_close_code)?;
             }
         }
@@ -39,6 +39,7 @@ async fn write_items(
     for item in items {
         let result = match item {
             Outbound::Text(json) => sink.text(json).await,
+            Outbound::Ping => sink.ping(b"").await,
             Outbound::Pong(payload) => sink.pong(&payload).await,
             // Later items wait, so every message that the counts omit arrives after them.
             Outbound::Ready => {
