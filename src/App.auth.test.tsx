@@ -1,4 +1,4 @@
-import { act, screen, type userEvent } from '@testing-library/react-native';
+import { screen, type userEvent } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
 import {

@@ -162,10 +162,9 @@ describe('a screen that throws while rendering', () => {
   });
   afterEach(() => logError.mockRestore());
 
-  async function openMalformedProfile(): Promise<User> {
+  async function openMalformedProfile(): Promise<void> {
     const { user } = await renderApp({ currentUser: malformedUser });
     await user.press(await screen.findByRole('tab', { name: 'Profile' }));
-    return user;
   }
 
   test('shows the crash screen above a working tab bar', async () => {
@@ -176,7 +175,7 @@ describe('a screen that throws while rendering', () => {
   });
 
   test('renders again after Retry', async () => {
-    const user = await openMalformedProfile();
+    await openMalformedProfile();
     await act(() => setCurrentUser(buildCurrentUser({ displayName: 'Rose' })));
 
     await pressButton('Retry');
