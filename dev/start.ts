@@ -5,7 +5,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { type Backend, startBackend } from './backend';
 import { createDatabase, DATABASE_URL, listDatabases, runSql } from './backend/database';
-import { isResponding, probePort } from './backend/network';
+import { probePort } from './backend/network';
 import { resolveServerBinary } from './backend/serverBinary';
 import { DEV_DIRECTORY, EXPO_CLI_PATH } from './paths';
 import { startProxy } from './proxy';
@@ -36,6 +36,14 @@ async function seedIfEmpty(backend: Backend): Promise<void> {
     await seedDatabase(backend);
   } catch (error) {
     throw new Error(`Seeding failed; drop the database ${databaseName} to retry. ${error}`);
+  }
+}
+
+async function isResponding(url: string): Promise<boolean> {
+  try {
+    return (await fetch(url)).ok;
+  } catch {
+    return false;
   }
 }
 

@@ -66,11 +66,3 @@ export function startJsonService(
   });
   return startHttpService(server, options);
 }
-
-export async function isResponding(url: string): Promise<boolean> {
-  try {
-    return (await fetch(url)).ok;
-  } catch {
-    return false;
-  }
-}

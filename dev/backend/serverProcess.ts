@@ -1,11 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { setTimeout } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 
-import { type HttpService, isResponding, LOOPBACK_HOST, probePort } from './network';
+import { type HttpService, LOOPBACK_HOST } from './network';
 
-const HEALTH_POLL_INTERVAL_MS = 50;
+const LISTENING_PATTERN = /listening address=(\S+)/;
 
 export interface ServerProcessOptions {
   binaryPath: string;
@@ -19,32 +20,41 @@ export interface ServerProcess extends HttpService {
   grantModerator: (email: string) => Promise<void>;
 }
 
-/** Runs `kotenou-server serve` on a free loopback port and waits until /health answers. */
+/** Resolves to the address in the server's log, and passes every other line to standard error. */
+function readListeningAddress(log: Readable): Promise<string> {
+  return new Promise((resolve, reject) => {
+    createInterface({ input: log })
+      .on('line', (line) => {
+        const address = LISTENING_PATTERN.exec(line)?.[1];
+        if (address) resolve(address);
+        else console.error(line);
+      })
+      .on('close', () => reject(new Error('kotenou-server exited during start-up.')));
+  });
+}
+
+/** Runs `kotenou-server serve` on a free loopback port and waits until it listens. */
 export async function startServerProcess({
   binaryPath,
   environment,
 }: ServerProcessOptions): Promise<ServerProcess> {
-  const address = `${LOOPBACK_HOST}:${await probePort()}`;
-  const url = `http://${address}`;
-  const env = { PUBLIC_URL: url, ...process.env, ...environment, BIND_ADDRESS: address };
+  const env = {
+    ...process.env,
+    ...environment,
+    // The server picks the port. Another process could take one that was probed for it.
+    BIND_ADDRESS: `${LOOPBACK_HOST}:0`,
+    RUST_LOG: `${environment.RUST_LOG ?? 'warn'},kotenou_server[{address}]=info`,
+  };
 
-  const child = spawn(binaryPath, ['serve'], { env, stdio: ['ignore', 'inherit', 'inherit'] });
+  const child = spawn(binaryPath, ['serve'], { env, stdio: ['ignore', 'inherit', 'pipe'] });
   await once(child, 'spawn');
 
   const terminateChild = (): boolean => child.kill();
   process.on('exit', terminateChild);
   const exited = once(child, 'close').finally(() => process.off('exit', terminateChild));
 
-  while (!(await isResponding(`${url}/health`))) {
-    const exitStatus = child.exitCode ?? child.signalCode;
-    if (exitStatus !== null) {
-      throw new Error(`kotenou-server exited with status ${exitStatus} during start-up.`);
-    }
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  }
-
   return {
-    url,
+    url: `http://${await readListeningAddress(child.stderr)}`,
     pid: child.pid!,
     exited,
     grantModerator: async (email) => {
