@@ -49,6 +49,12 @@ test('a word that matches nothing is corrected', () => {
   });
 });
 
+test('swapped letters are a likelier typo than two other edits', () => {
+  const lunchIndex = createSearchIndex([buildListingSummary({ aliases: 'midi' }), grill]);
+
+  expect(lunchIndex.searchWithCorrection('maimi').correctedQuery).toBe('miami');
+});
+
 test('words that match are not corrected', () => {
   expect(index.searchWithCorrection('Kwafè')).toEqual({ listings: [salon], correctedQuery: null });
 });

@@ -22,6 +22,10 @@ function splitWords(text: string): string[] {
   return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
+}
+
 /** A space precedes each word, so that a pattern with a leading space matches only word starts. */
 function createWordList(...texts: (string | null)[]): string {
   return ` ${splitWords(texts.join(' ')).join(' ')}`;
@@ -65,7 +69,10 @@ export function createSearchIndex(listings: readonly ListingSummary[]): SearchIn
       threshold: MAX_TYPO_COUNT / word.length,
       ignoreLocation: true,
     });
-    return vocabulary.search(word)[0]?.item ?? word;
+    const similarWords = vocabulary.search(word).map(({ item }) => item);
+    // Two swapped letters are one typo, but Fuse counts them as two.
+    const reorderedWord = similarWords.find((other) => sortLetters(other) === sortLetters(word));
+    return reorderedWord ?? similarWords[0] ?? word;
   }
 
   return {
