@@ -14,7 +14,7 @@ import { choosePhotos } from '../support/uploads';
 
 const BUSINESS = { name: BUSINESS_NAME, address: BUSINESS_ADDRESS };
 
-test('a new listing reaches other members only after approval, with the owner icon', async ({
+test('check 2: a new listing reaches other members only after approval, with the owner icon', async ({
   backend,
   openDevice,
   t,
