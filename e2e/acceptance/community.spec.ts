@@ -105,5 +105,5 @@ test('an author deletes a comment', async ({ backend, openDevice, t }) => {
   await page.getByRole('menuitem', { name: t('common:actions.delete') }).click();
   await pressButton(page, t('common:actions.delete'));
 
-  await expect(page.getByText(t('forum:comment.emptyTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('forum:comment.emptyTitle') })).toBeVisible();
 });
